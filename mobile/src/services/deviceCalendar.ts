@@ -1,0 +1,130 @@
+import { addDays } from 'date-fns/addDays';
+import { max } from 'date-fns/max';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
+import * as Calendar from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
+
+import type { PermissionService } from './permission';
+
+export interface DeviceCalendar {
+  id: string;
+  title: string;
+  accountName: string;
+  colour: string | null;
+  /** True for the calendar that iOS derives from the contacts' birthdays. */
+  isBirthdayCalendar: boolean;
+}
+
+/** Android omits the rule's weekdays and positions, so only the occurrences reveal them. */
+export interface DeviceEventRule {
+  frequency: 'daily' | 'weekly' | 'monthly' | 'yearly';
+  interval: number;
+  until: Date | null;
+  occurrenceCount: number | null;
+}
+
+/** One occurrence. The device has already applied the exceptions of its series. */
+export interface DeviceEvent {
+  /** The same for all occurrences of a series, and unique on this device only. */
+  id: string;
+  calendarId: string;
+  title: string;
+  location: string;
+  notes: string;
+  allDay: boolean;
+  /** For an all-day event, midnight of the first day in the device's time zone. */
+  start: Date;
+  /** For an all-day event, midnight of the last day (inclusive) in the device's time zone. */
+  end: Date;
+  /** An IANA name. Null for all-day events, and on iOS, which reports a localised abbreviation. */
+  timeZone: string | null;
+  rule: DeviceEventRule | null;
+}
+
+export interface DeviceCalendarService extends PermissionService {
+  listCalendars(): Promise<DeviceCalendar[]>;
+  /**
+   * Returns the occurrences that overlap `range`, whose end is exclusive.
+   * The range must not exceed 3.5 years, because iOS truncates a query at 4 years.
+   */
+  readEvents(calendarIds: string[], range: { start: Date; end: Date }): Promise<DeviceEvent[]>;
+}
+
+// Android returns only the events that lie wholly inside the queried range.
+const QUERY_MARGIN_DAYS = 60;
+
+/** All-day events are stored in UTC on Android, and in the device's time zone on iOS. */
+function getAllDayDate(instant: Date): Date {
+  return Platform.OS === 'android'
+    ? new Date(instant.getUTCFullYear(), instant.getUTCMonth(), instant.getUTCDate())
+    : startOfDay(instant);
+}
+
+function convertTimes(event: Calendar.Event): Pick<DeviceEvent, 'start' | 'end' | 'timeZone'> {
+  const start = new Date(event.startDate);
+  const end = new Date(event.endDate);
+  if (!event.allDay) {
+    return { start, end, timeZone: Platform.OS === 'android' ? event.timeZone : null };
+  }
+  const lastInstant = max([start, subMilliseconds(end, 1)]);
+  return { start: getAllDayDate(start), end: getAllDayDate(lastInstant), timeZone: null };
+}
+
+function convertRule(rule: Calendar.RecurrenceRule): DeviceEventRule {
+  return {
+    frequency: rule.frequency,
+    interval: rule.interval ?? 1,
+    until: rule.endDate ? new Date(rule.endDate) : null,
+    // iOS reports 0 for a rule that ends on a date.
+    occurrenceCount: rule.occurrence || null,
+  };
+}
+
+// The native modules return null for text that the library's types declare as a string.
+function convertEvent(event: Calendar.Event): DeviceEvent {
+  return {
+    id: event.id,
+    calendarId: event.calendarId,
+    title: event.title ?? '',
+    location: event.location ?? '',
+    notes: event.notes ?? '',
+    allDay: event.allDay,
+    rule: event.recurrenceRule ? convertRule(event.recurrenceRule) : null,
+    ...convertTimes(event),
+  };
+}
+
+// Uses the legacy API, because the root API throws in Expo Go.
+export const deviceCalendar: DeviceCalendarService = {
+  getPermission: async () => (await Calendar.getCalendarPermissionsAsync()).status,
+  requestPermission: async () => (await Calendar.requestCalendarPermissionsAsync()).status,
+
+  async listCalendars() {
+    // Without an entity type, iOS also requires the reminders permission.
+    const calendars = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
+    return calendars
+      .filter((calendar) => calendar.isVisible !== false) // Android returns no events for these.
+      .map((calendar) => ({
+        id: calendar.id,
+        title: calendar.title ?? '',
+        accountName: calendar.source.name ?? '',
+        colour: calendar.color,
+        isBirthdayCalendar: calendar.type === Calendar.CalendarType.BIRTHDAYS,
+      }));
+  },
+
+  async readEvents(calendarIds, range) {
+    if (calendarIds.length === 0) {
+      return [];
+    }
+    const events = await Calendar.getEventsAsync(
+      calendarIds,
+      addDays(range.start, -QUERY_MARGIN_DAYS),
+      addDays(range.end, QUERY_MARGIN_DAYS),
+    );
+    return events
+      .map(convertEvent)
+      .filter(({ start, end }) => start < range.end && end >= range.start);
+  },
+};
