@@ -1,0 +1,40 @@
+import re
+import unicodedata
+from typing import Annotated
+
+from pydantic import AfterValidator, EmailStr
+
+from kinweek.schemas.base import Schema
+from kinweek.schemas.fields import NO_NUL, limit_text
+from kinweek.schemas.users import User
+
+
+def normalise_email(email: str) -> str:
+    return email.strip().lower()
+
+
+def normalise_code(code: str) -> str:
+    """Return `code` in upper case, without spaces, hyphens and other separators."""
+    return re.sub(r"\W", "", unicodedata.normalize("NFKC", code)).upper()
+
+
+Email = Annotated[EmailStr, AfterValidator(normalise_email)]
+TypedCode = Annotated[str, limit_text(40, min_length=0), NO_NUL, AfterValidator(normalise_code)]
+
+
+class CodeRequest(Schema):
+    email: Email
+
+
+class CodeVerification(Schema):
+    email: Email
+    code: TypedCode
+
+
+class SignInResult(Schema):
+    token: str
+    user: User
+
+
+class LiveAuthentication(Schema):
+    token: str
