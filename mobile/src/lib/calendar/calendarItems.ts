@@ -1,0 +1,149 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+
+import type { Birthday, CalendarEvent, Task } from '../../api/types';
+import { getBirthdayInYear } from '../birthdays/getNextBirthday';
+import type { FeedEvent } from '../ics/feedEvent';
+import { getTaskDueDay } from '../tasks/taskStatus';
+import { getIsoBounds, getLocalDate, getLocalDay, isDayInRange, listDays } from './epochDays';
+import type { DayRange, EpochDay } from './epochDays';
+import { expandOccurrences, getOccurrenceDays } from './expandOccurrences';
+
+/** Everything that the calendar views draw. */
+export interface CalendarContent {
+  events: readonly (CalendarEvent | FeedEvent)[];
+  tasks: readonly Task[];
+  birthdays: readonly Birthday[];
+  /** The colour of each member and feed. */
+  coloursById: ReadonlyMap<string, string>;
+}
+
+export interface EventItem extends DayRange {
+  kind: 'event';
+  record: CalendarEvent | FeedEvent;
+  start: number;
+  end: number;
+  /** Undefined for the event of a former member. */
+  colour: string | undefined;
+}
+
+export interface TaskItem extends DayRange {
+  kind: 'task';
+  record: Task;
+}
+
+export interface BirthdayItem extends DayRange {
+  kind: 'birthday';
+  record: Birthday;
+  age: number | null;
+}
+
+/** One appearance of a record on the calendar. */
+export type CalendarItem = EventItem | TaskItem | BirthdayItem;
+
+export function isFeedEvent(event: CalendarEvent | FeedEvent): event is FeedEvent {
+  return 'feedId' in event;
+}
+
+export function getItemKey(item: CalendarItem): string {
+  return `${item.record.id}/${item.kind === 'event' ? item.start : item.firstDay}`;
+}
+
+export function getItemTitle(item: CalendarItem): string {
+  return item.kind === 'birthday' ? item.record.name : item.record.title;
+}
+
+/** Tells whether `item` is drawn as one bar across days. An evening that runs past midnight is not. */
+export function isMultiDayEvent(item: EventItem): boolean {
+  return (
+    item.lastDay > item.firstDay &&
+    (item.record.allDay || item.end - item.start >= millisecondsInDay)
+  );
+}
+
+export function isCompletedTask(item: CalendarItem): boolean {
+  return item.kind === 'task' && item.record.status === 'done';
+}
+
+/** Breaks ties, so that the order is the same on every device. */
+function compareRecordIds(first: CalendarItem, second: CalendarItem): number {
+  return first.record.id < second.record.id ? -1 : 1;
+}
+
+function listEventItems(content: CalendarContent, range: DayRange): EventItem[] {
+  const timeRange = { start: getLocalDate(range.firstDay), end: getLocalDate(range.lastDay + 1) };
+  return expandOccurrences(content.events, timeRange)
+    .map((occurrence): EventItem => {
+      const { event, start, end } = occurrence;
+      const { firstDay, lastDay } = getOccurrenceDays(occurrence);
+      return {
+        kind: 'event',
+        record: event,
+        start: start.getTime(),
+        end: end.getTime(),
+        firstDay,
+        lastDay,
+        colour: content.coloursById.get(isFeedEvent(event) ? event.feedId : event.ownerId),
+      };
+    })
+    .sort((first, second) => first.start - second.start || compareRecordIds(first, second));
+}
+
+function listTaskItems(tasks: readonly Task[], range: DayRange): TaskItem[] {
+  const { lowerBound, upperBound } = getIsoBounds(range);
+  const getDueTime = (item: TaskItem): number => Date.parse(item.record.dueAt ?? '');
+  return tasks
+    .filter(({ dueAt }) => dueAt !== null && dueAt > lowerBound && dueAt < upperBound)
+    .flatMap((task): TaskItem[] => {
+      const dueDate = getTaskDueDay(task);
+      const day = dueDate && getLocalDay(dueDate);
+      return day !== null && isDayInRange(day, range)
+        ? [{ kind: 'task', record: task, firstDay: day, lastDay: day }]
+        : [];
+    })
+    .sort(
+      (first, second) => getDueTime(first) - getDueTime(second) || compareRecordIds(first, second),
+    );
+}
+
+function listBirthdayItems(birthdays: readonly Birthday[], range: DayRange): BirthdayItem[] {
+  const interval = { start: getLocalDate(range.firstDay), end: getLocalDate(range.lastDay) };
+  return eachMonthOfInterval(interval)
+    .flatMap((monthStart) => {
+      const year = monthStart.getFullYear();
+      const month = monthStart.getMonth() + 1;
+      return birthdays
+        .filter((birthday) => birthday.month === month && (birthday.year ?? year) <= year)
+        .map((birthday): BirthdayItem => {
+          const { date, age } = getBirthdayInYear(birthday, year);
+          const day = getLocalDay(date);
+          return { kind: 'birthday', record: birthday, age, firstDay: day, lastDay: day };
+        });
+    })
+    .filter((item) => isDayInRange(item.firstDay, range))
+    .sort(compareRecordIds);
+}
+
+/** Returns the items that touch `range`: birthdays, then events by start, then tasks by due time. */
+export function listCalendarItems(content: CalendarContent, range: DayRange): CalendarItem[] {
+  return [
+    ...listBirthdayItems(content.birthdays, range),
+    ...listEventItems(content, range),
+    ...listTaskItems(content.tasks, range),
+  ];
+}
+
+/** Returns each day of `range` with the `items` that cover it, in their given order. */
+export function groupItemsByDay<Item extends CalendarItem>(
+  items: readonly Item[],
+  range: DayRange,
+): { day: EpochDay; items: Item[] }[] {
+  const groups = listDays(range).map((day) => ({ day, items: new Array<Item>() }));
+  for (const item of items) {
+    const lastDay = Math.min(item.lastDay, range.lastDay);
+    for (let day = Math.max(item.firstDay, range.firstDay); day <= lastDay; day += 1) {
+      groups[day - range.firstDay]?.items.push(item);
+    }
+  }
+  return groups;
+}

@@ -1,0 +1,54 @@
+import { minutesInHour } from 'date-fns/constants';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { startOfMonth } from 'date-fns/startOfMonth';
+
+import { DAYS_PER_WEEK, getLocalDate, getLocalDay, getWeekRange, isDayInRange } from './epochDays';
+import type { DayRange, EpochDay } from './epochDays';
+
+export type CalendarViewName = 'month' | 'week' | 'agenda';
+
+/** The month and week views scroll this many weeks each way from the week that they open on. */
+export const SCROLLABLE_WEEK_COUNT = 260;
+
+const DEFAULT_START_HOUR = 9;
+const LAST_START_HOUR = 23;
+
+/** Returns the first day of each scrollable week. `weekStart` has index SCROLLABLE_WEEK_COUNT. */
+export function listScrollableWeeks(weekStart: EpochDay): EpochDay[] {
+  return Array.from(
+    { length: 2 * SCROLLABLE_WEEK_COUNT + 1 },
+    (_, index) => weekStart + (index - SCROLLABLE_WEEK_COUNT) * DAYS_PER_WEEK,
+  );
+}
+
+/**
+ * Returns the day that the title names, that "+" starts on and that a switch of view keeps:
+ * the first of `preferredDays` that is at the top of `visibleDays`, or else the top day itself.
+ */
+export function getSelectedDay(
+  view: CalendarViewName,
+  visibleDays: DayRange,
+  preferredDays: EpochDay[],
+): EpochDay {
+  const visiblePreferredDays = preferredDays.filter((day) => isDayInRange(day, visibleDays));
+  if (view === 'agenda') {
+    return visibleDays.firstDay;
+  }
+  if (view === 'week') {
+    return visiblePreferredDays[0] ?? visibleDays.firstDay;
+  }
+  const topWeek = getWeekRange(visibleDays.firstDay);
+  const topMonth = startOfMonth(getLocalDate(topWeek.lastDay));
+  return (
+    visiblePreferredDays.find(
+      (day) => isDayInRange(day, topWeek) || isSameMonth(getLocalDate(day), topMonth),
+    ) ?? Math.max(topWeek.firstDay, getLocalDay(topMonth))
+  );
+}
+
+/** Returns the start that a new event on `day` is offered: the next full hour today, else 09:00. */
+export function getDefaultEventStart(day: EpochDay, now: Date): Date {
+  const hour =
+    day === getLocalDay(now) ? Math.min(now.getHours() + 1, LAST_START_HOUR) : DEFAULT_START_HOUR;
+  return getLocalDate(day, hour * minutesInHour);
+}
