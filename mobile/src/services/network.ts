@@ -1,0 +1,15 @@
+import NetInfo from '@react-native-community/netinfo';
+
+export interface NetworkService {
+  /** Calls `listener` whenever the connection changes. Returns the unsubscribe function. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+export function createDeviceNetwork(apiUrl: string): NetworkService {
+  // The default probe address belongs to Google.
+  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityMethod: 'GET' });
+  return {
+    subscribe: (listener) =>
+      NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+  };
+}

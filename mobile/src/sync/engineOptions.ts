@@ -1,0 +1,26 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Fetch } from '../api/fetchWithTimeout';
+import type { NetworkService } from '../services/network';
+import type { TokenStorage } from '../services/tokenStorage';
+import type { OpenSocket } from './liveConnection';
+import type { ServerClock } from './serverClock';
+import type { KeyValueStorage } from './storage';
+
+export interface EngineOptions {
+  apiUrl: string;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  network: NetworkService;
+  fetch?: Fetch;
+  openSocket?: OpenSocket;
+  /** Returns the device's time in epoch milliseconds. */
+  getDeviceTime?: () => number;
+}
+
+/** The dependencies that the modules of one engine share. */
+export interface EngineContext extends Required<EngineOptions> {
+  clock: ServerClock;
+  queryClient: QueryClient;
+  notifyListeners(): void;
+}
