@@ -1,0 +1,51 @@
+import { buildListItem } from '../../../../test/records';
+import { getItemFormValues, getQuantityTextError, planItemFormEdits } from '../itemForm';
+
+const TOFU = buildListItem({ name: 'Tofu', listId: 'weekly', position: 0 });
+const PARTY_TOFU = buildListItem({ name: 'tofu', listId: 'party', position: 5 });
+
+function planChanges(changes) {
+  const initialValues = getItemFormValues(TOFU);
+  const edits = planItemFormEdits(TOFU.id, initialValues, { ...initialValues, ...changes }, [
+    TOFU,
+    PARTY_TOFU,
+  ]);
+  return edits.map((edit) => [edit.id, edit.fields]);
+}
+
+describe('planItemFormEdits', () => {
+  it.each([
+    [{ name: ' Smoked  tofu ' }, { name: 'Smoked tofu' }],
+    [
+      { quantity: '1,5', unit: 'Kilos' },
+      { quantity: 1.5, unit: 'kg' },
+    ],
+    [{ quantity: ' 1/2 ' }, { quantity: 0.5, unit: null }],
+    [{ quantity: '1.125' }, { quantity: 1.125, unit: null }],
+  ])('sends only the fields for the change %j', (changes, fields) => {
+    expect(planChanges(changes)).toEqual([[TOFU.id, fields]]);
+  });
+
+  it('moves an item to the end of another list', () => {
+    expect(planChanges({ listId: 'party' })).toEqual([[TOFU.id, { listId: 'party', position: 6 }]]);
+  });
+
+  it('applies an aisle correction to every item with that name', () => {
+    expect(planChanges({ aisleId: 'produce' })).toEqual([
+      [TOFU.id, { category: 'produce' }],
+      [PARTY_TOFU.id, { category: 'produce' }],
+    ]);
+  });
+});
+
+describe('getQuantityTextError', () => {
+  it.each([
+    [' ', undefined],
+    ['1½', undefined],
+    ['lots', 'Enter a number such as 2, 1.5 or 1/2.'],
+    ['0', 'The quantity must be more than 0.'],
+    ['10000', 'The quantity can be at most 9999.'],
+  ])('returns the message for %j', (text, expected) => {
+    expect(getQuantityTextError(text, '')).toBe(expected);
+  });
+});

@@ -1,0 +1,95 @@
+import { buildListItem } from '../../../../test/records';
+import { indexItemHistory, MAX_HISTORY_ENTRY_COUNT, mergeItemHistory } from '../itemHistory';
+import { suggestItemNames } from '../suggestItemNames';
+
+/** Returns the history after the device has seen each array of items in turn. */
+function buildHistory(...snapshots) {
+  return snapshots.reduce(mergeItemHistory, []);
+}
+
+function buildItems(...names) {
+  return names.map((name) => buildListItem({ name }));
+}
+
+function buildNumberedItems(prefix, count) {
+  return Array.from({ length: count }, (_, index) => buildListItem({ name: `${prefix} ${index}` }));
+}
+
+describe('mergeItemHistory', () => {
+  it('keeps the name of a cleared item', () => {
+    expect(buildHistory(buildItems('Milk'), [])).toMatchObject([{ name: 'Milk' }]);
+  });
+
+  it('keeps the corrected aisle of a cleared item', () => {
+    const item = buildListItem({ name: 'Tofu' });
+
+    const history = buildHistory([item], [{ ...item, category: 'produce' }], []);
+
+    expect(history).toMatchObject([{ name: 'Tofu', category: 'produce' }]);
+  });
+
+  it('counts each new item with the same name', () => {
+    expect(buildHistory(buildItems('Milk'), buildItems('milk'))).toMatchObject([{ useCount: 2 }]);
+  });
+
+  it('drops a name that was corrected', () => {
+    const item = buildListItem({ name: 'Mlik' });
+
+    expect(buildHistory([item], [{ ...item, name: 'Milk' }])).toMatchObject([{ name: 'Milk' }]);
+  });
+
+  it('returns the same history after a tick', () => {
+    const item = buildListItem();
+    const history = buildHistory([item]);
+
+    expect(mergeItemHistory(history, [{ ...item, bought: true }])).toBe(history);
+  });
+
+  it('returns the same history for unchanged items that exceed its limit', () => {
+    const items = buildNumberedItems('Item', MAX_HISTORY_ENTRY_COUNT + 5);
+    const history = buildHistory(items);
+
+    expect(mergeItemHistory(history, items)).toBe(history);
+  });
+
+  it('evicts the names that were removed first', () => {
+    const history = buildHistory(
+      buildItems('Old'),
+      buildNumberedItems('New', MAX_HISTORY_ENTRY_COUNT),
+      [],
+    );
+
+    expect(history.map((entry) => entry.name)).not.toContain('Old');
+  });
+});
+
+describe('suggestItemNames', () => {
+  const history = indexItemHistory(
+    buildHistory(
+      buildItems('Cherry tomatoes', 'Tomato purée', 'Bottom sheet', 'Tea'),
+      buildItems('Tea'),
+    ),
+  );
+
+  it('ranks a match at the start above a match at a later word', () => {
+    expect(suggestItemNames('tom', history, [])).toEqual(['Tomato purée', 'Cherry tomatoes']);
+  });
+
+  it('ignores case and accents', () => {
+    expect(suggestItemNames('PUREE', history, [])).toEqual(['Tomato purée']);
+  });
+
+  it('starts with the most used name for empty text', () => {
+    expect(suggestItemNames('', history, [])[0]).toBe('Tea');
+  });
+
+  it('omits a name that is still to buy', () => {
+    expect(suggestItemNames('te', history, buildItems('tea'))).toEqual([]);
+  });
+
+  it('offers a name that is already bought', () => {
+    expect(suggestItemNames('te', history, [buildListItem({ name: 'Tea', bought: true })])).toEqual(
+      ['Tea'],
+    );
+  });
+});

@@ -1,0 +1,86 @@
+/** Comma-separated product names by aisle id. Matching ignores case, accents and plural endings. */
+export const AISLE_KEYWORDS = {
+  produce: `
+    apple, apricot, artichoke, arugula, asparagus, aubergine, avocado, banana, basil, bean sprout,
+    beansprout, beet, beetroot, bell pepper, berry, blackberry, blackcurrant, blueberry, broad bean,
+    broccoli, butternut, cabbage, cantaloupe, carrot, cauliflower, celeriac, celery, chard, cherry,
+    chicory, chili, chilli, chive, cilantro, clementine, coconut, coriander, corn, corn on the cob,
+    courgette, cranberry, cress, cucumber, date, dill, eggplant, fennel, fig, flower, fruit, garlic,
+    garlic bulb, garlic clove, ginger, gooseberry, grape, grapefruit, green bean, herb, iceberg,
+    kale, kiwi, leek, lemon, lemongrass, lettuce, lime, lychee, mandarin, mangetout, mango, melon,
+    mint, mushroom, nectarine, okra, onion, orange, pak choi, papaya, parsley, parsnip, peach, pear,
+    pepper, pineapple, plantain, plum, pomegranate, potato, pumpkin, radish, raspberry, red onion,
+    red pepper, rhubarb, rocket, romaine, rosemary, runner bean, sage, salad, satsuma, scallion,
+    shallot, spinach, spring greens, spring onion, sprout, squash, strawberry, sugar snap, swede,
+    sweet potato, tangerine, tarragon, tenderstem, thyme, tomato, turnip, veg, vegetable,
+    watercress, watermelon, yam, zucchini`,
+  bakery: `
+    bagel, baguette, bap, bloomer, bread, bread roll, brioche, brownie, bun, cake, chapati,
+    ciabatta, croissant, crumpet, cupcake, donut, doughnut, eclair, flapjack, flatbread, focaccia,
+    loaf, loaves, mince pie, muffin, naan, pain au chocolat, pancake, panini, pita, pitta, roll,
+    scone, sourdough, tart, teacake, toast, tortilla, waffle, wrap`,
+  dairy: `
+    brie, butter, buttermilk, camembert, cheddar, cheese, cream, creme fraiche, custard, edam, egg,
+    emmental, feta, fromage frais, ghee, gorgonzola, gouda, gruyere, halloumi, kefir, lard,
+    manchego, margarine, mascarpone, milk, milkshake, mozzarella, paneer, parmesan, pecorino, quark,
+    red leicester, ricotta, semi skimmed, skyr, stilton, yoghurt, yogurt`,
+  meat: `
+    bacon, beef, brisket, burger, chicken, chicken breast, chicken thigh, chipolata, chop, clam,
+    cod, crab, drumstick, duck, fillet, fish, fish cake, fishcake, gammon, haddock, hake, hot dog,
+    kebab, kipper, lamb, lardon, liver, lobster, mackerel, meat, meatball, mince, mussel, oyster,
+    pancetta, plaice, pork, prawn, rib, salmon, sausage, scallop, sea bass, seafood, shrimp,
+    sirloin, squid, steak, trout, tuna steak, turkey, veal, venison`,
+  chilled: `
+    chorizo, coleslaw, dip, dumpling, falafel, fresh pasta, gnocchi, guacamole, ham, houmous,
+    hummus, pastrami, pastry, pasty, pate, pepperoni, pie, pizza dough, potato salad, prosciutto,
+    quiche, ravioli, ready meal, salami, sandwich, sausage roll, scotch egg, spring roll, sushi,
+    tempeh, tofu, tortellini, trifle, tzatziki`,
+  pantry: `
+    5 spice, anchovy, baked bean, baking powder, baking soda, balsamic, barley, basmati, bay leaf,
+    bay leaves, bean, bicarbonate of soda, black pepper, bouillon, bran flakes, breadcrumb, broth,
+    bulgur, caper, cardamom, cereal, chickpea, chilli flakes, chilli powder, chocolate chip,
+    chocolate spread, chopped tomato, chutney, cinnamon, clove, cocoa, coconut cream, coconut milk,
+    corn flakes, cornflakes, cornflour, couscous, crouton, cumin, curry, dressing, flour, fusilli,
+    garam masala, garlic powder, gelatine, gherkin, granola, gravy, harissa, honey, icing, jam,
+    jelly, ketchup, lasagne, lemon curd, lentil, linguine, macaroni, marmalade, marmite, marzipan,
+    mayo, mayonnaise, miso, mixed herbs, muesli, mustard, noodle, nutella, nutmeg, oat, oatmeal,
+    oil, olive, oregano, orzo, paprika, passata, pasta, paste, peanut butter, penne, peppercorn,
+    pesto, pickle, polenta, porridge, puree, quinoa, raisin, ramen, relish, rice, rigatoni, risotto,
+    saffron, salad cream, salsa, salt, sardine, sauce, seasoning, seed, semolina, soup, spaghetti,
+    spice, sprinkles, sriracha, stock, stock cube, stuffing, sugar, sultana, sweetcorn, sweetener,
+    syrup, taco, tagliatelle, tahini, treacle, tuna, turmeric, vanilla, vinegar, weetabix, yeast`,
+  snacks: `
+    almond, biscuit, breadstick, candy, cashew, cereal bar, chocolate, cookie, cracker, crisp,
+    digestive, easter egg, fudge, granola bar, gum, hazelnut, liquorice, lollipop, marshmallow,
+    nacho, nut, oatcake, peanut, pecan, pistachio, popcorn, pretzel, protein bar, rice cake,
+    shortbread, snack, sweet, toffee, tortilla chip, wafer, walnut`,
+  drinks: `
+    7 up, 7up, ale, beer, brandy, cava, champagne, chardonnay, cider, coffee, coffee bean, coke,
+    cola, cordial, decaf, drink, earl grey, espresso, gin, hot chocolate, juice, kombucha, lager,
+    lemonade, merlot, orange squash, pepsi, prosecco, rioja, rum, sauvignon, sherry, smoothie, soda,
+    stout, tea, tea bag, teabag, tonic, vodka, water, whiskey, whisky, wine`,
+  frozen: `
+    chip, edamame, fish finger, fries, gelato, hash brown, ice, ice cream, ice cube, lolly, nugget,
+    onion ring, pea, pizza, scampi, sorbet, yorkshire pudding`,
+  household: `
+    air freshener, baking paper, battery, bin bag, bin liner, bleach, bulb, candle, cleaner,
+    cling film, clingfilm, cloth, coffee filter, descaler, detergent, dish soap, dishwasher,
+    dishwasher salt, dishwasher tablet, disinfectant, duster, fabric conditioner, firelighter, foil,
+    freezer bag, kitchen roll, kitchen towel, laundry, light bulb, lightbulb, loo roll, match, mop,
+    napkin, paper towel, polish, rinse aid, rubber glove, sandwich bag, scourer, softener, sponge,
+    stain remover, tea towel, tissue, toilet paper, toilet roll, trash bag, washing powder,
+    washing up liquid, water filter`,
+  health: `
+    antihistamine, antiseptic, aspirin, bandage, body wash, bubble bath, conditioner, cotton bud,
+    cotton pad, cotton wool, cough syrup, deodorant, face cream, face wash, floss, hair gel,
+    hairspray, hand cream, hand wash, ibuprofen, lip balm, lotion, lozenge, makeup, mascara,
+    medicine, moisturiser, mouthwash, multivitamin, nail polish, omega, painkiller, paracetamol,
+    plaster, razor, sanitary, sanitiser, shampoo, shaving cream, shaving foam, shower gel, soap,
+    sun cream, suncream, sunscreen, tampon, toothbrush, toothpaste, vitamin`,
+  baby: `
+    baby food, baby lotion, baby milk, baby oil, baby shampoo, baby wipe, bib, diaper, dummy,
+    formula, nappy, nappy cream, rusk, teething gel, wet wipe, wipe`,
+  pets: `
+    bird seed, cat food, cat litter, cat treat, dog biscuit, dog chew, dog food, dog treat,
+    fish food, flea treatment, hay, kibble, litter, pet food, poo bag, puppy food, rabbit food`,
+} as const;

@@ -1,0 +1,38 @@
+import type { ListItem } from '../../api/types';
+import { AISLES, getItemAisle, OTHER_AISLE } from './aisles';
+import type { Aisle } from './aisles';
+
+export interface AisleGroup {
+  /** Undefined in a list that has no aisle headings. */
+  aisle: Aisle | undefined;
+  items: ListItem[];
+}
+
+export interface ItemGroups {
+  toBuy: AisleGroup[];
+  /** The most recently changed first, so that a wrong tick is at the top. */
+  bought: ListItem[];
+}
+
+// Members who add items offline can assign the same position; the id gives them one order.
+function compareByPosition(first: ListItem, second: ListItem): number {
+  return first.position - second.position || (first.id < second.id ? -1 : 1);
+}
+
+function compareByLatestChange(first: ListItem, second: ListItem): number {
+  if (first.updatedAt === second.updatedAt) return compareByPosition(first, second);
+  return first.updatedAt > second.updatedAt ? -1 : 1;
+}
+
+/** Splits a list's `items` into aisles to buy and bought items. Empty aisles are omitted. */
+export function groupItems(items: readonly ListItem[]): ItemGroups {
+  const openItems = items.filter((item) => !item.bought).sort(compareByPosition);
+  const hasAisles = items.some((item) => getItemAisle(item) !== OTHER_AISLE);
+  return {
+    toBuy: AISLES.map((aisle) => ({
+      aisle: hasAisles ? aisle : undefined,
+      items: openItems.filter((item) => getItemAisle(item) === aisle),
+    })).filter((group) => group.items.length > 0),
+    bought: items.filter((item) => item.bought).sort(compareByLatestChange),
+  };
+}
