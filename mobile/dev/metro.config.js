@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [
+  path.resolve(__dirname, '..'),
+  path.resolve(__dirname, '../../node_modules'),
+];
+
+module.exports = config;

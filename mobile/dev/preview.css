@@ -1,0 +1,9 @@
+/* A phone draws neither a focus outline nor a permanent scrollbar. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}

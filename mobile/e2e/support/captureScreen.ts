@@ -1,0 +1,36 @@
+import { expect, test, type Page } from '@playwright/test';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { findAccessibilityViolations } from './accessibility';
+
+const MAX_ATTEMPT_COUNT = 6;
+
+/** Repeats a screenshot until two in a row are equal, which waits out script-driven animations. */
+async function takeStableScreenshot(page: Page) {
+  let previousImage = await page.screenshot({ animations: 'disabled' });
+  for (let attempt = 1; attempt < MAX_ATTEMPT_COUNT; attempt++) {
+    const image = await page.screenshot({ animations: 'disabled' });
+    if (image.equals(previousImage)) break;
+    previousImage = image;
+  }
+  return previousImage;
+}
+
+/** Saves `screenshots/<width>/<name>-<theme>.png` in both themes and checks each with axe. */
+export async function captureScreen(page: Page, name: string) {
+  const { width } = page.viewportSize()!;
+  const outputDirectory = path.join('screenshots', String(width));
+  await mkdir(outputDirectory, { recursive: true });
+
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await writeFile(
+      path.join(outputDirectory, `${name}-${colorScheme}.png`),
+      await takeStableScreenshot(page),
+    );
+    if (test.info().project.name === 'screens-390') {
+      expect.soft(await findAccessibilityViolations(page), `${name}-${colorScheme}`).toEqual([]);
+    }
+  }
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../theme';
+import { FieldError } from './FieldError';
+import { Icon, type IconName } from './Icon';
+import { TextInput, type TextInputProps } from './TextInput';
+
+export interface CardTextFieldProps extends Omit<TextInputProps, 'style'> {
+  error?: string;
+  icon?: IconName;
+}
+
+/** An input that is a row of a RowGroup. Its label is the default placeholder. */
+export function CardTextField({ error, icon, ...inputProps }: CardTextFieldProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        {icon && <Icon name={icon} />}
+        <TextInput
+          placeholder={inputProps.label}
+          {...inputProps}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+        />
+      </View>
+      <FieldError message={error} style={styles.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.row },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  input: { flex: 1, minWidth: 0, minHeight: sizes.row, paddingHorizontal: 0 },
+  multilineInput: {
+    minHeight: 2 * sizes.row,
+    paddingVertical: spacing.row,
+    textAlignVertical: 'top',
+  },
+  error: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,35 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+
+interface State {
+  hasError: boolean;
+}
+
+export class ErrorBoundary extends Component<PropsWithChildren, State> {
+  state: State = { hasError: false };
+
+  static getDerivedStateFromError(): State {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <Screen>
+        <EmptyState
+          icon="warning"
+          tone="warning"
+          title="Something went wrong"
+          message="Everything you saved is still here."
+          action={{
+            label: 'Try again',
+            icon: 'refresh',
+            onPress: () => this.setState({ hasError: false }),
+          }}
+        />
+      </Screen>
+    );
+  }
+}

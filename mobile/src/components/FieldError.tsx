@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { spacing } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  message: string | undefined;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function FieldError({ message, style }: Props): ReactNode {
+  if (!message) return null;
+  return (
+    <View role="alert" aria-live="polite" style={[styles.container, style]}>
+      <Icon name="alert-circle" size={16} tone="error" />
+      <Text variant="secondary" weight="medium" tone="error" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', gap: spacing.xs + 2 },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Member } from '../api/types';
+import { FORMER_MEMBER_COLOUR, spacing } from '../theme';
+import { Avatar } from './Avatar';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const AVATAR_SIZE = 38;
+
+interface Props {
+  member?: Member;
+  label: string;
+  role: 'checkbox' | 'radio';
+  columnCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** One cell of a MemberPicker. */
+export function MemberOption({
+  member,
+  label,
+  role,
+  columnCount,
+  isSelected,
+  onPress,
+}: Props): ReactNode {
+  const ringColour = isSelected ? (member?.colour ?? FORMER_MEMBER_COLOUR) : 'transparent';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.option, { width: `${100 / columnCount}%` }]}
+    >
+      <View style={[styles.ring, { borderColor: ringColour }]}>
+        <Avatar member={member} size={AVATAR_SIZE} />
+      </View>
+      <View style={styles.caption}>
+        {isSelected && <Icon name="checkmark-circle" size={13} tone="accent" />}
+        <Text
+          variant="caption"
+          weight={isSelected ? 'semibold' : 'regular'}
+          tone={isSelected ? 'text' : 'secondary'}
+          numberOfLines={1}
+          isInGrid
+          style={styles.name}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: 2 },
+  ring: { padding: 2, borderWidth: 2, borderRadius: AVATAR_SIZE },
+  caption: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,107 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing, usePalette } from '../theme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+export const SHEET_ANIMATION_MS = 220;
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  closeLabel?: 'Done' | 'Cancel';
+  /** Leaves vertical drags to the content, for a wheel picker. */
+  isDragDisabled?: boolean;
+}
+
+/** The visible part of a Sheet. */
+export function SheetPanel({
+  title,
+  isOpen,
+  onClose,
+  closeLabel = 'Done',
+  isDragDisabled,
+  children,
+}: SheetProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  // The index runs from -1 (closed) to 0 (open).
+  const animatedIndex = useSharedValue(-1);
+  const backdropOpacity = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.expand();
+    else sheetRef.current?.close();
+  }, [isOpen]);
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }, backdropOpacity]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION_CONFIG}
+        backgroundComponent={null}
+        handleComponent={null}
+        enablePanDownToClose
+        enableOverDrag={false}
+        enableContentPanningGesture={!isDragDisabled}
+        topInset={insets.top + spacing.xl}
+        onClose={isOpen ? onClose : undefined}
+        style={[styles.sheet, { backgroundColor: palette.background }]}
+      >
+        <BottomSheetScrollView
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <View style={[styles.handle, { backgroundColor: palette.switchTrack }]} />
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <Button label={closeLabel} variant="text" isCompact onPress={onClose} />
+          </View>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  closing: { pointerEvents: 'none' },
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    overflow: 'hidden',
+  },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  handle: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3 },
+  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  title: { flex: 1, paddingLeft: spacing.xs },
+});

@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRequiredContext } from '../hooks/useRequiredContext';
+import { spacing } from '../theme';
+import { Toast } from './Toast';
+import { ToastQueueContext } from './ToastProvider';
+
+const MAX_VISIBLE_TOAST_COUNT = 2;
+// Clears the tab bar or a BottomBar.
+const BOTTOM_OFFSET = 80;
+
+export function ToastHost(): ReactNode {
+  const { toasts, dismissToast } = useRequiredContext(ToastQueueContext, 'ToastProvider');
+  const { bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  if (!isFocused || toasts.length === 0) return null;
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[styles.host, { bottom: bottom + BOTTOM_OFFSET }]}
+    >
+      {toasts.slice(-MAX_VISIBLE_TOAST_COUNT).map((toast) => (
+        <Toast key={toast.message} toast={toast} onDismiss={dismissToast} />
+      ))}
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: spacing.lg, right: spacing.lg, gap: spacing.sm },
+});

@@ -1,0 +1,20 @@
+import { createContext } from 'react';
+
+import type { Member } from '../api/types';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface ToastOptions {
+  message: string;
+  tone?: 'error';
+  /** Shown as an avatar before the message. */
+  member?: Member;
+  action?: { label: string; onPress: () => void };
+}
+
+type ShowToast = (options: ToastOptions) => void;
+
+export const ShowToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  return useRequiredContext(ShowToastContext, 'ToastProvider');
+}

@@ -1,0 +1,85 @@
+import type { Day } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+
+export interface LocaleSettings {
+  languageTag: string;
+  timeZone: string;
+  uses24HourClock: boolean;
+  /** 0 is Sunday, as in date-fns. */
+  weekStartsOn: Day;
+  currencyCode: string;
+}
+
+/** English text in the device's date order, clock and currency. Dates are in the device's zone. */
+export interface Formats {
+  weekStartsOn: Day;
+  isMonthFirst: boolean;
+  /** "16:30" or "4:30 pm" */
+  formatTime(date: Date): string;
+  /** "16:00" or "4pm", for grid cells */
+  formatCompactTime(date: Date): string;
+  /** "14 Jan" */
+  formatDayMonth(date: Date): string;
+  /** "14 January" */
+  formatLongDayMonth(date: Date): string;
+  /** "14 January 2027" */
+  formatFullDate(date: Date): string;
+  /** "Thursday 14 January" */
+  formatLongDate(date: Date): string;
+  /** "Thu 14 Jan", with the year if it is not the year of `today` */
+  formatShortDate(date: Date, today: Date): string;
+  /** "Yesterday", "Today", "Tomorrow" or the short date */
+  formatRelativeDate(date: Date, today: Date): string;
+  /** "£35" or "£12.50" */
+  formatMoney(amount: number): string;
+}
+
+const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+function isMonthBeforeDay(languageTag: string): boolean {
+  const text = new Date(2000, 10, 25).toLocaleDateString(languageTag);
+  return text.indexOf('11') < text.indexOf('25');
+}
+
+export function createFormats(settings: LocaleSettings): Formats {
+  const isMonthFirst = isMonthBeforeDay(settings.languageTag);
+  const dayMonthPattern = isMonthFirst ? 'MMM d' : 'd MMM';
+  const longDayMonthPattern = isMonthFirst ? 'MMMM d' : 'd MMMM';
+  const yearPattern = isMonthFirst ? ', y' : ' y';
+
+  function formatTime(date: Date): string {
+    return format(date, settings.uses24HourClock ? 'H:mm' : 'h:mm aaa');
+  }
+
+  function formatCompactTime(date: Date): string {
+    if (settings.uses24HourClock) return formatTime(date);
+    return format(date, date.getMinutes() === 0 ? 'haaa' : 'h:mmaaaaa');
+  }
+
+  function formatShortDate(date: Date, today: Date): string {
+    const isCurrentYear = date.getFullYear() === today.getFullYear();
+    return format(date, `EEE ${dayMonthPattern}${isCurrentYear ? '' : yearPattern}`);
+  }
+
+  return {
+    weekStartsOn: settings.weekStartsOn,
+    isMonthFirst,
+    formatTime,
+    formatCompactTime,
+    formatShortDate,
+    formatDayMonth: (date) => format(date, dayMonthPattern),
+    formatLongDayMonth: (date) => format(date, longDayMonthPattern),
+    formatFullDate: (date) => format(date, `${longDayMonthPattern}${yearPattern}`),
+    formatLongDate: (date) => format(date, `EEEE ${longDayMonthPattern}`),
+    formatRelativeDate: (date, today) =>
+      RELATIVE_DAY_NAMES[differenceInCalendarDays(date, today)] ?? formatShortDate(date, today),
+    formatMoney: (amount) =>
+      amount.toLocaleString(settings.languageTag, {
+        style: 'currency',
+        currency: settings.currencyCode,
+        minimumFractionDigits: Number.isInteger(amount) ? 0 : 2,
+        maximumFractionDigits: 2,
+      }),
+  };
+}

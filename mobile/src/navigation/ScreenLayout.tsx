@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
+
+import { ConfirmProvider } from '../components/ConfirmProvider';
+import { ToastHost } from '../components/ToastHost';
+import { AreaContext } from '../theme';
+import { AREA_BY_ROUTE } from './routeAreas';
+import type { RootStackParamList } from './types';
+
+interface Props extends PropsWithChildren {
+  route: { name: keyof RootStackParamList };
+}
+
+/** Gives each screen its own gesture root and overlays, because a native modal covers those of the root. */
+export function ScreenLayout({ route, children }: Props): ReactNode {
+  return (
+    <AreaContext value={AREA_BY_ROUTE[route.name]}>
+      <GestureHandlerRootView>
+        <Portal.Host>
+          <ConfirmProvider>{children}</ConfirmProvider>
+        </Portal.Host>
+        <ToastHost />
+      </GestureHandlerRootView>
+    </AreaContext>
+  );
+}

@@ -1,0 +1,91 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { Icon } from '../components/Icon';
+import { useNotifications } from '../hooks/useNotifications';
+import { useOverdueTaskCount } from '../hooks/useOverdueTaskCount';
+import { usePurchaseRecovery } from '../hooks/usePurchaseRecovery';
+import { useSyncNotices } from '../hooks/useSyncNotices';
+import { BirthdaysScreen } from '../screens/birthdays/BirthdaysScreen';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { FamilyScreen } from '../screens/family/FamilyScreen';
+import { ListsScreen } from '../screens/lists/ListsScreen';
+import { TasksScreen } from '../screens/tasks/TasksScreen';
+import { AreaContext, fontFamilies, textStyles, usePalette } from '../theme';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_BAR_HEIGHT = 54;
+const TABS = {
+  Calendar: { area: 'calendar', icon: 'calendar' },
+  Tasks: { area: 'tasks', icon: 'checkmark-circle' },
+  Lists: { area: 'lists', icon: 'cart' },
+  Birthdays: { area: 'birthdays', icon: 'gift' },
+  Family: { area: 'family', icon: 'people' },
+} as const;
+
+export function TabNavigator(): ReactNode {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const overdueTaskCount = useOverdueTaskCount();
+  useSyncNotices();
+  useNotifications();
+  usePurchaseRecovery();
+
+  function getTabOptions(name: keyof TabParamList): BottomTabNavigationOptions {
+    const { area, icon } = TABS[name];
+    return {
+      headerShown: false,
+      tabBarActiveTintColor: palette[area],
+      tabBarInactiveTintColor: palette.secondary,
+      tabBarAllowFontScaling: false,
+      tabBarLabelPosition: 'below-icon',
+      tabBarLabelStyle: {
+        ...textStyles.chip,
+        fontFamily: fontFamilies.medium,
+        fontWeight: 'normal',
+      },
+      tabBarBadgeStyle: {
+        fontFamily: fontFamilies.semibold,
+        fontSize: textStyles.chip.fontSize,
+        color: palette.onAccent,
+      },
+      tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, elevation: 0 },
+      tabBarIcon: ({ focused, color }) => (
+        <Icon name={focused ? icon : `${icon}-outline`} size={24} colour={color} />
+      ),
+    };
+  }
+
+  const overdueOptions = {
+    tabBarBadge: overdueTaskCount,
+    tabBarAccessibilityLabel: `Tasks, ${overdueTaskCount} overdue`,
+  };
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => getTabOptions(route.name)}
+      screenLayout={({ route, children }) => (
+        <AreaContext value={TABS[route.name].area}>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </AreaContext>
+      )}
+    >
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen
+        name="Tasks"
+        component={TasksScreen}
+        options={overdueTaskCount > 0 ? overdueOptions : {}}
+      />
+      <Tab.Screen name="Lists" component={ListsScreen} />
+      <Tab.Screen name="Birthdays" component={BirthdaysScreen} />
+      <Tab.Screen name="Family" component={FamilyScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Area } from '../theme';
+import type { RootStackParamList } from './types';
+
+export const AREA_BY_ROUTE: Record<keyof RootStackParamList, Area> = {
+  SignIn: 'calendar',
+  FamilySetup: 'calendar',
+  FamilyLoading: 'calendar',
+  Tabs: 'calendar',
+  Search: 'calendar',
+  EventEditor: 'calendar',
+  TaskEditor: 'tasks',
+  ListDetail: 'lists',
+  ListEditor: 'lists',
+  ItemEditor: 'lists',
+  ShoppingMode: 'lists',
+  BirthdayDetail: 'birthdays',
+  BirthdayEditor: 'birthdays',
+  GiftIdeaEditor: 'birthdays',
+  BirthdayImport: 'birthdays',
+  MemberDetail: 'family',
+  ChildEditor: 'family',
+  FamilySettings: 'family',
+  Subscription: 'family',
+  Settings: 'family',
+  Activity: 'family',
+  CalendarSources: 'calendar',
+  EventImport: 'calendar',
+  FeedEditor: 'calendar',
+  FeedEvent: 'calendar',
+};
