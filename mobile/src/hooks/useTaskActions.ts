@@ -1,0 +1,45 @@
+import { selectionAsync } from 'expo-haptics';
+import { useMemo } from 'react';
+
+import type { Task } from '../api/types';
+import { planTaskSkip, planTaskToggle } from '../lib/tasks/planTaskActions';
+import { useConfirm } from './useConfirm';
+import { useSaveEdits } from './useSaveEdits';
+
+/** Each action resolves to whether its edit was stored. */
+export interface TaskActions {
+  toggleTask: (task: Task) => Promise<boolean>;
+  skipTask: (task: Task) => Promise<boolean>;
+  assignTask: (task: Task, assigneeId: string) => Promise<boolean>;
+  /** Asks for confirmation first. */
+  deleteTask: (task: Task) => Promise<boolean>;
+}
+
+/** The result is stable, so memoised rows can use it. */
+export function useTaskActions(): TaskActions {
+  const saveEdits = useSaveEdits();
+  const requestConfirmation = useConfirm();
+
+  return useMemo(
+    () => ({
+      toggleTask: (task) => {
+        void selectionAsync();
+        return saveEdits(planTaskToggle(task, new Date()));
+      },
+      skipTask: (task) => saveEdits(planTaskSkip(task, new Date())),
+      assignTask: ({ id }, assigneeId) =>
+        saveEdits([{ action: 'update', recordType: 'tasks', id, fields: { assigneeId } }]),
+      deleteTask: async ({ id, title, status, repeat }) => {
+        const stopsRepeat = status === 'open' && repeat !== 'none';
+        const isConfirmed = await requestConfirmation({
+          title: 'Delete this task?',
+          message: `“${title}” will be removed for everyone${stopsRepeat ? ' and stop repeating' : ''}.`,
+          confirmLabel: 'Delete',
+          isDestructive: true,
+        });
+        return isConfirmed && saveEdits([{ action: 'delete', recordType: 'tasks', id }]);
+      },
+    }),
+    [saveEdits, requestConfirmation],
+  );
+}

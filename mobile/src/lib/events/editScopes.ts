@@ -1,0 +1,56 @@
+import type { CalendarEvent } from '../../api/types';
+import type { EpochDay } from '../calendar/epochDays';
+import { getStartDay } from './eventDraft';
+import type { EventDraft } from './eventDraft';
+import { getFirstRepeatDay } from './repeatRule';
+
+export type EditScope = 'single' | 'following' | 'all';
+
+/** An occurrence, and the part of its series that an edit applies to. */
+export interface EditTarget {
+  event: CalendarEvent;
+  /** The date of the occurrence in the event's zone. */
+  occurrenceDay: EpochDay;
+  scope: EditScope;
+  /** Every event that the user can see. */
+  events: readonly CalendarEvent[];
+}
+
+/** Returns the scopes to which `changes` can apply. Pass no `changes` for a deletion. */
+export function listEditScopes(event: CalendarEvent, changes?: Partial<EventDraft>): EditScope[] {
+  if (event.repeat === 'none') return ['single'];
+  if (changes && Object.keys(changes).every((name) => name === 'repeatUntil')) return ['all'];
+  if (changes && ('rule' in changes || 'repeatUntil' in changes)) return ['following', 'all'];
+  return ['single', 'following', 'all'];
+}
+
+/** Returns whether the edit covers every occurrence of the record `event`. */
+export function coversWholeEvent({ event, occurrenceDay, scope }: EditTarget): boolean {
+  if (event.repeat === 'none' || scope === 'all') return true;
+  return scope === 'following' && occurrenceDay <= getFirstRepeatDay(event, getStartDay(event));
+}
+
+/**
+ * Returns the other records within the scope: occurrences that were edited alone and parts that
+ * were split off.
+ */
+export function listLinkedEvents(target: EditTarget): CalendarEvent[] {
+  const { event, occurrenceDay, scope, events } = target;
+  if (event.repeat === 'none' || scope === 'single') return [];
+
+  function findRoot(child: CalendarEvent): CalendarEvent {
+    const parent = events.find(({ id }) => id === child.seriesId);
+    return parent ? findRoot(parent) : child;
+  }
+  const splitEvents = events.filter(({ seriesId }) => seriesId !== null);
+  function listWithDescendants(parent: CalendarEvent): CalendarEvent[] {
+    const children = splitEvents.filter(({ seriesId }) => seriesId === parent.id);
+    return [parent, ...children.flatMap(listWithDescendants)];
+  }
+
+  return listWithDescendants(findRoot(event)).filter(
+    (linked) =>
+      linked.id !== event.id &&
+      (scope === 'all' || (linked.id !== event.seriesId && getStartDay(linked) >= occurrenceDay)),
+  );
+}

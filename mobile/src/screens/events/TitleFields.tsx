@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { FormTextField } from '../../components/FormTextField';
+import { RowGroup } from '../../components/RowGroup';
+import type { EventDraft } from '../../lib/events/eventDraft';
+import { MAX_LENGTHS } from '../../lib/text/textLimits';
+import { TitleSuggestions } from './TitleSuggestions';
+
+export function TitleFields({ isBlankEvent }: { isBlankEvent: boolean }): ReactNode {
+  const { control } = useFormContext<EventDraft>();
+  const [offersSuggestions, setOffersSuggestions] = useState(isBlankEvent);
+
+  return (
+    <RowGroup>
+      <View>
+        <FormTextField
+          control={control}
+          name="title"
+          label="Title"
+          variant="title"
+          autoFocus={isBlankEvent}
+          autoCapitalize="sentences"
+          returnKeyType="done"
+          requiredMessage="Give the event a title."
+          maxLength={MAX_LENGTHS.Event.title}
+        />
+        {offersSuggestions && <TitleSuggestions onApply={() => setOffersSuggestions(false)} />}
+      </View>
+      <FormTextField
+        control={control}
+        name="location"
+        label="Location"
+        icon="location-outline"
+        autoCapitalize="words"
+        textContentType="location"
+        returnKeyType="done"
+        maxLength={MAX_LENGTHS.Event.location}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,175 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { createSyncedEngine } from '../../../../test/createSyncedEngine';
+import type { FamilyData } from '../../../../test/createTestEngine';
+import { buildEvent, buildMember, buildUser, USER_ID } from '../../../../test/records';
+import { pickDateTime, renderApp } from '../../../../test/renderApp';
+import type { CalendarEvent } from '../../../api/types';
+import { EventEditorScreen } from '../EventEditorScreen';
+
+const tom = buildMember({ displayName: 'Tom' });
+const ivy = buildMember({ displayName: 'Ivy', isChild: true });
+const members = [buildMember({ id: USER_ID, displayName: 'Noor' }), tom, ivy];
+const start = new Date(2027, 0, 14, 16).toISOString();
+const piano = buildEvent({ title: 'Piano', start, ownerId: tom.id, location: 'Music school' });
+
+async function renderEditor(params: object, data: FamilyData) {
+  const { engine, receiveSyncPage } = await createSyncedEngine({ members, ...data });
+  await renderApp({ screens: { EventEditor: EventEditorScreen }, params, engine });
+  return { getEvents: () => engine.getRecords('events'), receiveSyncPage };
+}
+
+function renderNewEvent(data: FamilyData = {}) {
+  return renderEditor({ mode: 'create', start }, data);
+}
+
+function renderExistingEvent(event: CalendarEvent) {
+  return renderEditor({ mode: 'edit', eventId: event.id }, { events: [event] });
+}
+
+function pressControl(name: string | RegExp, role = 'button') {
+  return fireEventAsync.press(screen.getByRole(role, { name }));
+}
+
+function enterText(label: string, text: string) {
+  return fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
+
+describe('a new event', () => {
+  it('takes the default visibility and reminder of the user', async () => {
+    const user = buildUser({ defaultVisibility: 'personal', defaultReminderOffset: 15 });
+    const { getEvents } = await renderNewEvent({ user });
+    await enterText('Title', 'Yoga');
+
+    await pressControl('Save');
+
+    expect(getEvents()).toMatchObject([
+      { title: 'Yoga', start, visibility: 'personal', reminderOffsets: [15] },
+    ]);
+  });
+
+  it.each([
+    ['  ', 'Give the event a title.'],
+    ['x'.repeat(81), 'Use at most 80 characters (now 81).'],
+  ])('keeps the invalid title "%s" and explains it', async (title, message) => {
+    await renderNewEvent();
+    await enterText('Title', title);
+
+    await pressControl('Save');
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveProp('value', title);
+  });
+
+  it('can belong to a child', async () => {
+    const { getEvents } = await renderNewEvent();
+    await enterText('Title', 'Swim');
+    await pressControl(/^Belongs to/);
+    await pressControl('Ivy', 'radio');
+
+    await pressControl('Save');
+
+    expect(getEvents()).toMatchObject([{ ownerId: ivy.id }]);
+  });
+
+  it('warns, without blocking, when a participant is busy', async () => {
+    await renderNewEvent({ events: [piano] });
+
+    await pressControl('Tom', 'checkbox');
+
+    expect(screen.getByText('Tom is at Piano until 17:00')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  });
+
+  it('is filled in from an earlier event with one tap', async () => {
+    await renderNewEvent({ events: [piano] });
+    await enterText('Title', 'pi');
+
+    await pressControl('Fill in from Piano');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Piano');
+    expect(screen.getByLabelText('Location')).toHaveDisplayValue('Music school');
+  });
+
+  it('asks before a changed time is discarded', async () => {
+    await renderNewEvent();
+    await pickDateTime('Start time', new Date(2027, 0, 14, 18));
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('an existing event', () => {
+  it('keeps the draft when a sync changes the event', async () => {
+    const { getEvents, receiveSyncPage } = await renderExistingEvent(piano);
+    await enterText('Title', 'Violin');
+
+    await receiveSyncPage({ events: [{ ...piano, title: 'Cello', location: 'Hall' }] });
+
+    expect(getEvents()).toMatchObject([{ title: 'Cello' }]);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Violin');
+    expect(screen.getByLabelText('Location')).toHaveDisplayValue('Music school');
+  });
+
+  it('does not revert a field that another member changed meanwhile', async () => {
+    const { getEvents, receiveSyncPage } = await renderExistingEvent(piano);
+    await enterText('Title', 'Violin');
+    await receiveSyncPage({ events: [{ ...piano, location: 'Hall' }] });
+
+    await pressControl('Save');
+
+    expect(getEvents()).toMatchObject([{ title: 'Violin', location: 'Hall' }]);
+  });
+
+  it('saves the typed text as a new event after another member deleted it', async () => {
+    const { getEvents, receiveSyncPage } = await renderExistingEvent(piano);
+    await enterText('Note', 'Bring the book');
+    await receiveSyncPage({ removed: [{ recordType: 'events', id: piano.id }] });
+
+    await pressControl('Save');
+
+    expect(getEvents()).toMatchObject([
+      { title: 'Piano', note: 'Bring the book', ownerId: USER_ID },
+    ]);
+  });
+
+  it('offers no visibility control to a member who is not the owner', async () => {
+    await renderExistingEvent(piano);
+
+    expect(screen.getByText('Shared by Tom')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Personal' })).toBeNull();
+  });
+
+  it('allows at most five reminders', async () => {
+    await renderExistingEvent({ ...piano, reminderOffsets: [0, 5, 10, 15, 30] });
+
+    await pressControl(/^Remind/);
+
+    expect(screen.getByRole('checkbox', { name: '1 day before' })).toBeDisabled();
+  });
+
+  it('is duplicated as an event of the user', async () => {
+    const { getEvents } = await renderExistingEvent(piano);
+    await pressControl('Duplicate');
+
+    await pressControl('Save');
+
+    expect(getEvents().filter(({ id }) => id !== piano.id)).toMatchObject([
+      { title: 'Piano', start, ownerId: USER_ID },
+    ]);
+  });
+
+  it.each([
+    ['Delete', 0],
+    ['Cancel', 1],
+  ])('after "%s" in the delete confirmation, %i events remain', async (answer, expectedCount) => {
+    const { getEvents } = await renderExistingEvent(piano);
+    await pressControl('Delete event');
+
+    await pressControl(answer);
+
+    expect(getEvents()).toHaveLength(expectedCount);
+  });
+});

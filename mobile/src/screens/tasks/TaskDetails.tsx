@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Task } from '../../api/types';
+import { Icon } from '../../components/Icon';
+import { PendingBadge } from '../../components/PendingBadge';
+import { Text } from '../../components/Text';
+import type { TaskDescription } from '../../lib/tasks/describeTask';
+import { spacing } from '../../theme';
+
+const URGENCY_TONES = { overdue: 'error', today: 'accent', none: 'secondary' } as const;
+const ICON_SIZE = 13;
+
+interface Props {
+  task: Task;
+  description: TaskDescription;
+}
+
+/** The second line of a TaskRow. */
+export function TaskDetails({ task, description }: Props): ReactNode {
+  const { statusText, urgency, nextTurnText } = description;
+  const isOpen = task.status === 'open';
+  return (
+    <View style={styles.line}>
+      {urgency === 'overdue' && <Icon name="alert-circle" size={ICON_SIZE} tone="error" />}
+      <Text variant="secondary" tone={URGENCY_TONES[urgency]} style={styles.text}>
+        {statusText}
+      </Text>
+      {isOpen && task.reminderAt !== null && <Icon name="notifications" size={ICON_SIZE} />}
+      {isOpen && task.note !== '' && <Icon name="document-text-outline" size={ICON_SIZE} />}
+      {isOpen && task.repeat !== 'none' && (
+        <View style={styles.repeat}>
+          <Icon name="repeat" size={ICON_SIZE + 2} />
+          {nextTurnText && (
+            <Text variant="secondary" numberOfLines={1} style={styles.text}>
+              {nextTurnText}
+            </Text>
+          )}
+        </View>
+      )}
+      <View style={styles.badge}>
+        <PendingBadge recordType="tasks" id={task.id} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  text: { flexShrink: 1 },
+  repeat: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // The badge is taller than the text, and the row must not grow when it appears.
+  badge: { marginBottom: -spacing.xs },
+});

@@ -1,0 +1,150 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
+
+import { createSyncedEngine } from '../../../../test/createSyncedEngine';
+import type { FamilyData } from '../../../../test/createTestEngine';
+import { buildFamily, buildMember, buildTask, USER_ID } from '../../../../test/records';
+import { renderApp } from '../../../../test/renderApp';
+import { TaskEditorScreen } from '../TaskEditorScreen';
+import { TasksScreen } from '../TasksScreen';
+
+const tom = buildMember({ displayName: 'Tom' });
+const ivy = buildMember({ displayName: 'Ivy', isChild: true });
+const members = [buildMember({ id: USER_ID, displayName: 'Noor' }), tom, ivy];
+
+function getEndOfDay(dayOffset: number) {
+  return endOfDay(addDays(new Date(), dayOffset)).toISOString();
+}
+
+const bins = buildTask({
+  title: 'Bins',
+  assigneeId: tom.id,
+  dueAt: getEndOfDay(-1),
+  hasDueTime: false,
+  timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  repeat: 'weekly',
+  rotationIds: [tom.id, ivy.id],
+});
+
+async function renderTasks(data: FamilyData = { tasks: [bins] }) {
+  const { engine, receiveSyncPage } = await createSyncedEngine({ members, ...data });
+  await renderApp({ screens: { Tabs: TasksScreen, TaskEditor: TaskEditorScreen }, engine });
+  const getOpenTasks = () => engine.getRecords('tasks').filter(({ status }) => status === 'open');
+  return { engine, getOpenTasks, receiveSyncPage };
+}
+
+function pressControl(name: string | RegExp, role = 'button') {
+  return fireEventAsync.press(screen.getByRole(role, { name }));
+}
+
+describe('Tasks', () => {
+  it('describes a row with its status, assignee and rotation', async () => {
+    await renderTasks();
+
+    const name = 'Bins, Overdue · yesterday, for Tom, Every week, Ivy is next';
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('creates one successor when a task is checked, unchecked and checked again', async () => {
+    const { getOpenTasks } = await renderTasks();
+    await pressControl('Overdue · 1', 'radio');
+    await pressControl('Bins', 'checkbox');
+    await pressControl('Bins', 'checkbox');
+
+    await pressControl('Bins', 'checkbox');
+
+    expect(getOpenTasks()).toMatchObject([{ assigneeId: ivy.id, dueAt: getEndOfDay(6) }]);
+  });
+
+  it('skips a missed task to its next date', async () => {
+    const { getOpenTasks } = await renderTasks();
+
+    await pressControl('Skip Bins');
+
+    expect(getOpenTasks()).toMatchObject([{ id: bins.id, dueAt: getEndOfDay(6) }]);
+  });
+
+  it('assigns an unassigned task', async () => {
+    const { getOpenTasks } = await renderTasks({ tasks: [{ ...bins, assigneeId: null }] });
+    await pressControl('Assign Bins');
+
+    await pressControl('Ivy', 'radio');
+
+    expect(getOpenTasks()).toMatchObject([{ assigneeId: ivy.id }]);
+  });
+
+  it('explains an empty filter', async () => {
+    await renderTasks();
+
+    await pressControl('Done', 'radio');
+
+    expect(screen.getByText('Nothing done yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Task Editor', () => {
+  it('starts a repeating task today and rotates it among the chosen members', async () => {
+    const { getOpenTasks } = await renderTasks({});
+    await pressControl('New task');
+    await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Dishes');
+    await pressControl('Repeat, Never');
+    await pressControl('Every day', 'radio');
+    await pressControl('Take turns', 'switch');
+    await pressControl('Ivy', 'checkbox');
+
+    await pressControl('Save');
+
+    expect(getOpenTasks()).toMatchObject([
+      { dueAt: getEndOfDay(0), repeat: 'daily', rotationIds: [USER_ID, ivy.id] },
+    ]);
+  });
+
+  it('stores the typed text before it completes the task', async () => {
+    const { engine } = await renderTasks();
+    await pressControl(/^Bins,/);
+    await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Recycling');
+
+    await pressControl('Mark as done');
+
+    expect(engine.getRecords('tasks').map(({ title }) => title)).toEqual([
+      'Recycling',
+      'Recycling',
+    ]);
+  });
+
+  it('saves the typed text as a new task after another member deleted it', async () => {
+    const { getOpenTasks, receiveSyncPage } = await renderTasks();
+    await pressControl(/^Bins,/);
+    await fireEventAsync.changeText(screen.getByLabelText('Note'), 'Glass too');
+    await receiveSyncPage({ removed: [{ recordType: 'tasks', id: bins.id }] });
+
+    await pressControl('Save');
+
+    expect(getOpenTasks()).toMatchObject([{ title: 'Bins', note: 'Glass too' }]);
+  });
+
+  it('offers no Delete to a member who is neither the creator nor the family owner', async () => {
+    await renderTasks({
+      family: buildFamily({ ownerId: tom.id }),
+      tasks: [{ ...bins, creatorId: tom.id }],
+    });
+
+    await pressControl(/^Bins,/);
+
+    expect(screen.getByRole('button', { name: 'Remind Tom' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete task' })).toBeNull();
+  });
+
+  it.each([
+    ['the user', USER_ID],
+    ['a child', ivy.id],
+  ])('offers no reminder to %s', async (_name, assigneeId) => {
+    await renderTasks({ tasks: [{ ...bins, assigneeId }] });
+
+    await pressControl(/^Bins,/);
+
+    expect(screen.getByRole('button', { name: 'Delete task' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Remind / })).toBeNull();
+  });
+});
