@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { CalendarFileService } from '../../src/services/calendarFiles';
+
+const FEED_KEY_PREFIX = 'dev.feedCopy.';
+
+export const browserCalendarFiles: CalendarFileService = {
+  pickFile: () =>
+    new Promise((resolve) => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.addEventListener('change', () => {
+        const file = input.files?.[0];
+        resolve(
+          file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null,
+        );
+      });
+      input.addEventListener('cancel', () => resolve(null));
+      input.click();
+    }),
+  async listFeedCopyIds() {
+    const keys = await AsyncStorage.getAllKeys();
+    return keys
+      .filter((key) => key.startsWith(FEED_KEY_PREFIX))
+      .map((key) => key.slice(FEED_KEY_PREFIX.length));
+  },
+  readFeedCopy: (feedId) => AsyncStorage.getItem(FEED_KEY_PREFIX + feedId),
+  writeFeedCopy: (feedId, content) => AsyncStorage.setItem(FEED_KEY_PREFIX + feedId, content),
+  deleteFeedCopy: (feedId) => AsyncStorage.removeItem(FEED_KEY_PREFIX + feedId),
+};

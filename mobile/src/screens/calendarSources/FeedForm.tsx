@@ -1,0 +1,157 @@
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import type { CalendarFeed } from '../../api/types';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ColourPicker } from '../../components/ColourPicker';
+import { EditorScreen } from '../../components/EditorScreen';
+import { FormTextField } from '../../components/FormTextField';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useMembers } from '../../hooks/useFamily';
+import { useRecords } from '../../hooks/useRecords';
+import { useSaveEdits } from '../../hooks/useSaveEdits';
+import { getFeedUrlError, parseFeedUrl } from '../../lib/ics/feedUrl';
+import { pickChangedFields } from '../../lib/records/pickChangedFields';
+import type { RecordEdit } from '../../lib/records/recordEdit';
+import { MAX_LENGTHS } from '../../lib/text/textLimits';
+import { truncateText } from '../../lib/text/truncateText';
+import { MEMBER_COLOURS, spacing } from '../../theme';
+import { FeedCheckBanner } from './FeedCheckBanner';
+import { FeedStatusCard } from './FeedStatusCard';
+
+type FeedValues = Pick<CalendarFeed, 'url' | 'name' | 'colour'>;
+
+function findUnusedColour(owners: readonly { colour: string }[]): string {
+  const unusedColour = MEMBER_COLOURS.find(({ value }) =>
+    owners.every(({ colour }) => colour !== value),
+  );
+  return (unusedColour ?? MEMBER_COLOURS[0]).value;
+}
+
+/** `feed` is undefined for a new subscription. */
+export function FeedForm({ feed }: { feed: CalendarFeed | undefined }): ReactNode {
+  const feeds = useRecords('calendarFeeds');
+  const members = useMembers();
+  const saveEdits = useSaveEdits();
+  const requestConfirmation = useConfirm();
+  const [initialValues] = useState<FeedValues>(() => ({
+    url: feed?.url ?? '',
+    name: feed?.name ?? '',
+    colour: feed?.colour ?? findUnusedColour([...members, ...feeds]),
+  }));
+  const { control, formState, getValues, handleSubmit, setFocus, setValue } = useForm({
+    defaultValues: initialValues,
+  });
+  const leaveEditor = useDiscardGuard(formState.isDirty);
+  const url = parseFeedUrl(useWatch({ control, name: 'url' }));
+  // A link is checked only once it is complete, so that no request goes to a half-typed host.
+  const [completedUrl, setCompletedUrl] = useState<string>();
+  const otherUrls = feeds.filter(({ id }) => id !== feed?.id).map((other) => other.url);
+
+  function suggestName(name: string): void {
+    if (getValues('name') !== '') return;
+    setValue('name', truncateText(name, MAX_LENGTHS.CalendarFeed.name), { shouldValidate: true });
+  }
+
+  async function saveFeed(values: FeedValues): Promise<void> {
+    const fields = { url: url ?? values.url, name: values.name.trim(), colour: values.colour };
+    const edit: RecordEdit = feed
+      ? {
+          action: 'update',
+          recordType: 'calendarFeeds',
+          id: feed.id,
+          fields: pickChangedFields(initialValues, fields),
+        }
+      : { action: 'create', recordType: 'calendarFeeds', id: randomUUID(), fields };
+    if (await saveEdits([edit])) leaveEditor();
+  }
+
+  async function deleteFeed({ id, name }: CalendarFeed): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Unsubscribe from ${name}?`,
+      message: 'Its events will leave the calendar for everyone in your family.',
+      confirmLabel: 'Unsubscribe',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await saveEdits([{ action: 'delete', recordType: 'calendarFeeds', id }]))) {
+      leaveEditor();
+    }
+  }
+
+  function renderLinkStatus(): ReactNode {
+    if (feed && url === parseFeedUrl(feed.url)) return <FeedStatusCard feed={feed} />;
+    if (url && url === completedUrl) return <FeedCheckBanner url={url} onNameFound={suggestName} />;
+    return (
+      <Banner
+        icon="information-circle"
+        message="Look for “Subscribe”, “iCal” or “Add to calendar” on the school’s or club’s website, and copy that link."
+      />
+    );
+  }
+
+  return (
+    <EditorScreen title={feed ? 'Edit calendar' : 'Subscribe'} onSave={handleSubmit(saveFeed)}>
+      <FormTextField
+        control={control}
+        name="url"
+        label="Calendar link"
+        placeholder="https:// or webcal://"
+        icon="link"
+        requiredMessage="Paste the calendar’s link."
+        maxLength={MAX_LENGTHS.CalendarFeed.url}
+        getError={(text) => getFeedUrlError(text, otherUrls)}
+        isBoxed
+        autoFocus={!feed}
+        autoCapitalize="none"
+        autoComplete="url"
+        autoCorrect={false}
+        inputMode="url"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('name')}
+        onBlur={() => setCompletedUrl(url)}
+      />
+      {renderLinkStatus()}
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="School, football club…"
+        requiredMessage="Give the calendar a name."
+        maxLength={MAX_LENGTHS.CalendarFeed.name}
+        isBoxed
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <Controller
+        control={control}
+        name="colour"
+        render={({ field }) => (
+          <ColourPicker
+            label="Colour"
+            value={field.value}
+            onChange={field.onChange}
+            otherMembers={members}
+          />
+        )}
+      />
+      {feed && (
+        <Button
+          label="Unsubscribe"
+          variant="secondary"
+          isDestructive
+          onPress={() => deleteFeed(feed)}
+          style={styles.deleteButton}
+        />
+      )}
+    </EditorScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  deleteButton: { marginTop: spacing.md },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import type { CalendarFeed } from '../../api/types';
+import { Banner } from '../../components/Banner';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { useFeedStore } from '../../hooks/useFeedStore';
+import { formatCount } from '../../lib/text/formatCount';
+import { useFeedStatus } from './useFeedStatus';
+
+export function FeedStatusCard({ feed }: { feed: CalendarFeed }): ReactNode {
+  const { refreshFeed } = useFeedStore();
+  const { summary, failureCause, isRefreshing, skippedCount } = useFeedStatus(feed);
+
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="refresh"
+          tone="accent"
+          title="Update now"
+          subtitle={summary}
+          aria-busy={isRefreshing}
+          onPress={() => refreshFeed(feed)}
+        />
+      </RowGroup>
+      {failureCause && <Banner icon="alert-circle" tone="warning" message={failureCause} />}
+      {skippedCount > 0 && (
+        <Banner
+          icon="information-circle"
+          message={`${formatCount(skippedCount, 'entry', 'entries')} in this calendar can’t be shown.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionLabel } from '../../components/SectionLabel';
+import { useServices } from '../../hooks/useServices';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { describeCalendarError } from '../../lib/ics/describeProblems';
+import { assertCalendarSize } from '../../lib/ics/errors';
+import type { ParsedCalendar } from '../../lib/ics/importedEvent';
+import { parseCalendarFile } from '../../lib/ics/parseCalendarFile';
+
+export function FilePicker({ onRead }: { onRead: (calendar: ParsedCalendar) => void }): ReactNode {
+  const { calendarFiles } = useServices();
+  const timeZone = useTimeZone();
+  const {
+    mutate: chooseFile,
+    isPending,
+    error,
+  } = useMutation({
+    mutationFn: async () => {
+      const file = await calendarFiles.pickFile();
+      if (!file) return;
+      assertCalendarSize(file.byteCount);
+      const calendar = parseCalendarFile(await file.readText(), { timeZone, now: new Date() });
+      onRead({ ...calendar, name: file.name });
+    },
+  });
+
+  return (
+    <ScrollContent>
+      {error ? (
+        <EmptyState
+          icon="alert-circle"
+          tone="error"
+          title="That file can’t be imported"
+          message={describeCalendarError(error)}
+          action={{ label: 'Choose another file', onPress: chooseFile }}
+        />
+      ) : (
+        <EmptyState
+          icon="document-text"
+          title="Choose an .ics file"
+          message="You’ll see what’s in it before anything is added."
+          action={{
+            label: 'Choose file',
+            icon: 'folder-open',
+            isLoading: isPending,
+            onPress: chooseFile,
+          }}
+        />
+      )}
+      <SectionLabel title="How to get the file" />
+      <RowGroup>
+        <Row
+          icon="logo-google"
+          title="Google Calendar"
+          subtitle="On the web: Settings, Import & export, Export. Unzip the download."
+        />
+        <Row
+          icon="logo-apple"
+          title="Apple Calendar"
+          subtitle="On a Mac: select a calendar, then File, Export."
+        />
+        <Row
+          icon="logo-microsoft"
+          title="Outlook"
+          subtitle="On a PC: open the calendar, then File, Save Calendar."
+        />
+      </RowGroup>
+    </ScrollContent>
+  );
+}
