@@ -6,24 +6,32 @@ import {
 } from '../lib/subscription/capacity';
 import type { SyncEngine } from '../sync/createSyncEngine';
 import { useEngineValue } from './useEngineValue';
-import { useFamily } from './useFamily';
 
-/** Returns the server's count, which includes other members' private records, plus queued edits. */
-function getUsedCount(engine: SyncEngine, limitName: LimitName): number {
-  const serverCount = engine.getFamily()?.usage[limitName] ?? 0;
-  if (limitName === 'members') return serverCount;
-  return serverCount + engine.getRecords(limitName).length - engine.getSyncedRecordCount(limitName);
+/** `usedCount` is the server's count, which includes others' private records, plus queued edits. */
+export function getCapacity(engine: SyncEngine, limitName: LimitName): Capacity {
+  const family = engine.getFamily();
+  if (!family) return { usedCount: 0, freeLimit: 0 };
+  const queuedCount =
+    limitName === 'members'
+      ? 0
+      : engine.getRecords(limitName).length - engine.getSyncedRecordCount(limitName);
+  return {
+    usedCount: family.usage[limitName] + queuedCount,
+    freeLimit: family.freeLimits[limitName],
+  };
 }
 
 export function hasCapacity(engine: SyncEngine, limitName: LimitName, addedCount = 1): boolean {
-  const freeLimit = engine.getFamily()?.freeLimits[limitName] ?? 0;
   return (
     isPremiumStatus(engine.getSubscriptionStatus()) ||
-    isWithinFreeLimit({ usedCount: getUsedCount(engine, limitName), freeLimit }, addedCount)
+    isWithinFreeLimit(getCapacity(engine, limitName), addedCount)
   );
 }
 
-export function useCapacity(limitName: LimitName): Capacity {
-  const usedCount = useEngineValue((engine) => getUsedCount(engine, limitName));
-  return { usedCount, freeLimit: useFamily().freeLimits[limitName] };
+export function useCapacity(limitName: LimitName): Capacity & { isFull: boolean } {
+  return {
+    usedCount: useEngineValue((engine) => getCapacity(engine, limitName).usedCount),
+    freeLimit: useEngineValue((engine) => getCapacity(engine, limitName).freeLimit),
+    isFull: useEngineValue((engine) => !hasCapacity(engine, limitName)),
+  };
 }

@@ -7,6 +7,7 @@ import type { BillingService } from '../services/billing';
 import { useEngine } from '../store/EngineProvider';
 import type { SyncEngine } from '../sync/createSyncEngine';
 import { useEngineValue } from './useEngineValue';
+import { useIsOwner } from './useIsOwner';
 import { useServices } from './useServices';
 
 /** Has the server verify `receipt`, and returns the family with its resulting plan. */
@@ -35,16 +36,12 @@ export function usePurchaseRecovery(): void {
   const engine = useEngine();
   const { billing } = useServices();
   const status = useEngineValue(() => engine.getSubscriptionStatus());
-  const isOwnerOnline = useEngineValue(() => {
-    const family = engine.getFamily();
-    return (
-      family !== null && family.ownerId === engine.getUser()?.id && engine.getSyncStatus().isOnline
-    );
-  });
+  const isOwner = useIsOwner();
+  const isOnline = useEngineValue(() => engine.getSyncStatus().isOnline);
 
   useQuery({
     queryKey: ['purchaseRecovery', status],
     queryFn: () => recoverPurchase(engine, billing),
-    enabled: isOwnerOnline,
+    enabled: isOwner && isOnline,
   });
 }

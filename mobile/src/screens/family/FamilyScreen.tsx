@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconTile } from '../../components/IconTile';
+import { LoadGate } from '../../components/LoadGate';
+import { RoundButton } from '../../components/RoundButton';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { TabHeader } from '../../components/TabHeader';
+import { useFamily, useSubscriptionStatus } from '../../hooks/useFamily';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { spacing } from '../../theme';
+import { InviteCard } from './InviteCard';
+import { MemberList } from './MemberList';
+
+const PLAN_LABELS = { none: 'Free', active: 'Plus', grace: 'Renewal due', expired: 'Expired' };
+
+export function FamilyScreen(): ReactNode {
+  const navigation = useNavigation();
+  const family = useFamily();
+  const subscriptionStatus = useSubscriptionStatus();
+  const refreshControl = useRefreshControl();
+
+  return (
+    <Screen>
+      <TabHeader
+        title={family.name}
+        actions={
+          <RoundButton
+            icon="ellipsis-horizontal"
+            label="Manage family"
+            onPress={() => navigation.navigate('FamilySettings')}
+          />
+        }
+      />
+      <ScrollContent refreshControl={refreshControl} contentContainerStyle={styles.content}>
+        <LoadGate>
+          <MemberList />
+        </LoadGate>
+        <InviteCard />
+        <RowGroup>
+          <Row
+            title="Recent activity"
+            leading={<IconTile icon="pulse" />}
+            accessory="chevron"
+            onPress={() => navigation.navigate('Activity')}
+          />
+          <Row
+            title="Import and subscribe"
+            leading={<IconTile icon="cloud-download" />}
+            accessory="chevron"
+            onPress={() => navigation.navigate('CalendarSources')}
+          />
+          <Row
+            title="Subscription"
+            value={PLAN_LABELS[subscriptionStatus]}
+            leading={<IconTile icon="sparkles" />}
+            accessory="chevron"
+            onPress={() => navigation.navigate('Subscription')}
+          />
+          <Row
+            title="Settings"
+            leading={<IconTile icon="settings" />}
+            accessory="chevron"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});

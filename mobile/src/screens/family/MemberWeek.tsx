@@ -1,0 +1,84 @@
+import { addDays } from 'date-fns/addDays';
+import { useMemo, type ReactNode } from 'react';
+
+import type { Task } from '../../api/types';
+import { Badge } from '../../components/Badge';
+import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/Row';
+import { useCurrentUser } from '../../hooks/useFamily';
+import { useFormats } from '../../hooks/useFormats';
+import { useNow } from '../../hooks/useNow';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { expandOccurrences, type Occurrence } from '../../lib/calendar/expandOccurrences';
+import { buildMemberAgenda } from '../../lib/family/memberAgenda';
+import { describeDueDate } from '../../lib/tasks/describeTask';
+import { isTaskOverdue } from '../../lib/tasks/taskStatus';
+import { PreviewSection } from './PreviewSection';
+
+const DAY_COUNT = 7;
+
+/** A member's plans for the coming week and their open tasks. */
+export function MemberWeek({ memberId }: { memberId: string }): ReactNode {
+  const isCurrentUser = useCurrentUser().id === memberId;
+  const events = useRecords('events');
+  const tasks = useRecords('tasks');
+  const today = useToday();
+  const now = useNow();
+  const formats = useFormats();
+  const openRecord = useOpenRecord();
+  const { plans, openTasks } = useMemo(() => {
+    const occurrences = expandOccurrences(events, { start: today, end: addDays(today, DAY_COUNT) });
+    return buildMemberAgenda(memberId, occurrences, tasks);
+  }, [events, memberId, tasks, today]);
+
+  function renderPlan({ event, start }: Occurrence): ReactNode {
+    const time = event.allDay ? 'all day' : formats.formatTime(start);
+    return (
+      <Row
+        key={`${event.id}/${start.getTime()}`}
+        title={event.title}
+        subtitle={
+          start < today
+            ? `Since ${formats.formatShortDate(start, today)}`
+            : `${formats.formatRelativeDate(start, today)}, ${time}`
+        }
+        leading={<IconTile icon="calendar" tone="calendar" />}
+        accessory="chevron"
+        onPress={() => openRecord('events', event.id, start.toISOString())}
+      />
+    );
+  }
+
+  function renderTask(task: Task): ReactNode {
+    return (
+      <Row
+        key={task.id}
+        title={task.title}
+        subtitle={describeDueDate(task, today, formats)}
+        leading={<IconTile icon="checkmark-circle-outline" tone="tasks" />}
+        trailing={isTaskOverdue(task, now) && <Badge label="Overdue" tone="error" />}
+        accessory="chevron"
+        onPress={() => openRecord('tasks', task.id)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PreviewSection
+        title={`Next ${DAY_COUNT} days`}
+        emptyMessage={isCurrentUser ? 'No plans' : 'No shared plans'}
+        items={plans}
+        renderItem={renderPlan}
+      />
+      <PreviewSection
+        title="Open tasks"
+        emptyMessage="Nothing to do"
+        items={openTasks}
+        renderItem={renderTask}
+      />
+    </>
+  );
+}

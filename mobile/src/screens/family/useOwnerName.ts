@@ -1,0 +1,5 @@
+import { useFamily, useMember } from '../../hooks/useFamily';
+
+export function useOwnerName(): string {
+  return useMember(useFamily().ownerId)?.displayName ?? 'the owner';
+}

@@ -1,0 +1,63 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomBar } from '../../components/BottomBar';
+import { Mark } from '../../components/Mark';
+import { PageHero } from '../../components/PageHero';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { getCapacity } from '../../hooks/useCapacity';
+import { useEngineValue } from '../../hooks/useEngineValue';
+import { useSubscriptionStatus } from '../../hooks/useFamily';
+import { useToast } from '../../hooks/useToast';
+import { describeReachedLimit, isPremiumStatus } from '../../lib/subscription/capacity';
+import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+import { PlanComparison } from './PlanComparison';
+import { PlanStatus } from './PlanStatus';
+import { SubscriptionFooter } from './SubscriptionFooter';
+
+const TAGLINE = 'One subscription covers the whole family.';
+
+export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscription'>): ReactNode {
+  const { reachedLimit, requestedCount = 1 } = route.params ?? {};
+  const showToast = useToast();
+  const isPremium = isPremiumStatus(useSubscriptionStatus());
+  const reason = useEngineValue(
+    (engine) =>
+      reachedLimit &&
+      describeReachedLimit(reachedLimit, getCapacity(engine, reachedLimit), requestedCount),
+  );
+
+  // Closing this screen resumes the action that `reachedLimit` interrupted.
+  useEffect(() => {
+    if (reachedLimit && isPremium && navigation.isFocused()) {
+      navigation.goBack();
+      showToast({ message: 'Kinweek Plus is active' });
+    }
+  }, [isPremium, navigation, reachedLimit, showToast]);
+
+  return (
+    <Screen>
+      <ScreenHeader leaveButton="close" />
+      <ScrollContent contentContainerStyle={styles.content}>
+        <PageHero title="Kinweek Plus" subtitle={reason ? `${reason}\n${TAGLINE}` : TAGLINE}>
+          <Mark size={72} />
+        </PageHero>
+        <PlanStatus />
+        <PlanComparison />
+      </ScrollContent>
+      <BottomBar>
+        <View style={styles.footer}>
+          <SubscriptionFooter />
+        </View>
+      </BottomBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  footer: { gap: spacing.sm },
+});
