@@ -55,7 +55,11 @@ export function buildList(overrides: Partial<ShoppingList> = {}): ShoppingList {
 }
 
 export function buildListItem(overrides: Partial<ListItem> = {}): ListItem {
-  return buildRecord('listItems', { listId: createId(), name: 'Milk', ...overrides });
+  return buildRecord('listItems', {
+    listId: overrides.listId ?? createId(),
+    name: 'Milk',
+    ...overrides,
+  });
 }
 
 export function buildBirthday(overrides: Partial<Birthday> = {}): Birthday {

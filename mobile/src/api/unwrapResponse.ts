@@ -1,5 +1,7 @@
 import { ApiError, type ErrorBody, NetworkError } from './errors';
 
+const ERROR_CODE_PATTERN = /^[a-z_]+$/;
+
 interface ApiResult<Data> {
   data?: Data;
   error?: unknown;
@@ -12,6 +14,7 @@ function isErrorBody(body: unknown): body is ErrorBody {
     body !== null &&
     'code' in body &&
     typeof body.code === 'string' &&
+    ERROR_CODE_PATTERN.test(body.code) &&
     'message' in body
   );
 }

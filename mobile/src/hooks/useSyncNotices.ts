@@ -35,7 +35,7 @@ export function useSyncNotices(): void {
 
     const allToasts = engine.takeNotices().map(buildToast);
     const toasts = [...new Map(allToasts.map((toast) => [toast.message, toast])).values()];
-    toasts.slice(0, MAX_TOAST_COUNT).forEach(showToast);
+    toasts.slice(0, MAX_TOAST_COUNT).forEach((toast) => showToast(toast));
     if (toasts.length > MAX_TOAST_COUNT) {
       const remainder = formatCount(toasts.length - MAX_TOAST_COUNT, 'more change');
       showToast({ message: `${remainder} couldn’t be saved.`, tone: 'error' });

@@ -21,7 +21,8 @@ const NOTICES_KEY = 'syncNotices';
 const NO_NOTICES: readonly SyncNotice[] = [];
 
 export function getNotices(values: StoredValues): readonly SyncNotice[] {
-  return values.get(NOTICES_KEY, NO_NOTICES);
+  const notices = values.get<SyncNotice[]>(NOTICES_KEY);
+  return Array.isArray(notices) ? notices : NO_NOTICES;
 }
 
 export async function addNotices(values: StoredValues, notices: SyncNotice[]): Promise<void> {

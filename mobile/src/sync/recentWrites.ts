@@ -24,7 +24,8 @@ const MAX_WRITE_COUNT = 100;
 const CONFLICT_WINDOW_MS = 60_000;
 
 function getWrites(values: StoredValues): RecentWrite[] {
-  return values.get<RecentWrite[]>(WRITES_KEY, []);
+  const writes = values.get<RecentWrite[]>(WRITES_KEY);
+  return Array.isArray(writes) ? writes.filter((write) => write?.fields) : [];
 }
 
 /** Remembers the accepted update `mutation`, with the values of the returned `record`. */

@@ -81,7 +81,7 @@ export async function loadRecordCache(
   const getBuckets = (recordType: RecordType) =>
     queryClient.getQueryData<Buckets>(['records', recordType]) ?? EMPTY_BUCKETS;
 
-  const texts = await scope.readAll();
+  const texts = await scope.readAvailable();
   const storedBuckets = new Map<RecordType, readonly (Bucket | undefined)[]>();
   for (const recordType of RECORD_TYPES) {
     const buckets = EMPTY_BUCKETS.map((emptyBucket, index) => {

@@ -15,6 +15,8 @@ const FORMAT_VERSION = 1;
 export interface StorageScope {
   /** Returns the stored JSON texts by key. */
   readAll(): Promise<Map<string, string | null>>;
+  /** Like `readAll`, but a key that cannot be read, as one over Android's size limit, gives null. */
+  readAvailable(): Promise<Map<string, string | null>>;
   /** Stores each value as JSON. Throws StorageError. */
   write(entries: readonly (readonly [key: string, value: unknown])[]): Promise<void>;
   /** Like `write`, for values that the engine can work without. Returns false on failure. */
@@ -29,15 +31,24 @@ export function openStorageScope(
   storage: KeyValueStorage,
   prefix = `kinweek/v${FORMAT_VERSION}/`,
 ): StorageScope {
+  async function readEntries(keys: string[]) {
+    const entries = keys.length > 0 ? await storage.multiGet(keys.map((key) => prefix + key)) : [];
+    return entries.map(([key, text]) => [key.slice(prefix.length), text] as const);
+  }
+
   const scope: StorageScope = {
     async listKeys() {
       const keys = await storage.getAllKeys();
       return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
     },
-    async readAll() {
-      const keys = (await scope.listKeys()).map((key) => prefix + key);
-      const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
-      return new Map(entries.map(([key, text]) => [key.slice(prefix.length), text]));
+    readAll: async () => new Map(await readEntries(await scope.listKeys())),
+    async readAvailable() {
+      const keys = await scope.listKeys();
+      const readEntry = (key: string) => readEntries([key]).catch(() => [[key, null] as const]);
+      const entries = await readEntries(keys).catch(async () =>
+        (await Promise.all(keys.map(readEntry))).flat(),
+      );
+      return new Map(entries);
     },
     async write(entries) {
       if (entries.length === 0) return;

@@ -19,7 +19,7 @@ export function createStoredValues(scope: StorageScope, onChange: () => void): L
 
   return {
     async load() {
-      storedTexts = await scope.readAll();
+      storedTexts = await scope.readAvailable();
     },
     get<Value>(key: string, defaultValue?: Value) {
       if (!values.has(key) && storedTexts.has(key)) {

@@ -75,13 +75,15 @@ export function createSyncLoop(
   }
 
   async function synchronizeReplica(replica: Replica) {
-    if (canFlush(replica)) await flushWithBackoff(replica);
-    const pulledUser = await pullChanges(replica);
-    if (pulledUser) {
-      await sessions.updateUser(async (user) => (replica.signal.aborted ? user : pulledUser));
-    }
-    if (!isOnline) backoffEndTime = 0;
-    if (canFlush(replica)) void requestCycle();
+    do {
+      if (canFlush(replica)) await flushWithBackoff(replica);
+      const pulledUser = await pullChanges(replica);
+      if (pulledUser) {
+        await sessions.updateUser(async (user) => (replica.signal.aborted ? user : pulledUser));
+      }
+      if (!isOnline) backoffEndTime = 0;
+      setOnline(true);
+    } while (canFlush(replica));
   }
 
   async function synchronizeSession({ replica, token }: ActiveSession) {
