@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from typing import Any, TypeVar
 
 from pydantic import BaseModel, ConfigDict, Field, create_model
@@ -18,8 +19,8 @@ class Schema(BaseModel):
 SchemaT = TypeVar("SchemaT", bound=Schema)
 
 
-def build_partial_schema(name: str, source: type[Schema], base: type[SchemaT]) -> type[SchemaT]:
-    """Return a subclass of `base` with the fields of `source`, each of which may be omitted.
+def add_optional_fields(source: type[Schema]) -> Callable[[type[SchemaT]], type[SchemaT]]:
+    """Return a class decorator that adds the fields of `source`, each of which may be omitted.
 
     A field keeps its type and constraints, so null is valid only where `source` allows it.
     """
@@ -27,4 +28,4 @@ def build_partial_schema(name: str, source: type[Schema], base: type[SchemaT]) -
         field_name: (field.rebuild_annotation(), Field(default_factory=lambda: None))
         for field_name, field in source.model_fields.items()
     }
-    return create_model(name, __base__=base, **fields)
+    return lambda schema: create_model(schema.__name__, __base__=schema, **fields)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
-from kinweek.schemas.base import Schema, build_partial_schema
+from kinweek.schemas.base import Schema, add_optional_fields
 from kinweek.schemas.fields import MAX_YEAR, MIN_YEAR, NO_NUL, SourceRef, Title, limit_text
 from kinweek.schemas.records import Record, RecordCreate, RecordUpdate
 
@@ -36,7 +36,9 @@ class BirthdayCreate(BirthdayFields, RecordCreate):
     pass
 
 
-BirthdayUpdate = build_partial_schema("BirthdayUpdate", BirthdayFields, RecordUpdate)
+@add_optional_fields(BirthdayFields)
+class BirthdayUpdate(RecordUpdate):
+    pass
 
 
 class Birthday(BirthdayFields, Record):
@@ -53,7 +55,9 @@ class GiftIdeaCreate(GiftIdeaFields, RecordCreate):
     birthday_id: UUID
 
 
-GiftIdeaUpdate = build_partial_schema("GiftIdeaUpdate", GiftIdeaFields, RecordUpdate)
+@add_optional_fields(GiftIdeaFields)
+class GiftIdeaUpdate(RecordUpdate):
+    pass
 
 
 class GiftIdea(GiftIdeaFields, Record):

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator
 
-from kinweek.schemas.base import Schema, build_partial_schema
+from kinweek.schemas.base import Schema, add_optional_fields
 from kinweek.schemas.fields import NO_NUL, Colour, Name, limit_text
 from kinweek.schemas.records import Record, RecordCreate, RecordUpdate
 
@@ -26,7 +26,9 @@ class CalendarFeedCreate(CalendarFeedFields, RecordCreate):
     pass
 
 
-CalendarFeedUpdate = build_partial_schema("CalendarFeedUpdate", CalendarFeedFields, RecordUpdate)
+@add_optional_fields(CalendarFeedFields)
+class CalendarFeedUpdate(RecordUpdate):
+    pass
 
 
 class CalendarFeed(CalendarFeedFields, Record):

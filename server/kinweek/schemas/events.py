@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
-from kinweek.schemas.base import Schema, build_partial_schema
+from kinweek.schemas.base import Schema, add_optional_fields
 from kinweek.schemas.fields import (
     NO_NUL,
     UNIQUE,
@@ -48,7 +48,9 @@ class EventCreate(EventFields, RecordCreate):
     source_ref: SourceRef | None = None
 
 
-EventUpdate = build_partial_schema("EventUpdate", EventFields, RecordUpdate)
+@add_optional_fields(EventFields)
+class EventUpdate(RecordUpdate):
+    pass
 
 
 class Event(EventFields, Record):

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from kinweek.schemas.base import Schema, build_partial_schema
+from kinweek.schemas.base import Schema, add_optional_fields
 from kinweek.schemas.fields import NO_NUL, Instant, Name, limit_text
 from kinweek.schemas.records import Record, RecordCreate, RecordUpdate
 
@@ -21,7 +21,9 @@ class ShoppingListCreate(ShoppingListFields, RecordCreate):
     pass
 
 
-ShoppingListUpdate = build_partial_schema("ShoppingListUpdate", ShoppingListFields, RecordUpdate)
+@add_optional_fields(ShoppingListFields)
+class ShoppingListUpdate(RecordUpdate):
+    pass
 
 
 class ShoppingList(ShoppingListFields, Record):
@@ -42,7 +44,9 @@ class ListItemCreate(ListItemFields, RecordCreate):
     pass
 
 
-ListItemUpdate = build_partial_schema("ListItemUpdate", ListItemFields, RecordUpdate)
+@add_optional_fields(ListItemFields)
+class ListItemUpdate(RecordUpdate):
+    pass
 
 
 class ListItem(ListItemFields, Record):

@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from kinweek.schemas.base import build_partial_schema
+from kinweek.schemas.base import add_optional_fields
 from kinweek.schemas.fields import Instant, MemberIds, Note, Title
 from kinweek.schemas.records import Record, RecordCreate, RecordUpdate, RepeatFields
 
@@ -22,7 +22,9 @@ class TaskCreate(TaskFields, RecordCreate):
     predecessor_id: UUID | None = None
 
 
-TaskUpdate = build_partial_schema("TaskUpdate", TaskFields, RecordUpdate)
+@add_optional_fields(TaskFields)
+class TaskUpdate(RecordUpdate):
+    pass
 
 
 class Task(TaskFields, Record):

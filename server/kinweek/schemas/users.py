@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from kinweek.schemas.base import Schema, build_partial_schema
+from kinweek.schemas.base import Schema, add_optional_fields
 from kinweek.schemas.fields import Colour, Name, ReminderOffset, Visibility
 
 
@@ -9,7 +9,9 @@ class MemberProfile(Schema):
     colour: Colour
 
 
-MemberProfileUpdate = build_partial_schema("MemberProfileUpdate", MemberProfile, Schema)
+@add_optional_fields(MemberProfile)
+class MemberProfileUpdate(Schema):
+    pass
 
 
 class Member(MemberProfile):
@@ -25,7 +27,9 @@ class UserFields(MemberProfile):
     default_visibility: Visibility
 
 
-UserUpdate = build_partial_schema("UserUpdate", UserFields, Schema)
+@add_optional_fields(UserFields)
+class UserUpdate(Schema):
+    pass
 
 
 class User(UserFields):

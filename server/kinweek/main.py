@@ -1,0 +1,17 @@
+"""Production entry point: `uvicorn kinweek.main:app`."""
+
+import logging
+
+from kinweek.app import create_app
+from kinweek.config import Settings, SmtpSettings, load_settings
+from kinweek.logs import configure_logging
+from kinweek.services.mail import SmtpMailer
+
+
+class ProductionSettings(SmtpSettings, Settings):
+    pass
+
+
+settings = load_settings(ProductionSettings)
+configure_logging(logging.INFO)
+app = create_app(settings, SmtpMailer(settings))

@@ -1,0 +1,21 @@
+from fastapi import APIRouter
+
+from kinweek.routes.dependencies import ContextDep, FamilyWriteDep, MembershipDep
+from kinweek.schemas.activity import ActivityPage, PushRequest
+from kinweek.schemas.fields import Cursor
+from kinweek.services.activity_feed import read_activity_page
+from kinweek.services.records.tasks import send_task_reminder
+
+router = APIRouter(tags=["activity"])
+
+
+@router.get("/activity")
+async def get_activity_page(
+    membership: MembershipDep, context: ContextDep, since: Cursor | None = None
+) -> ActivityPage:
+    return await read_activity_page(context.database, membership, since)
+
+
+@router.post("/push", status_code=204)
+async def send_push(body: PushRequest, write: FamilyWriteDep) -> None:
+    await send_task_reminder(write, body.payload.task_id, body.user_ids)

@@ -1,0 +1,75 @@
+from typing import Annotated, Any
+from uuid import UUID
+
+from fastapi import APIRouter, Path, Query
+from pydantic.alias_generators import to_snake
+
+from kinweek.routes.dependencies import FamilyWriteDep
+from kinweek.schemas.birthdays import GiftIdea
+from kinweek.schemas.events import EventBatch, EventBatchResult
+from kinweek.schemas.fields import Instant
+from kinweek.schemas.lists import ListItem
+from kinweek.schemas.records import Record, RecordCreate, RecordUpdate
+from kinweek.services.records import writes
+from kinweek.services.records.birthdays import GIFT_IDEAS
+from kinweek.services.records.event_batch import import_events
+from kinweek.services.records.lists import LIST_ITEMS
+from kinweek.services.records.record_type import RecordType
+from kinweek.services.records.registry import RECORD_TYPES
+
+router = APIRouter(tags=["records"])
+
+RecordId = Annotated[UUID, Path(alias="id")]
+UpdatedAt = Annotated[Instant, Query(alias="updatedAt")]
+OptionalUpdatedAt = Annotated[Instant | None, Query(alias="updatedAt")]
+
+
+def add_record_routes(record_type: RecordType[Any]) -> None:
+    """Add the POST, PATCH and DELETE routes of `record_type`; listItems is at /list-items."""
+
+    async def create_record(body: RecordCreate, write: FamilyWriteDep) -> Record:
+        return await writes.create_record(write, record_type, body)
+
+    async def update_record(
+        record_id: RecordId, body: RecordUpdate, write: FamilyWriteDep
+    ) -> Record:
+        return await writes.update_record(write, record_type, record_id, body)
+
+    async def delete_record(
+        record_id: RecordId, updated_at: UpdatedAt, write: FamilyWriteDep
+    ) -> None:
+        await writes.delete_record(write, record_type, record_id, updated_at)
+
+    # FastAPI validates and documents a request body by its annotation.
+    create_record.__annotations__["body"] = record_type.create_schema
+    update_record.__annotations__["body"] = record_type.update_schema
+
+    schema = record_type.schema
+    name = to_snake(schema.__name__)
+    path = "/" + to_snake(record_type.name).replace("_", "-")
+    router.post(path, name=f"create_{name}", response_model=schema)(create_record)
+    router.patch(path + "/{id}", name=f"update_{name}", response_model=schema)(update_record)
+    router.delete(path + "/{id}", name=f"delete_{name}", status_code=204)(delete_record)
+
+
+for synced_type in RECORD_TYPES:
+    add_record_routes(synced_type)
+
+
+@router.post("/events/batch")
+async def create_event_batch(body: EventBatch, write: FamilyWriteDep) -> EventBatchResult:
+    return await import_events(write, body.events)
+
+
+@router.post("/list-items/{id}/restore", response_model=ListItem)
+async def restore_list_item(
+    record_id: RecordId, write: FamilyWriteDep, updated_at: OptionalUpdatedAt = None
+) -> Record:
+    return await writes.restore_record(write, LIST_ITEMS, record_id, updated_at)
+
+
+@router.post("/gift-ideas/{id}/restore", response_model=GiftIdea)
+async def restore_gift_idea(
+    record_id: RecordId, write: FamilyWriteDep, updated_at: OptionalUpdatedAt = None
+) -> Record:
+    return await writes.restore_record(write, GIFT_IDEAS, record_id, updated_at)

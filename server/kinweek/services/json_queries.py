@@ -1,0 +1,67 @@
+"""Subqueries that make PostgreSQL serialise rows, several times faster than Pydantic would."""
+
+from typing import Any
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Label,
+    Subquery,
+    Text,
+    cast,
+    func,
+    literal_column,
+    select,
+)
+
+from kinweek.models import Base, User
+from kinweek.schemas.base import Schema
+from kinweek.schemas.users import Member
+from kinweek.services.parameters import FAMILY_ID, USER_ID
+from kinweek.services.records.record_type import RecordType
+
+SQL_INSTANT_FORMAT = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""", Text)
+
+
+def build_schema_columns(model: type[Base], schema: type[Schema]) -> list[Label[Any]]:
+    """Return the column of `model` for each field of `schema`, named and formatted as in JSON."""
+    columns = []
+    for field_name in schema.model_fields:
+        column: ColumnElement[Any] = model.__table__.c[field_name]
+        if isinstance(column.type, DateTime):
+            column = func.to_char(column, SQL_INSTANT_FORMAT)
+        columns.append(column.label(to_camel(field_name)))
+    return columns
+
+
+def build_json_array(name: str, rows: Subquery) -> Label[str]:
+    """Return a column `name` whose value is the text of a JSON array of `rows`."""
+    array = cast(func.json_agg(rows.table_valued()), Text)
+    return select(func.coalesce(array, "[]")).select_from(rows).label(name)
+
+
+def build_records_json(record_type: RecordType[Any], *criteria: ColumnElement[bool]) -> Label[str]:
+    """Return the JSON array of the undeleted records that match `criteria` and USER_ID may see."""
+    model = record_type.model
+    rows = select(*build_schema_columns(model, record_type.schema)).where(
+        model.deleted_at.is_(None), model.build_visibility_filter(USER_ID), *criteria
+    )
+    return build_json_array(record_type.name, rows.subquery())
+
+
+MEMBERS_JSON = build_json_array(
+    "members",
+    select(*build_schema_columns(User, Member))
+    .where(User.family_id == FAMILY_ID)
+    .order_by(User.joined_at)
+    .subquery(),
+)
+
+
+def merge_json(header: Schema, json_by_key: dict[str, str]) -> str:
+    """Return `header` as a JSON object, extended with values that are already serialised."""
+    parts = [header.model_dump_json().removesuffix("}")]
+    for key, value in json_by_key.items():
+        parts += [f',"{key}":', value]
+    return "".join([*parts, "}"])

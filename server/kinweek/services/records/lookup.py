@@ -1,0 +1,44 @@
+"""Reads records on behalf of the caller of a FamilyWrite."""
+
+from collections.abc import Sequence
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from kinweek.errors import NotFoundError, RecordDeletedError
+from kinweek.models import SyncedRecord
+from kinweek.services.family_write import FamilyWrite
+
+ModelT = TypeVar("ModelT", bound=SyncedRecord)
+
+
+def is_accessible(write: FamilyWrite, record: SyncedRecord) -> bool:
+    return record.family_id == write.family.id and record.is_visible_to(write.user_id)
+
+
+async def get_record(write: FamilyWrite, model: type[ModelT], record_id: UUID) -> ModelT:
+    """Return a record, deleted or not. One that the caller may not see is reported as missing."""
+    record = await write.session.get(model, record_id)
+    if record is None or not is_accessible(write, record):
+        raise NotFoundError(f"{model.__name__} {record_id} does not exist")
+    return record
+
+
+async def get_undeleted_record(write: FamilyWrite, model: type[ModelT], record_id: UUID) -> ModelT:
+    record = await get_record(write, model, record_id)
+    if record.deleted_at:
+        raise RecordDeletedError(f"{model.__name__} {record_id} is deleted")
+    return record
+
+
+async def list_records(
+    write: FamilyWrite, model: type[ModelT], *criteria: ColumnElement[bool]
+) -> Sequence[ModelT]:
+    """Return the family's undeleted records that match `criteria`, whoever may see them."""
+    records = await write.session.scalars(
+        select(model).where(
+            model.family_id == write.family.id, model.deleted_at.is_(None), *criteria
+        )
+    )
+    return records.all()

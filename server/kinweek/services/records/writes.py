@@ -1,0 +1,145 @@
+"""The create, update, delete and restore operations of every record type."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from pydantic import ValidationError
+
+from kinweek.clock import get_current_time
+from kinweek.errors import EditConflictError, InvalidFieldError, RecordDeletedError
+from kinweek.schemas.activity import Action
+from kinweek.schemas.records import Record, RecordCreate, RecordUpdate
+from kinweek.services.activity_log import log_activity, log_import
+from kinweek.services.caps import check_record_limit
+from kinweek.services.family_write import FamilyWrite
+from kinweek.services.records.conflicts import (
+    apply_changes,
+    find_conflicting_editor,
+    get_newest_editor,
+)
+from kinweek.services.records.lookup import ModelT, get_record, get_undeleted_record
+from kinweek.services.records.record_type import RecordType
+
+# The content of a deleted row is kept, and can be restored, for this long.
+DELETED_CONTENT_RETENTION = timedelta(days=90)
+
+
+def cap_edit_time(updated_at: datetime) -> datetime:
+    """Keep a device whose clock is ahead from winning every conflict."""
+    return min(updated_at, get_current_time())
+
+
+def serialize_record(record_type: RecordType[ModelT], record: ModelT) -> Record:
+    """Return the response for `record`. Raises InvalidFieldError if its fields disagree."""
+    try:
+        return record_type.schema.model_validate(record, by_alias=False, by_name=True)
+    except ValidationError as error:
+        detail = error.errors()[0]
+        raise InvalidFieldError(str(detail["loc"][0]), detail["msg"]) from error
+
+
+def build_conflict_error(
+    record_type: RecordType[ModelT], record: ModelT, winner_id: UUID
+) -> EditConflictError:
+    winning_record = serialize_record(record_type, record)
+    winning_record.updated_by = winner_id
+    return EditConflictError("updatedAt is older than a stored edit", record=winning_record)
+
+
+async def log_record_activity(
+    write: FamilyWrite, record_type: RecordType[ModelT], record: ModelT, action: Action | None
+) -> None:
+    if action is None or record.private_owner_id:
+        return
+    if action == "imported":
+        await log_import(write, record_type.name, record_count=1)
+    else:
+        log_activity(write, action, record_type.describe_record(record))
+
+
+async def add_record(
+    write: FamilyWrite, record_type: RecordType[ModelT], body: RecordCreate
+) -> ModelT:
+    """Add a record whose id is known to be unused."""
+    record = record_type.model(**dict(body))
+    record.family_id = write.family.id
+    record.created_at = record.updated_at = cap_edit_time(body.updated_at)
+    record.updated_by = write.user_id
+    write.mark_changed(record)
+    await record_type.prepare_create(write, record)
+    write.session.add(record)
+    return record
+
+
+async def create_record(
+    write: FamilyWrite, record_type: RecordType[ModelT], body: RecordCreate
+) -> Record:
+    """Create a record. If `body.id` exists, return that record unchanged."""
+    if await write.session.get(record_type.model, body.id):
+        return serialize_record(record_type, await get_record(write, record_type.model, body.id))
+
+    record = await add_record(write, record_type, body)
+    await check_record_limit(write)
+    await log_record_activity(write, record_type, record, record_type.get_create_action(record))
+    return serialize_record(record_type, record)
+
+
+async def update_record(
+    write: FamilyWrite, record_type: RecordType[ModelT], record_id: UUID, body: RecordUpdate
+) -> Record:
+    record = await get_undeleted_record(write, record_type.model, record_id)
+    edited_at = cap_edit_time(body.updated_at)
+    changes = {name: getattr(body, name) for name in body.model_fields_set - {"updated_at"}}
+    await record_type.prepare_update(write, record, changes)
+    if winner_id := find_conflicting_editor(record, changes, edited_at):
+        raise build_conflict_error(record_type, record, winner_id)
+
+    edit = apply_changes(record, changes, edited_at, write.user_id)
+    write.mark_changed(record)
+    if edit.changed_fields:
+        await record_type.finish_update(write, record, edit)
+        action = record_type.get_update_action(record, edit.changed_fields)
+        await log_record_activity(write, record_type, record, action)
+    return serialize_record(record_type, record)
+
+
+async def delete_record(
+    write: FamilyWrite, record_type: RecordType[ModelT], record_id: UUID, updated_at: datetime
+) -> None:
+    record = await get_record(write, record_type.model, record_id)
+    if record.deleted_at:
+        return
+    await record_type.prepare_delete(write, record)
+    edited_at = cap_edit_time(updated_at)
+    if edited_at < record.updated_at:
+        raise build_conflict_error(record_type, record, get_newest_editor(record))
+
+    record.updated_at = edited_at
+    write.mark_deleted(record)
+    await log_record_activity(write, record_type, record, "deleted")
+
+
+async def restore_record(
+    write: FamilyWrite,
+    record_type: RecordType[ModelT],
+    record_id: UUID,
+    updated_at: datetime | None,
+) -> Record:
+    """Undo a delete. Without `updated_at`, the undo counts as made at the time of the delete."""
+    record = await get_record(write, record_type.model, record_id)
+    if not record.deleted_at:
+        return serialize_record(record_type, record)
+    edited_at = cap_edit_time(updated_at) if updated_at else record.updated_at
+    if edited_at < record.updated_at:
+        raise RecordDeletedError(f"Record {record_id} was deleted after updatedAt")
+    if get_current_time() - record.deleted_at >= DELETED_CONTENT_RETENTION:
+        raise RecordDeletedError(f"The retention period of deleted record {record_id} is over")
+    await record_type.prepare_restore(write, record)
+
+    record.deleted_at = None
+    record.updated_at = edited_at
+    record.updated_by = write.user_id
+    write.mark_changed(record)
+    await check_record_limit(write)
+    await log_record_activity(write, record_type, record, "created")
+    return serialize_record(record_type, record)

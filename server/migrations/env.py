@@ -1,0 +1,15 @@
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+from kinweek.config import DatabaseSettings, load_settings
+from kinweek.database import build_driver_url
+from kinweek.models import Base
+
+database_url = (
+    context.config.attributes.get("database_url") or load_settings(DatabaseSettings).database_url
+)
+
+with create_engine(build_driver_url(database_url), poolclass=NullPool).connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
