@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns/addDays';
-import { max } from 'date-fns/max';
-import { startOfDay } from 'date-fns/startOfDay';
-import { subMilliseconds } from 'date-fns/subMilliseconds';
 import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
+import { getLocalDate } from '../lib/calendar/epochDays';
+import { toWallClockTime } from '../lib/calendar/timeZones';
+import { getDeviceLocaleSettings } from './locale';
 import type { PermissionService } from './permission';
 
 export interface DeviceCalendar {
@@ -54,21 +54,18 @@ export interface DeviceCalendarService extends PermissionService {
 // Android returns only the events that lie wholly inside the queried range.
 const QUERY_MARGIN_DAYS = 60;
 
-/** All-day events are stored in UTC on Android, and in the device's time zone on iOS. */
-function getAllDayDate(instant: Date): Date {
-  return Platform.OS === 'android'
-    ? new Date(instant.getUTCFullYear(), instant.getUTCMonth(), instant.getUTCDate())
-    : startOfDay(instant);
-}
-
-function convertTimes(event: Calendar.Event): Pick<DeviceEvent, 'start' | 'end' | 'timeZone'> {
+function convertTimes(
+  event: Calendar.Event,
+  allDayTimeZone: string,
+): Pick<DeviceEvent, 'start' | 'end' | 'timeZone'> {
   const start = new Date(event.startDate);
   const end = new Date(event.endDate);
   if (!event.allDay) {
     return { start, end, timeZone: Platform.OS === 'android' ? event.timeZone : null };
   }
-  const lastInstant = max([start, subMilliseconds(end, 1)]);
-  return { start: getAllDayDate(start), end: getAllDayDate(lastInstant), timeZone: null };
+  const firstDay = toWallClockTime(start.getTime(), allDayTimeZone).day;
+  const lastDay = Math.max(firstDay, toWallClockTime(end.getTime() - 1, allDayTimeZone).day);
+  return { start: getLocalDate(firstDay), end: getLocalDate(lastDay), timeZone: null };
 }
 
 function convertRule(rule: Calendar.RecurrenceRule): DeviceEventRule {
@@ -82,7 +79,7 @@ function convertRule(rule: Calendar.RecurrenceRule): DeviceEventRule {
 }
 
 // The native modules return null for text that the library's types declare as a string.
-function convertEvent(event: Calendar.Event): DeviceEvent {
+function convertEvent(event: Calendar.Event, allDayTimeZone: string): DeviceEvent {
   return {
     id: event.id,
     calendarId: event.calendarId,
@@ -91,7 +88,7 @@ function convertEvent(event: Calendar.Event): DeviceEvent {
     notes: event.notes ?? '',
     allDay: event.allDay,
     rule: event.recurrenceRule ? convertRule(event.recurrenceRule) : null,
-    ...convertTimes(event),
+    ...convertTimes(event, allDayTimeZone),
   };
 }
 
@@ -123,8 +120,10 @@ export const deviceCalendar: DeviceCalendarService = {
       addDays(range.start, -QUERY_MARGIN_DAYS),
       addDays(range.end, QUERY_MARGIN_DAYS),
     );
+    // An all-day event starts at midnight UTC on Android, and at local midnight on iOS.
+    const allDayTimeZone = Platform.OS === 'android' ? 'UTC' : getDeviceLocaleSettings().timeZone;
     return events
-      .map(convertEvent)
+      .map((event) => convertEvent(event, allDayTimeZone))
       .filter(({ start, end }) => start < range.end && end >= range.start);
   },
 };

@@ -1,0 +1,95 @@
+import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useForegroundEffect } from '../hooks/useForegroundEffect';
+import { useServices } from '../hooks/useServices';
+import type { PermissionService, PermissionStatus } from '../services/permission';
+import { spacing } from '../theme';
+import { Banner } from './Banner';
+import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
+import { ScrollContent } from './ScrollContent';
+
+interface Props extends PropsWithChildren {
+  service: PermissionService;
+  icon: IconName;
+  title: string;
+  explanation: string;
+  deniedTitle: string;
+  deniedExplanation: string;
+}
+
+/**
+ * Explains a permission, requests it, and renders `children` once it is granted.
+ * It reads the status again when the user returns from the system settings.
+ */
+export function PermissionGate({
+  service,
+  icon,
+  title,
+  explanation,
+  deniedTitle,
+  deniedExplanation,
+  children,
+}: Props): ReactNode {
+  const { openSettings } = useServices();
+  const [status, setStatus] = useState<PermissionStatus>();
+
+  const refreshStatus = useCallback(() => {
+    service.getPermission().then(setStatus, () => setStatus('denied'));
+  }, [service]);
+  useEffect(refreshStatus, [refreshStatus]);
+  useForegroundEffect(refreshStatus);
+
+  function requestPermission(): void {
+    // iOS can report a refusal as an error.
+    service.requestPermission().then(setStatus, refreshStatus);
+  }
+
+  if (status === undefined) return null;
+
+  if (status === 'undetermined') {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon={icon}
+          title={title}
+          message={explanation}
+          action={{ label: 'Continue', onPress: requestPermission }}
+        />
+      </ScrollContent>
+    );
+  }
+
+  if (status === 'denied') {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon="lock-closed"
+          title={deniedTitle}
+          message={deniedExplanation}
+          action={{ label: 'Open settings', onPress: openSettings }}
+        />
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <>
+      {status === 'limited' && (
+        <Banner
+          icon="eye-off"
+          tone="warning"
+          message="Kinweek can see only the contacts you chose."
+          action={{ label: 'Open settings', onPress: openSettings }}
+          style={styles.banner}
+        />
+      )}
+      {children}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});

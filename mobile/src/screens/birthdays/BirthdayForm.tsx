@@ -1,0 +1,91 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+
+import type { Birthday } from '../../api/types';
+import { Button } from '../../components/Button';
+import { EditorScreen } from '../../components/EditorScreen';
+import { FormTextField } from '../../components/FormTextField';
+import { RowGroup } from '../../components/RowGroup';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRequireCapacity } from '../../hooks/useRequireCapacity';
+import { useSaveEdits } from '../../hooks/useSaveEdits';
+import {
+  getBirthdayFormValues,
+  planBirthdayCreate,
+  planBirthdayUpdate,
+  type BirthdayFormValues,
+} from '../../lib/birthdays/birthdayForm';
+import { MAX_LENGTHS } from '../../lib/text/textLimits';
+import { BirthDateFields } from './BirthDateFields';
+import { BirthdayOptionRows } from './BirthdayOptionRows';
+import { useDeleteBirthday } from './useDeleteBirthday';
+
+/** `birthday` is undefined for a new birthday. */
+export function BirthdayForm({ birthday }: { birthday: Birthday | undefined }): ReactNode {
+  const navigation = useNavigation();
+  const saveEdits = useSaveEdits();
+  const requireCapacity = useRequireCapacity();
+  const deleteBirthday = useDeleteBirthday();
+  const [initialValues] = useState(() => getBirthdayFormValues(birthday));
+  const form = useForm({ defaultValues: initialValues });
+  const { control } = form;
+  const name = useWatch({ control, name: 'name' });
+  const leaveEditor = useDiscardGuard(form.formState.isDirty);
+
+  async function saveBirthday(values: BirthdayFormValues): Promise<void> {
+    // Another member can reach the cap while this editor is open.
+    if (!birthday && !(await requireCapacity('birthdays'))) return;
+    const edit = birthday
+      ? planBirthdayUpdate(birthday.id, initialValues, values)
+      : planBirthdayCreate(randomUUID(), values);
+    if (await saveEdits([edit])) leaveEditor();
+  }
+
+  async function handleDelete(): Promise<void> {
+    if (birthday && (await deleteBirthday(birthday))) {
+      // Also closes Birthday Detail, from which the editor was opened.
+      leaveEditor(() => navigation.dispatch(StackActions.pop(2)));
+    }
+  }
+
+  return (
+    <EditorScreen
+      title={birthday ? 'Edit birthday' : 'New birthday'}
+      onSave={form.handleSubmit(saveBirthday)}
+    >
+      <RowGroup>
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          variant="title"
+          requiredMessage="Enter a name."
+          maxLength={MAX_LENGTHS.Birthday.name}
+          autoFocus={!birthday}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('day')}
+        />
+      </RowGroup>
+      <BirthDateFields form={form} />
+      <Controller
+        control={control}
+        name="options"
+        render={({ field }) => (
+          <BirthdayOptionRows
+            savedBirthday={birthday}
+            values={{ ...field.value, name }}
+            onChange={(changes) => field.onChange({ ...field.value, ...changes })}
+          />
+        )}
+      />
+      {birthday && (
+        <Button label="Delete birthday" variant="secondary" isDestructive onPress={handleDelete} />
+      )}
+    </EditorScreen>
+  );
+}

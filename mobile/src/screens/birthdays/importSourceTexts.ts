@@ -1,0 +1,32 @@
+export const IMPORT_SOURCE_TEXTS = {
+  contacts: {
+    screenTitle: 'Import from Contacts',
+    permission: {
+      icon: 'people',
+      title: 'Find birthdays in your contacts',
+      explanation:
+        'Next, your phone asks for access to your contacts. Only the names and dates you select leave your phone.',
+      deniedTitle: 'Contacts access is off',
+      deniedExplanation:
+        'Kinweek needs to read your contacts to find their birthdays. Allow it in Settings, then come back here.',
+    },
+    readingTitle: 'Looking through your contacts…',
+    emptyMessage: 'None of the contacts that Kinweek can see has a birthday saved.',
+    failureTitle: 'Couldn’t read your contacts',
+  },
+  calendar: {
+    screenTitle: 'Import from Calendar',
+    permission: {
+      icon: 'calendar',
+      title: 'Find birthdays in your calendars',
+      explanation:
+        'Next, your phone asks for access to your calendars. Only the names and dates you select leave your phone.',
+      deniedTitle: 'Calendar access is off',
+      deniedExplanation:
+        'Kinweek needs to read your calendars to find birthdays. Allow it in Settings, then come back here.',
+    },
+    readingTitle: 'Looking through your calendars…',
+    emptyMessage: 'Kinweek looks for yearly all-day events with titles like “Sam’s birthday”.',
+    failureTitle: 'Couldn’t read your calendars',
+  },
+} as const;
