@@ -19,7 +19,7 @@ export interface CalendarContent {
 }
 
 export interface EventItem extends DayRange {
-  kind: 'event';
+  recordType: 'events';
   record: CalendarEvent | FeedEvent;
   start: number;
   end: number;
@@ -28,12 +28,12 @@ export interface EventItem extends DayRange {
 }
 
 export interface TaskItem extends DayRange {
-  kind: 'task';
+  recordType: 'tasks';
   record: Task;
 }
 
 export interface BirthdayItem extends DayRange {
-  kind: 'birthday';
+  recordType: 'birthdays';
   record: Birthday;
   age: number | null;
 }
@@ -46,11 +46,11 @@ export function isFeedEvent(event: CalendarEvent | FeedEvent): event is FeedEven
 }
 
 export function getItemKey(item: CalendarItem): string {
-  return `${item.record.id}/${item.kind === 'event' ? item.start : item.firstDay}`;
+  return `${item.record.id}/${item.recordType === 'events' ? item.start : item.firstDay}`;
 }
 
 export function getItemTitle(item: CalendarItem): string {
-  return item.kind === 'birthday' ? item.record.name : item.record.title;
+  return item.recordType === 'birthdays' ? item.record.name : item.record.title;
 }
 
 /** Tells whether `item` is drawn as one bar across days. An evening that runs past midnight is not. */
@@ -62,7 +62,7 @@ export function isMultiDayEvent(item: EventItem): boolean {
 }
 
 export function isCompletedTask(item: CalendarItem): boolean {
-  return item.kind === 'task' && item.record.status === 'done';
+  return item.recordType === 'tasks' && item.record.status === 'done';
 }
 
 /** Breaks ties, so that the order is the same on every device. */
@@ -77,7 +77,7 @@ function listEventItems(content: CalendarContent, range: DayRange): EventItem[] 
       const { event, start, end } = occurrence;
       const { firstDay, lastDay } = getOccurrenceDays(occurrence);
       return {
-        kind: 'event',
+        recordType: 'events',
         record: event,
         start: start.getTime(),
         end: end.getTime(),
@@ -98,7 +98,7 @@ function listTaskItems(tasks: readonly Task[], range: DayRange): TaskItem[] {
       const dueDate = getTaskDueDay(task);
       const day = dueDate && getLocalDay(dueDate);
       return day !== null && isDayInRange(day, range)
-        ? [{ kind: 'task', record: task, firstDay: day, lastDay: day }]
+        ? [{ recordType: 'tasks', record: task, firstDay: day, lastDay: day }]
         : [];
     })
     .sort(
@@ -117,7 +117,7 @@ function listBirthdayItems(birthdays: readonly Birthday[], range: DayRange): Bir
         .map((birthday): BirthdayItem => {
           const { date, age } = getBirthdayInYear(birthday, year);
           const day = getLocalDay(date);
-          return { kind: 'birthday', record: birthday, age, firstDay: day, lastDay: day };
+          return { recordType: 'birthdays', record: birthday, age, firstDay: day, lastDay: day };
         });
     })
     .filter((item) => isDayInRange(item.firstDay, range))
@@ -146,4 +146,8 @@ export function groupItemsByDay<Item extends CalendarItem>(
     }
   }
   return groups;
+}
+
+export function isContentEmpty({ events, tasks, birthdays }: CalendarContent): boolean {
+  return events.length === 0 && birthdays.length === 0 && tasks.every(({ dueAt }) => !dueAt);
 }

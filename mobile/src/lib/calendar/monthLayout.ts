@@ -32,17 +32,19 @@ const MAX_EVENTS_PER_CELL = 3;
 export function layOutMonthWeek(content: CalendarContent, weekStart: EpochDay): MonthWeekLayout {
   const week = getWeekRange(weekStart);
   const weekItems = listCalendarItems(content, week).filter((item) => !isCompletedTask(item));
-  const multiDayEvents = weekItems.filter((item) => item.kind === 'event').filter(isMultiDayEvent);
+  const multiDayEvents = weekItems
+    .filter((item) => item.recordType === 'events')
+    .filter(isMultiDayEvent);
   const bars = layOutBars(multiDayEvents, week, MAX_EVENTS_PER_CELL);
 
   const cells = groupItemsByDay(weekItems, week).map(({ day, items }): MonthCell => {
     const dayBars = bars.filter((bar) => isDayInRange(day, bar));
     const chips = items
-      .filter((item): item is EventItem => item.kind === 'event' && !isMultiDayEvent(item))
+      .filter((item): item is EventItem => item.recordType === 'events' && !isMultiDayEvent(item))
       .slice(0, MAX_EVENTS_PER_CELL - dayBars.length);
     const markers = [
-      items.find((item) => item.kind === 'birthday'),
-      items.find((item) => item.kind === 'task'),
+      items.find((item) => item.recordType === 'birthdays'),
+      items.find((item) => item.recordType === 'tasks'),
     ].filter((item) => item !== undefined);
     const hiddenCount = items.length - dayBars.length - chips.length - markers.length;
     return { day, bars: dayBars, chips, markers, hiddenCount };

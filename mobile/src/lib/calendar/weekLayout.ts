@@ -29,7 +29,7 @@ export interface WeekLayout {
 export const MAX_ALL_DAY_BAR_ROWS = 3;
 
 function isTimeGridItem(item: CalendarItem): boolean {
-  return item.kind === 'event' && !item.record.allDay && !isMultiDayEvent(item);
+  return item.recordType === 'events' && !item.record.allDay && !isMultiDayEvent(item);
 }
 
 /** Lays out one page of the week view. */

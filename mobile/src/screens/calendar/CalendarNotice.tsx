@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTransition, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Skeleton } from '../../components/Skeleton';
+import { useEngineValue } from '../../hooks/useEngineValue';
+import { useMembers } from '../../hooks/useFamily';
+import { useEngine } from '../../store/EngineProvider';
+import { NoticeCard } from './NoticeCard';
+
+interface Props {
+  /** Whether the family has nothing on its calendar. */
+  isEmpty: boolean;
+  /** Whether nothing is left after the filter. */
+  isFilteredEmpty: boolean;
+  onAddEvent: () => void;
+  onClearFilter: () => void;
+}
+
+/** Explains why the calendar is blank or incomplete, and offers the next step. */
+export function CalendarNotice({
+  isEmpty,
+  isFilteredEmpty,
+  onAddEvent,
+  onClearFilter,
+}: Props): ReactNode {
+  const navigation = useNavigation();
+  const engine = useEngine();
+  const loadState = useEngineValue(() => engine.getSyncStatus().loadState);
+  const isOnlyMember = useMembers().length === 1;
+  const [isRetrying, startRetry] = useTransition();
+
+  if (loadState === 'loading') return <Skeleton />;
+
+  if (loadState === 'failed') {
+    return (
+      <NoticeCard icon="cloud-offline" message="Couldn’t load all your plans.">
+        <Button
+          label="Retry"
+          icon="refresh"
+          isLoading={isRetrying}
+          onPress={() => startRetry(() => engine.synchronize())}
+          style={styles.button}
+        />
+      </NoticeCard>
+    );
+  }
+
+  if (isEmpty) {
+    return (
+      <NoticeCard icon="calendar" message="No plans yet – add the first event.">
+        {isOnlyMember && (
+          <Button
+            label="Invite family"
+            variant="secondary"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Family' })}
+            style={styles.button}
+          />
+        )}
+        <Button label="Add event" icon="add" onPress={onAddEvent} style={styles.button} />
+      </NoticeCard>
+    );
+  }
+
+  return (
+    isFilteredEmpty && (
+      <NoticeCard icon="eye-off" message="Your filter hides every plan.">
+        <Button label="Show all plans" onPress={onClearFilter} style={styles.button} />
+      </NoticeCard>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

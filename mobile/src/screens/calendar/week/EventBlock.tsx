@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '../../../components/Touchable';
+import { useFormats } from '../../../hooks/useFormats';
+import { describeTimesOnDay } from '../../../lib/calendar/describeItems';
+import { getLocalDate, type EpochDay } from '../../../lib/calendar/epochDays';
+import type { TimeBlock } from '../../../lib/calendar/timeGridLayout';
+import { wrapTitle } from '../../../lib/calendar/wrapTitle';
+import { radii, textStyles } from '../../../theme';
+import { ClippedTitle } from '../ClippedTitle';
+import { ItemIcon } from '../ItemIcon';
+import { useItemTint } from '../useItemTint';
+import { getBlockFrame } from './weekMetrics';
+
+const TEXT_INSET = 4;
+const ICON_AND_PADDING_HEIGHT = 16;
+
+interface Props {
+  block: TimeBlock;
+  day: EpochDay;
+  dayWidth: number;
+  onPress: () => void;
+}
+
+export function EventBlock({ block, day, dayWidth, onPress }: Props): ReactNode {
+  const { item } = block;
+  const tint = useItemTint(item);
+  const formats = useFormats();
+  const frame = getBlockFrame(block, dayWidth);
+  const { fontSize, lineHeight } = textStyles.chip;
+  const maxLineCount = Math.floor((frame.height - ICON_AND_PADDING_HEIGHT) / lineHeight);
+  const lines = wrapTitle(item.record.title, (frame.width - TEXT_INSET) / fontSize, maxLineCount);
+  const date = formats.formatLongDate(getLocalDate(day));
+
+  return (
+    <Touchable
+      aria-label={`${item.record.title}, ${date}, ${describeTimesOnDay(item, day, formats)}`}
+      onPress={onPress}
+      style={[styles.block, frame, { backgroundColor: tint.background }]}
+    >
+      <View style={[styles.stripe, { backgroundColor: tint.solid }]} />
+      <ClippedTitle lines={lines} colour={tint.text} />
+      <ItemIcon item={item} colour={tint.text} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    position: 'absolute',
+    paddingTop: 2,
+    paddingLeft: TEXT_INSET,
+    borderRadius: radii.chip,
+    overflow: 'hidden',
+  },
+  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 2 },
+});

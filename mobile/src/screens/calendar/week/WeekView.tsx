@@ -1,0 +1,100 @@
+import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useFormats } from '../../../hooks/useFormats';
+import { listScrollableWeeks, SCROLLABLE_WEEK_COUNT } from '../../../lib/calendar/calendarPosition';
+import { DAYS_PER_WEEK, getWeekRange, getWeekStart } from '../../../lib/calendar/epochDays';
+import { memoizeWeekLayouts } from '../../../lib/calendar/weekLayout';
+import type { CalendarViewProps } from '../calendarViewProps';
+import { NowLine } from './NowLine';
+import { WeekDayColumn } from './WeekDayColumn';
+import { WeekHeader } from './WeekHeader';
+import { WeekHeaderPage } from './WeekHeaderPage';
+import { HOUR_AXIS_WIDTH } from './weekMetrics';
+import { WeekTimeGrid } from './WeekTimeGrid';
+
+export const WeekView = memo(function WeekView({
+  content,
+  initialDay,
+  onVisibleDaysChange,
+  onPressDay,
+}: CalendarViewProps): ReactNode {
+  const initialWeek = getWeekStart(initialDay, useFormats().weekStartsOn);
+  const weeks = useMemo(() => listScrollableWeeks(initialWeek), [initialWeek]);
+  const getWeekLayout = useMemo(() => memoizeWeekLayouts(content), [content]);
+  const pageWidth = useWindowDimensions().width - HOUR_AXIS_WIDTH;
+  const columnWidth = pageWidth / DAYS_PER_WEEK;
+
+  const pagePosition = useSharedValue(SCROLLABLE_WEEK_COUNT);
+  const [pageIndex, setPageIndex] = useState(SCROLLABLE_WEEK_COUNT);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    const position = contentOffset.x / pageWidth;
+    if (Math.round(position) !== Math.round(pagePosition.get())) {
+      scheduleOnRN(setPageIndex, Math.round(position));
+    }
+    pagePosition.set(position);
+  });
+
+  const visibleWeek = weeks[pageIndex] ?? initialWeek;
+  const { allDayRowCount, columns } = getWeekLayout(visibleWeek);
+  useEffect(() => {
+    onVisibleDaysChange(getWeekRange(visibleWeek));
+  }, [onVisibleDaysChange, visibleWeek]);
+
+  return (
+    <>
+      <WeekHeader allDayRowCount={allDayRowCount}>
+        {weeks.map(
+          (weekStart, index) =>
+            Math.abs(index - pageIndex) <= 1 && (
+              <WeekHeaderPage
+                key={weekStart}
+                weekStart={weekStart}
+                layout={getWeekLayout(weekStart)}
+                pageIndex={index}
+                pagePosition={pagePosition}
+                columnWidth={columnWidth}
+                onPressDay={onPressDay}
+              />
+            ),
+        )}
+      </WeekHeader>
+      <WeekTimeGrid columns={columns} columnWidth={columnWidth}>
+        <Animated.FlatList
+          testID="week-pages"
+          horizontal
+          pagingEnabled
+          data={weeks}
+          keyExtractor={String}
+          getItemLayout={(_, index) => ({ index, length: pageWidth, offset: index * pageWidth })}
+          initialScrollIndex={SCROLLABLE_WEEK_COUNT}
+          initialNumToRender={1}
+          maxToRenderPerBatch={1}
+          windowSize={3}
+          onScroll={handleScroll}
+          scrollsToTop={false}
+          showsHorizontalScrollIndicator={false}
+          renderItem={({ item: weekStart }) => (
+            <View style={[styles.page, { width: pageWidth }]}>
+              {getWeekLayout(weekStart).columns.map((column) => (
+                <WeekDayColumn
+                  key={column.day}
+                  column={column}
+                  width={columnWidth}
+                  onPressOverflow={onPressDay}
+                />
+              ))}
+              <NowLine weekStart={weekStart} columnWidth={columnWidth} />
+            </View>
+          )}
+        />
+      </WeekTimeGrid>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  page: { flexDirection: 'row' },
+});
