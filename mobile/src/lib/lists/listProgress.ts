@@ -1,4 +1,5 @@
 import type { ListItem } from '../../api/types';
+import { formatCount } from '../text/formatCount';
 
 export interface ListProgress {
   boughtCount: number;
@@ -12,4 +13,21 @@ export function getListProgress(items: readonly ListItem[]): ListProgress {
 /** Returns "3 of 9 bought". */
 export function describeProgress({ boughtCount, itemCount }: ListProgress): string {
   return itemCount === 0 ? 'No items yet' : `${boughtCount} of ${itemCount} bought`;
+}
+
+export function isListComplete({ boughtCount, itemCount }: ListProgress): boolean {
+  return itemCount > 0 && boughtCount === itemCount;
+}
+
+/** `buyerName` is undefined for a former member. */
+export function describeBuyer(buyerName: string | undefined): string {
+  return `Bought by ${buyerName ?? 'a former member'}`;
+}
+
+/** Returns "Removes 4 items and leaves 5 to buy". */
+export function describeClearing({ boughtCount, itemCount }: ListProgress): string {
+  const removal = `Removes ${formatCount(boughtCount, 'item')}`;
+  return boughtCount < itemCount
+    ? `${removal} and leaves ${itemCount - boughtCount} to buy`
+    : removal;
 }

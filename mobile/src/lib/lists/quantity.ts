@@ -1,7 +1,7 @@
 import type { ListItem } from '../../api/types';
 import { parseDecimal } from '../text/parseDecimal';
 
-export const MAX_QUANTITY = 9999;
+const MAX_QUANTITY = 9999;
 
 const DECIMAL_PLACE_COUNT = 3;
 
@@ -49,11 +49,15 @@ export function getQuantityError(quantity: number | null): string | undefined {
 }
 
 /** Returns "1.5 kg", "6", or an empty string for an item with no quantity and no unit. */
-export function formatAmount(
-  { quantity, unit }: Pick<ListItem, 'quantity' | 'unit'>,
-  formatNumber: (value: number) => string,
-): string {
+export function formatAmount({ quantity, unit }: Pick<ListItem, 'quantity' | 'unit'>): string {
   // A lower-case "l" is easily read as the digit 1.
-  const unitLabel = unit === 'l' ? 'L' : unit;
-  return [quantity === null ? '' : formatNumber(quantity), unitLabel].filter(Boolean).join(' ');
+  return [quantity, unit === 'l' ? 'L' : unit].filter(Boolean).join(' ');
+}
+
+/** Returns the name of `item`, followed by `separator` and the amount if it has one. */
+export function formatItem(
+  item: Pick<ListItem, 'name' | 'quantity' | 'unit'>,
+  separator: string,
+): string {
+  return [item.name, formatAmount(item)].filter(Boolean).join(separator);
 }

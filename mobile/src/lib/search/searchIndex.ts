@@ -3,12 +3,13 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { Birthday, CalendarEvent, ListItem, ShoppingList, Task } from '../../api/types';
 import { getNextBirthday } from '../birthdays/getNextBirthday';
 import type { TimeRange } from '../calendar/expandOccurrences';
+import type { FeedEvent } from '../ics/feedEvent';
 import { getNameKey } from '../lists/getNameKey';
 import { normalizeText } from '../text/normalizeText';
 import { findNearestOccurrence } from './findNearestOccurrence';
 
 export type SearchResult =
-  | { recordType: 'events'; record: CalendarEvent; occurrence: TimeRange }
+  | { recordType: 'events'; record: CalendarEvent | FeedEvent; occurrence: TimeRange }
   | { recordType: 'tasks'; record: Task }
   | { recordType: 'lists'; record: ShoppingList }
   | { recordType: 'listItems'; record: ListItem }

@@ -10,17 +10,18 @@ export function getSearchTerms(query: string): string[] {
 export function searchRecords(index: SearchIndex, terms: readonly string[]): SearchResult[] {
   if (terms.length === 0) return [];
 
+  let matches = index;
+  for (const term of terms) {
+    matches = matches.filter(
+      (entry) => entry.titleKey.includes(term) || entry.detailKey?.includes(term),
+    );
+  }
+
   const titleMatches: SearchResult[] = [];
   const detailMatches: SearchResult[] = [];
-  for (const { result, titleKey, detailKey } of index) {
-    if (terms.every((term) => titleKey.includes(term))) {
-      titleMatches.push(result);
-    } else if (
-      detailKey &&
-      terms.every((term) => titleKey.includes(term) || detailKey.includes(term))
-    ) {
-      detailMatches.push(result);
-    }
+  for (const { result, titleKey, detailKey } of matches) {
+    const isTitleMatch = !detailKey || terms.every((term) => titleKey.includes(term));
+    (isTitleMatch ? titleMatches : detailMatches).push(result);
   }
   return titleMatches.concat(detailMatches);
 }

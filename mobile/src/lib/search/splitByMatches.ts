@@ -5,6 +5,8 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
+const EXCERPT_PREFIX_LENGTH = 16;
+
 /** Splits `text` into consecutive segments, marking the first match of each normalised term. */
 export function splitByMatches(text: string, terms: readonly string[]): TextSegment[] {
   // Normalising changes lengths ("ß" gives "ss"), so offsets are counted character by character.
@@ -32,4 +34,17 @@ export function splitByMatches(text: string, terms: readonly string[]): TextSegm
     offset += key.length;
   }
   return segments;
+}
+
+/** Returns the segments of `text` from shortly before its first match, or none without a match. */
+export function getMatchExcerpt(text: string, terms: readonly string[]): TextSegment[] {
+  const textKey = normalizeText(text);
+  if (!terms.some((term) => textKey.includes(term))) return [];
+
+  const segments = splitByMatches(text.replace(/\s+/g, ' '), terms);
+  const [firstSegment, ...laterSegments] = segments;
+  const prefix = firstSegment?.isMatch === false ? Array.from(firstSegment.text) : [];
+  if (prefix.length <= EXCERPT_PREFIX_LENGTH) return segments;
+  const shortPrefix = prefix.slice(-EXCERPT_PREFIX_LENGTH).join('').replace(/^\S* /, '');
+  return [{ text: `…${shortPrefix}`, isMatch: false }, ...laterSegments];
 }

@@ -14,7 +14,7 @@ import {
   indexTasks,
 } from '../searchIndex';
 import { getSearchTerms, searchRecords } from '../searchRecords';
-import { splitByMatches } from '../splitByMatches';
+import { getMatchExcerpt, splitByMatches } from '../splitByMatches';
 
 const NOW = new Date('2027-01-13T12:00:00Z');
 
@@ -132,5 +132,19 @@ describe('splitByMatches', () => {
     expect(segments.map((part) => (part.isMatch ? `[${part.text}]` : part.text)).join('')).toBe(
       expected,
     );
+  });
+});
+
+describe('getMatchExcerpt', () => {
+  it.each([
+    ['Bring goggles', 'Bring goggles'],
+    ['Meet by the side entrance.\nBring the blue goggles', '…Bring the blue goggles'],
+    ['No match here', ''],
+  ])('shortens %j', (text, expected) => {
+    expect(
+      getMatchExcerpt(text, ['goggles'])
+        .map((segment) => segment.text)
+        .join(''),
+    ).toBe(expected);
   });
 });

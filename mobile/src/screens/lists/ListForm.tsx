@@ -1,0 +1,94 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import type { ShoppingList } from '../../api/types';
+import { EditorScreen } from '../../components/EditorScreen';
+import { FormTextField } from '../../components/FormTextField';
+import { Text } from '../../components/Text';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSaveEdits } from '../../hooks/useSaveEdits';
+import {
+  getListFormValues,
+  getReminderError,
+  planListEdit,
+  type ListFormValues,
+} from '../../lib/lists/listForm';
+import { getDefaultReminder } from '../../lib/lists/listReminder';
+import { MAX_LENGTHS } from '../../lib/text/textLimits';
+import { spacing } from '../../theme';
+import { ListIconPicker } from './ListIconPicker';
+import { ListReminderField } from './ListReminderField';
+
+interface Props {
+  /** Undefined for a new list. */
+  list: ShoppingList | undefined;
+  /** Opens the form with the reminder switched on. */
+  isSettingReminder?: boolean;
+}
+
+export function ListForm({ list, isSettingReminder }: Props): ReactNode {
+  const navigation = useNavigation();
+  const saveEdits = useSaveEdits();
+  const [openedAt] = useState(() => new Date());
+  const [initialValues] = useState(() => getListFormValues(list, openedAt));
+  const defaultReminderAt = isSettingReminder ? getDefaultReminder(openedAt).toISOString() : null;
+  const { control, handleSubmit, formState } = useForm<ListFormValues>({
+    mode: 'onChange',
+    defaultValues: { ...initialValues, reminderAt: initialValues.reminderAt ?? defaultReminderAt },
+  });
+  const leaveEditor = useDiscardGuard(formState.isDirty);
+
+  const saveList = handleSubmit(async (values) => {
+    const listId = list?.id ?? randomUUID();
+    if (!(await saveEdits([planListEdit(listId, list && initialValues, values)]))) return;
+    const openList = (): void =>
+      navigation.dispatch(StackActions.replace('ListDetail', { listId }));
+    leaveEditor(list ? undefined : openList);
+  });
+
+  return (
+    <EditorScreen title={list ? 'Edit list' : 'New list'} onSave={saveList}>
+      <FormTextField
+        control={control}
+        name="name"
+        label="List name"
+        placeholder="Weekly shop"
+        requiredMessage="Give the list a name."
+        maxLength={MAX_LENGTHS.ShoppingList.name}
+        isBoxed
+        autoFocus={!list}
+        autoCapitalize="sentences"
+        returnKeyType="done"
+      />
+      <Controller
+        control={control}
+        name="reminderAt"
+        rules={{ validate: (reminderAt) => getReminderError(reminderAt, new Date()) }}
+        render={({ field, fieldState }) => (
+          <ListReminderField
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <View style={styles.icons}>
+        <Text aria-hidden variant="control" tone="secondary">
+          Icon
+        </Text>
+        <Controller
+          control={control}
+          name="icon"
+          render={({ field }) => <ListIconPicker value={field.value} onChange={field.onChange} />}
+        />
+      </View>
+    </EditorScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  icons: { gap: spacing.xs + 2, marginTop: spacing.xs },
+});

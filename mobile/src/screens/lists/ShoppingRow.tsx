@@ -1,0 +1,79 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '../../components/Avatar';
+import { CardSegment } from '../../components/CardSegment';
+import { CheckCircle } from '../../components/CheckCircle';
+import { PendingBadge } from '../../components/PendingBadge';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useMember } from '../../hooks/useFamily';
+import { useItemActions } from '../../hooks/useItemActions';
+import { useRecord } from '../../hooks/useRecords';
+import type { ItemRowLayout } from '../../lib/lists/itemRows';
+import { describeBuyer } from '../../lib/lists/listProgress';
+import { formatAmount } from '../../lib/lists/quantity';
+import { spacing } from '../../theme';
+
+const ROW_HEIGHT = 68;
+
+/** An item in Shopping Mode. The whole row is its checkbox. */
+export const ShoppingRow = memo(function ShoppingRow({
+  layoutItem,
+  isFirst,
+  isLast,
+}: ItemRowLayout): ReactNode {
+  const { toggleItem } = useItemActions();
+  const item = useRecord('listItems', layoutItem.id) ?? layoutItem;
+  // The buyer and the badge change a row's height, so they wait for the reorder.
+  const buyer = useMember(layoutItem.boughtBy);
+  const isSettled = item.bought === layoutItem.bought;
+  const amount = formatAmount(item);
+
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <Touchable
+        role="checkbox"
+        aria-checked={item.bought}
+        onPress={() => toggleItem(item.id)}
+        style={styles.row}
+      >
+        <CheckCircle isChecked={item.bought} size={32} />
+        <View style={styles.labels}>
+          <Text variant="largeRow" tone={item.bought ? 'secondary' : 'text'} isStruck={item.bought}>
+            {item.name}
+          </Text>
+          <View style={styles.status}>
+            {layoutItem.bought && (
+              <Text variant="secondary" numberOfLines={1} style={styles.buyer}>
+                {describeBuyer(buyer?.displayName)}
+              </Text>
+            )}
+            {isSettled && <PendingBadge recordType="listItems" id={item.id} />}
+          </View>
+        </View>
+        {!layoutItem.bought && amount !== '' && (
+          <Text variant="heading" weight="regular" tone="secondary" isTabular style={styles.amount}>
+            {amount}
+          </Text>
+        )}
+        {layoutItem.bought && <Avatar member={buyer} size={28} />}
+      </Touchable>
+    </CardSegment>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.row,
+    paddingHorizontal: spacing.row,
+    paddingVertical: spacing.sm,
+  },
+  labels: { flex: 1 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  buyer: { flexShrink: 1 },
+  amount: { maxWidth: '38%', textAlign: 'right' },
+});

@@ -1,0 +1,356 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
+
+import { createTestEngine } from '../../../../test/createTestEngine';
+import { buildList, buildListItem } from '../../../../test/records';
+import { pickDateTime, renderApp } from '../../../../test/renderApp';
+import { CheckCircle } from '../../../components/CheckCircle';
+import { SETTLE_DELAY_MS } from '../../../hooks/useSettledValue';
+import { planItemDeletion, planItemUpdate } from '../../../lib/lists/itemEdits';
+import { ItemEditorScreen } from '../ItemEditorScreen';
+import { ListDetailScreen } from '../ListDetailScreen';
+import { ListEditorScreen } from '../ListEditorScreen';
+import { ListsScreen } from '../ListsScreen';
+import { ShoppingModeScreen } from '../ShoppingModeScreen';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+}));
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+// Every item row renders one CheckCircle, so its calls count the row renders.
+jest.mock('../../../components/CheckCircle', () => ({
+  CheckCircle: jest.fn(jest.requireActual('../../../components/CheckCircle').CheckCircle),
+}));
+
+const SCREENS = {
+  Tabs: ListsScreen,
+  ListDetail: ListDetailScreen,
+  ListEditor: ListEditorScreen,
+  ItemEditor: ItemEditorScreen,
+  ShoppingMode: ShoppingModeScreen,
+};
+const LIST = buildList({ name: 'Weekly shop' });
+const PARTY_LIST = buildList({ name: 'Party' });
+const MILK = buildListItem({ listId: LIST.id, name: 'Milk', position: 0 });
+const EGGS = buildListItem({ listId: LIST.id, name: 'Eggs', position: 1 });
+
+async function renderRoute(routeName, { params = { listId: LIST.id }, ...data } = {}) {
+  const engine = await createTestEngine({ lists: [LIST], listItems: [MILK, EGGS], ...data });
+  return renderApp({ screens: { [routeName]: SCREENS[routeName], ...SCREENS }, params, engine });
+}
+
+function pressControl(name) {
+  return fireEventAsync.press(screen.queryByLabelText(name) ?? screen.getByText(name));
+}
+
+function typeText(label, text) {
+  return fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
+
+async function addText(text) {
+  await typeText('New item', text);
+  await fireEventAsync(screen.getByLabelText('New item'), 'submitEditing');
+}
+
+function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 13, 12), doNotFake: [], advanceTimers: false });
+  jest.clearAllMocks();
+});
+
+describe('Lists', () => {
+  it('shows the empty state when there is no list', async () => {
+    await renderRoute('Tabs', { lists: [], listItems: [] });
+
+    expect(screen.getByText('No lists yet')).toBeVisible();
+  });
+
+  it('shows the bought count of each list', async () => {
+    await renderRoute('Tabs', { listItems: [MILK, { ...EGGS, bought: true }] });
+
+    expect(screen.getByText('1 of 2 bought')).toBeVisible();
+  });
+
+  it.each([
+    ['ListEditor', [LIST]],
+    ['Subscription', [LIST, PARTY_LIST]],
+  ])('opens %s from "Add list", according to the free limit', async (routeName, lists) => {
+    const { navigation } = await renderRoute('Tabs', { lists });
+
+    await act(async () => void pressControl('Add list'));
+
+    expect(navigation.getCurrentRoute().name).toBe(routeName);
+  });
+});
+
+describe('List Editor', () => {
+  it('opens the list that it creates', async () => {
+    const { engine, navigation } = await renderRoute('ListEditor', { params: {} });
+    await typeText('List name', ' Camping ');
+    await pressControl('Holiday');
+
+    await pressControl('Save');
+
+    const { listId } = navigation.getCurrentRoute().params;
+    expect(engine.getRecord('lists', listId)).toMatchObject({ name: 'Camping', icon: 'airplane' });
+  });
+
+  it('renames a list', async () => {
+    const { engine } = await renderRoute('ListEditor');
+    await typeText('List name', 'Big shop');
+
+    await pressControl('Save');
+
+    expect(engine.getRecord('lists', LIST.id).name).toBe('Big shop');
+  });
+
+  it.each([
+    [' ', 'Give the list a name.'],
+    ['a'.repeat(41), 'Use at most 40 characters (now 41).'],
+  ])('refuses the name %j', async (name, message) => {
+    await renderRoute('ListEditor');
+    await typeText('List name', name);
+
+    await pressControl('Save');
+
+    expect(screen.getByText(message)).toBeVisible();
+  });
+
+  it('refuses a reminder in the past', async () => {
+    await renderRoute('ListEditor', { params: { listId: LIST.id, isSettingReminder: true } });
+
+    await pickDateTime('Reminder time', new Date(2027, 0, 13, 9));
+
+    expect(screen.getByText('Choose a time in the future.')).toBeVisible();
+  });
+});
+
+describe('List Detail', () => {
+  it('previews the parsed quantity', async () => {
+    await renderRoute('ListDetail');
+
+    await typeText('New item', 'Omega 3');
+
+    expect(screen.getByText('Omega · 3')).toBeVisible();
+  });
+
+  it('keeps the text as typed with one tap', async () => {
+    await renderRoute('ListDetail');
+    await typeText('New item', 'Omega 3');
+
+    await pressControl('Keep as typed');
+
+    expect(screen.getByRole('checkbox', { name: 'Omega 3' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a'.repeat(61), 'Use at most 60 characters (now 61).'],
+    ['Rice 10000', 'The quantity can be at most 9999.'],
+  ])('keeps the invalid text %j and says why', async (text, message) => {
+    await renderRoute('ListDetail');
+
+    await addText(text);
+
+    expect(screen.getByText(message)).toBeVisible();
+    expect(screen.getByLabelText('New item')).toHaveDisplayValue(text);
+  });
+
+  it('keeps the text when the item cannot be stored', async () => {
+    const { engine } = await renderRoute('ListDetail');
+    jest.spyOn(engine, 'saveEdits').mockRejectedValue(new Error('disk full'));
+
+    await addText('Rice');
+
+    expect(screen.getByLabelText('New item')).toHaveDisplayValue('Rice');
+  });
+
+  it('adds one item per pasted line', async () => {
+    await renderRoute('ListDetail');
+
+    await addText('- Rice\n- Jam\n- milk');
+
+    expect(screen.getByText('0 of 4 bought')).toBeVisible();
+  });
+
+  it('undoes a paste', async () => {
+    await renderRoute('ListDetail');
+    await addText('Rice\nJam');
+
+    await pressControl('Undo');
+
+    expect(screen.getByText('0 of 2 bought')).toBeVisible();
+  });
+
+  it('deletes an item through its accessibility action', async () => {
+    const { engine } = await renderRoute('ListDetail');
+    const event = { nativeEvent: { actionName: 'delete' } };
+
+    await fireEventAsync(screen.getByLabelText('Edit Milk'), 'accessibilityAction', event);
+
+    expect(engine.getRecords('listItems')).toEqual([EGGS]);
+  });
+
+  it('stores the reminder that is chosen from the bell', async () => {
+    const { engine } = await renderRoute('ListDetail');
+    await pressControl('Set a reminder');
+
+    await pressControl('Saturday morning');
+
+    expect(engine.getRecord('lists', LIST.id).reminderAt).toBe(
+      new Date(2027, 0, 16, 9).toISOString(),
+    );
+  });
+
+  it('unticks all items', async () => {
+    await renderRoute('ListDetail', { listItems: [{ ...MILK, bought: true }, EGGS] });
+    await pressControl('List options');
+
+    await pressControl('Untick all items');
+
+    expect(screen.getByText('0 of 2 bought')).toBeVisible();
+  });
+
+  it('deletes the list after confirmation', async () => {
+    const { engine } = await renderRoute('ListDetail');
+    await pressControl('List options');
+    await pressControl('Delete list');
+
+    await pressControl('Delete');
+
+    expect(engine.getRecords('lists')).toEqual([]);
+  });
+});
+
+describe('Item Editor', () => {
+  const params = { itemId: MILK.id };
+
+  it('moves the item to another list', async () => {
+    const { engine } = await renderRoute('ItemEditor', { params, lists: [LIST, PARTY_LIST] });
+    await pressControl('List, Weekly shop');
+    await pressControl('Party');
+
+    await pressControl('Save');
+
+    expect(engine.getRecord('listItems', MILK.id).listId).toBe(PARTY_LIST.id);
+  });
+
+  it('keeps a change to another field that arrives while it is open', async () => {
+    const { engine } = await renderRoute('ItemEditor', { params });
+    await typeText('Quantity', '1,5');
+    await act(() => engine.saveEdits([planItemUpdate(MILK.id, { name: 'Oat milk' })]));
+
+    await pressControl('Save');
+
+    expect(engine.getRecord('listItems', MILK.id)).toMatchObject({
+      name: 'Oat milk',
+      quantity: 1.5,
+    });
+  });
+
+  it('refuses a quantity out of range', async () => {
+    await renderRoute('ItemEditor', { params });
+    await typeText('Quantity', '0');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('The quantity must be more than 0.')).toBeVisible();
+  });
+});
+
+describe('Shopping Mode', () => {
+  it('ticks a row at once, with haptic feedback', async () => {
+    await renderRoute('ShoppingMode');
+
+    await pressControl('Milk');
+
+    expect(screen.getByRole('checkbox', { name: /Milk/ })).toBeChecked();
+    expect(impactAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('unticks a row on a second tap', async () => {
+    await renderRoute('ShoppingMode');
+    await pressControl('Milk');
+
+    await pressControl('Milk');
+
+    expect(screen.getByRole('checkbox', { name: /Milk/ })).not.toBeChecked();
+  });
+
+  it('moves a ticked row to Bought after the pause', async () => {
+    await renderRoute('ShoppingMode');
+    await pressControl('Milk');
+
+    await advanceTime(SETTLE_DELAY_MS);
+
+    expect(screen.getByText('Bought')).toBeOnTheScreen();
+  });
+
+  it('restarts the pause with each tick', async () => {
+    await renderRoute('ShoppingMode');
+    await pressControl('Milk');
+    await advanceTime(SETTLE_DELAY_MS - 1);
+
+    await pressControl('Eggs');
+    await advanceTime(SETTLE_DELAY_MS - 1);
+
+    expect(screen.queryByText('Bought')).toBeNull();
+  });
+
+  it('moves no row while a finger is on the list', async () => {
+    await renderRoute('ShoppingMode');
+    await pressControl('Milk');
+
+    await fireEventAsync(screen.getByText('Eggs'), 'touchStart');
+    await advanceTime(3 * SETTLE_DELAY_MS);
+
+    expect(screen.queryByText('Bought')).toBeNull();
+  });
+
+  it('keeps the row of an item that is deleted elsewhere until the pause ends', async () => {
+    const { engine } = await renderRoute('ShoppingMode');
+
+    await act(() => engine.saveEdits([planItemDeletion(MILK.id)]));
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+  });
+
+  it('shows a forgotten item as soon as it is added', async () => {
+    await renderRoute('ShoppingMode');
+    await pressControl('Add a forgotten item');
+
+    await addText('Butter');
+
+    expect(screen.getByRole('checkbox', { name: /Butter/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['ShoppingMode', true],
+    ['ListDetail', false],
+  ])('keeps the screen awake in %s: %s', async (routeName, expected) => {
+    await renderRoute(routeName);
+
+    expect(useKeepAwake.mock.calls.length > 0).toBe(expected);
+  });
+});
+
+describe.each(['ListDetail', 'ShoppingMode'])('%s with 500 items', (routeName) => {
+  const listItems = Array.from({ length: 500 }, (_, position) =>
+    buildListItem({ listId: LIST.id, name: `Part ${position}`, position }),
+  );
+
+  it('ticking one item of 500 re-renders only the rows that changed', async () => {
+    await renderRoute(routeName, { listItems });
+    CheckCircle.mockClear();
+
+    await pressControl('Part 3');
+
+    expect(CheckCircle.mock.calls.map(([props]) => props.isChecked)).toEqual([true]);
+  });
+});
