@@ -61,6 +61,4 @@ def drop_database(database_url: str) -> None:
 
 
 def migrate_database(database_url: str) -> None:
-    config = load_alembic_config()
-    config.attributes["database_url"] = database_url
-    command.upgrade(config, "head")
+    command.upgrade(load_alembic_config(database_url), "head")

@@ -21,5 +21,5 @@ class ReceiptRequest(ReceiptClaims):
     transaction_id: StoreId = Field(default_factory=lambda: str(uuid4()))
 
 
-def sign_receipt(claims: ReceiptClaims, key: ec.EllipticCurvePrivateKey = SIGNING_KEY) -> str:
-    return jwt.encode(claims.model_dump(mode="json"), key, RECEIPT_ALGORITHM)
+def sign_receipt(claims: ReceiptClaims) -> str:
+    return jwt.encode(claims.model_dump(mode="json"), SIGNING_KEY, RECEIPT_ALGORITHM)

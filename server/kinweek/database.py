@@ -52,8 +52,9 @@ class Database:
         await self.write_engine.dispose()
 
 
-def load_alembic_config() -> Config:
-    return Config(SERVER_DIRECTORY / "alembic.ini")
+def load_alembic_config(database_url: str | None = None) -> Config:
+    """Return Alembic's configuration. Migrations use `database_url`, or else DATABASE_URL."""
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
 @cache

@@ -1,6 +1,7 @@
 """Subqueries that make PostgreSQL serialise rows, several times faster than Pydantic would."""
 
 from typing import Any
+from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import (
@@ -22,6 +23,8 @@ from kinweek.services.parameters import FAMILY_ID, USER_ID
 from kinweek.services.records.record_type import RecordType
 
 SQL_INSTANT_FORMAT = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""", Text)
+# The familyId of a private record that is exported while its owner is between families.
+NO_FAMILY_ID = UUID(int=0)
 
 
 def build_schema_columns(model: type[Base], schema: type[Schema]) -> list[Label[Any]]:
@@ -31,6 +34,8 @@ def build_schema_columns(model: type[Base], schema: type[Schema]) -> list[Label[
         column: ColumnElement[Any] = model.__table__.c[field_name]
         if isinstance(column.type, DateTime):
             column = func.to_char(column, SQL_INSTANT_FORMAT)
+        elif field_name == "family_id":
+            column = func.coalesce(column, NO_FAMILY_ID)
         columns.append(column.label(to_camel(field_name)))
     return columns
 

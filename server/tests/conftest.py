@@ -1,0 +1,86 @@
+from uuid import uuid4
+
+import psycopg
+import pytest
+
+from dev.app import RAISED_RATE_LIMIT
+from dev.databases import create_database, drop_database, get_database_url, migrate_database
+from dev.fake_store import PUBLIC_KEY_PEM
+from kinweek.config import Settings
+from tests.api_client import read_json, run_server
+
+
+def provide_database():
+    database_url = get_database_url(f"kinweek_test_{uuid4().hex}")
+    try:
+        create_database(database_url)
+    except SystemExit as error:
+        pytest.exit(str(error))
+    migrate_database(database_url)
+    yield database_url
+    drop_database(database_url)
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    """One database for the run. Tests are independent because each has its own users."""
+    yield from provide_database()
+
+
+@pytest.fixture
+def empty_database_url():
+    yield from provide_database()
+
+
+@pytest.fixture(scope="session")
+def connection(database_url):
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        yield connection
+
+
+@pytest.fixture(scope="session")
+def settings(database_url):
+    return Settings(
+        _env_file=None,
+        database_url=database_url,
+        database_pool_size=8,
+        secret_key="secret-key-of-the-server-test-suite",
+        public_url="https://kinweek.example.com",
+        support_contact="support@example.com",
+        billing_public_key=PUBLIC_KEY_PEM,
+        hourly_code_requests_per_address=RAISED_RATE_LIMIT,
+        daily_failed_joins_per_address=RAISED_RATE_LIMIT,
+    )
+
+
+@pytest.fixture(scope="session")
+def server(settings):
+    with run_server(settings) as server:
+        yield server
+
+
+@pytest.fixture
+def user(server):
+    """A signed-in user who has no family."""
+    return server.sign_in()
+
+
+@pytest.fixture
+def owner(server):
+    return server.create_owner()
+
+
+@pytest.fixture
+def member(server, owner):
+    return server.create_member(owner)
+
+
+@pytest.fixture
+def child_id(owner):
+    return read_json(owner.add_child())["id"]
+
+
+@pytest.fixture
+def other_owner(server):
+    """The owner of a different family."""
+    return server.create_owner()

@@ -1,0 +1,23 @@
+from alembic import command
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+from sqlalchemy import NullPool, create_engine
+
+from kinweek.database import build_driver_url, load_alembic_config
+from kinweek.models import Base
+from tests.api_client import (
+    read_error,
+    run_server,
+)
+
+
+def test_migrations_match_the_models(database_url):
+    with create_engine(build_driver_url(database_url), poolclass=NullPool).connect() as connection:
+        assert compare_metadata(MigrationContext.configure(connection), Base.metadata) == []
+
+
+def test_database_behind_the_latest_migration_is_not_ready(settings, empty_database_url):
+    command.downgrade(load_alembic_config(empty_database_url), "-1")
+
+    with run_server(settings, database_url=empty_database_url) as server:
+        assert read_error(server.http.get("/ready")) == (503, "service_unavailable")
