@@ -1,5 +1,28 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+// Each test file starts at this time, a full minute before ClockProvider's first tick. Timers are real.
+const FAKE_DATE = {
+  enableGlobally: true,
+  now: Date.parse('2027-01-13T09:41:00+01:00'),
+  advanceTimers: true,
+  doNotFake: [
+    'hrtime',
+    'nextTick',
+    'performance',
+    'queueMicrotask',
+    'requestAnimationFrame',
+    'cancelAnimationFrame',
+    'requestIdleCallback',
+    'cancelIdleCallback',
+    'setImmediate',
+    'clearImmediate',
+    'setInterval',
+    'clearInterval',
+    'setTimeout',
+    'clearTimeout',
+  ],
+};
+
 function createPlatformProject(platform, testMatch) {
   return {
     displayName: platform,
@@ -7,7 +30,11 @@ function createPlatformProject(platform, testMatch) {
     testMatch,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.js'],
-    transformIgnorePatterns,
+    // uuid's browser build is an ES module.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|expo|', '|expo|uuid|'),
+    ),
+    fakeTimers: FAKE_DATE,
   };
 }
 

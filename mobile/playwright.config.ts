@@ -4,6 +4,7 @@ import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addr
 import { CHROMIUM_LAUNCH_OPTIONS } from './e2e/support/browser';
 
 const SCREENSHOT_PROJECT = { testMatch: '**/*.screens.ts', timeout: 300_000 };
+const deviceScaleFactor = process.env.SCREENSHOT_DRAFT ? 1 : 2;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -24,11 +25,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
-    { name: 'screens-390', ...SCREENSHOT_PROJECT, use: { deviceScaleFactor: 2 } },
+    { name: 'screens-390', ...SCREENSHOT_PROJECT, use: { deviceScaleFactor } },
     {
       name: 'screens-320',
       ...SCREENSHOT_PROJECT,
-      use: { deviceScaleFactor: 2, viewport: { width: 320, height: 568 } },
+      use: { deviceScaleFactor, viewport: { width: 320, height: 568 } },
     },
   ],
   webServer: [

@@ -23,9 +23,15 @@ export function createPhoneDependencies(): AppDependencies {
   return dependencies;
 }
 
-export function createPreviewDependencies(): AppDependencies {
-  // Hides inactive tabs, as a phone does.
+/** Hides inactive tabs, input outlines and scrollbars, as a phone does. */
+function emulatePhoneRendering(): void {
   enableScreens();
+  const style = document.head.appendChild(document.createElement('style'));
+  style.textContent = 'input, textarea { outline: none } * { scrollbar-width: none }';
+}
+
+export function createPreviewDependencies(): AppDependencies {
+  emulatePhoneRendering();
   const apiUrl =
     localStorage.getItem(API_URL_STORAGE_KEY) ?? `http://${location.hostname}:${DEV_SERVER_PORT}`;
   const engine = createSyncEngine({

@@ -1,6 +1,3 @@
-/// <reference types="expo/types" />
-import './preview.css';
-
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';

@@ -29,7 +29,7 @@ export async function captureScreen(page: Page, name: string) {
       path.join(outputDirectory, `${name}-${colorScheme}.png`),
       await takeStableScreenshot(page),
     );
-    if (test.info().project.name === 'screens-390') {
+    if (test.info().project.name === 'screens-390' && !process.env.SCREENSHOT_DRAFT) {
       expect.soft(await findAccessibilityViolations(page), `${name}-${colorScheme}`).toEqual([]);
     }
   }

@@ -50,7 +50,10 @@ export function FormTextField<Values extends FieldValues>({
       ref={ref}
       value={value}
       onChangeText={onChange}
-      onBlur={onBlur}
+      onBlur={(event) => {
+        onBlur();
+        fieldProps.onBlur?.(event);
+      }}
     />
   );
 }

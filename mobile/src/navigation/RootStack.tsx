@@ -15,6 +15,8 @@ import { FeedEditorScreen } from '../screens/calendarSources/FeedEditorScreen';
 import { FeedEventScreen } from '../screens/calendarSources/FeedEventScreen';
 import { EventEditorScreen } from '../screens/events/EventEditorScreen';
 import { ChildEditorScreen } from '../screens/family/ChildEditorScreen';
+import { FamilyDeletionScreen } from '../screens/family/FamilyDeletionScreen';
+import { FamilyNameEditorScreen } from '../screens/family/FamilyNameEditorScreen';
 import { FamilySettingsScreen } from '../screens/family/FamilySettingsScreen';
 import { MemberDetailScreen } from '../screens/family/MemberDetailScreen';
 import { FamilyLoadingScreen } from '../screens/familySetup/FamilyLoadingScreen';
@@ -24,6 +26,7 @@ import { ListDetailScreen } from '../screens/lists/ListDetailScreen';
 import { ListEditorScreen } from '../screens/lists/ListEditorScreen';
 import { ShoppingModeScreen } from '../screens/lists/ShoppingModeScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { ProfileEditorScreen } from '../screens/settings/ProfileEditorScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { SubscriptionScreen } from '../screens/subscription/SubscriptionScreen';
@@ -70,12 +73,15 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
         <Stack.Screen name="ChildEditor" component={ChildEditorScreen} />
         <Stack.Screen name="FamilySettings" component={FamilySettingsScreen} />
+        <Stack.Screen name="FamilyNameEditor" component={FamilyNameEditorScreen} />
+        <Stack.Screen name="FamilyDeletion" component={FamilyDeletionScreen} />
         <Stack.Screen
           name="Subscription"
           component={SubscriptionScreen}
           options={{ presentation: 'fullScreenModal' }}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />
         <Stack.Screen name="CalendarSources" component={CalendarSourcesScreen} />
         <Stack.Screen name="EventImport" component={EventImportScreen} />

@@ -7,16 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Icon } from '../components/Icon';
-import { useNotifications } from '../hooks/useNotifications';
 import { useOverdueTaskCount } from '../hooks/useOverdueTaskCount';
-import { usePurchaseRecovery } from '../hooks/usePurchaseRecovery';
-import { useSyncNotices } from '../hooks/useSyncNotices';
 import { BirthdaysScreen } from '../screens/birthdays/BirthdaysScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { AreaContext, fontFamilies, textStyles, usePalette } from '../theme';
+import { FamilyEffects } from './FamilyEffects';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -34,9 +32,6 @@ export function TabNavigator(): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const overdueTaskCount = useOverdueTaskCount();
-  useSyncNotices();
-  useNotifications();
-  usePurchaseRecovery();
 
   function getTabOptions(name: keyof TabParamList): BottomTabNavigationOptions {
     const { area, icon } = TABS[name];
@@ -69,23 +64,26 @@ export function TabNavigator(): ReactNode {
   };
 
   return (
-    <Tab.Navigator
-      screenOptions={({ route }) => getTabOptions(route.name)}
-      screenLayout={({ route, children }) => (
-        <AreaContext value={TABS[route.name].area}>
-          <ErrorBoundary>{children}</ErrorBoundary>
-        </AreaContext>
-      )}
-    >
-      <Tab.Screen name="Calendar" component={CalendarScreen} />
-      <Tab.Screen
-        name="Tasks"
-        component={TasksScreen}
-        options={overdueTaskCount > 0 ? overdueOptions : {}}
-      />
-      <Tab.Screen name="Lists" component={ListsScreen} />
-      <Tab.Screen name="Birthdays" component={BirthdaysScreen} />
-      <Tab.Screen name="Family" component={FamilyScreen} />
-    </Tab.Navigator>
+    <>
+      <FamilyEffects />
+      <Tab.Navigator
+        screenOptions={({ route }) => getTabOptions(route.name)}
+        screenLayout={({ route, children }) => (
+          <AreaContext value={TABS[route.name].area}>
+            <ErrorBoundary>{children}</ErrorBoundary>
+          </AreaContext>
+        )}
+      >
+        <Tab.Screen name="Calendar" component={CalendarScreen} />
+        <Tab.Screen
+          name="Tasks"
+          component={TasksScreen}
+          options={overdueTaskCount > 0 ? overdueOptions : {}}
+        />
+        <Tab.Screen name="Lists" component={ListsScreen} />
+        <Tab.Screen name="Birthdays" component={BirthdaysScreen} />
+        <Tab.Screen name="Family" component={FamilyScreen} />
+      </Tab.Navigator>
+    </>
   );
 }

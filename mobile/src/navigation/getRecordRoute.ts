@@ -19,7 +19,10 @@ export function getRecordRoute(
       return { name: 'TaskEditor', params: { taskId: id } };
     case 'lists':
     case 'listItems':
-      return { name: 'ListDetail', params: { listId: 'listId' in record ? record.listId : id } };
+      return {
+        name: 'ListDetail',
+        params: 'listId' in record ? { listId: record.listId, itemId: id } : { listId: id },
+      };
     case 'birthdays':
     case 'giftIdeas':
       return {

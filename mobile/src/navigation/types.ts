@@ -22,8 +22,8 @@ export type RootStackParamList = {
     | { mode: 'create'; start: string; allDay?: boolean }
     | { mode: 'edit' | 'duplicate'; eventId: string; occurrenceStart?: string };
   TaskEditor: { taskId?: string } | undefined;
-  ListDetail: { listId: string };
-  ListEditor: { listId?: string } | undefined;
+  ListDetail: { listId: string; itemId?: string };
+  ListEditor: { listId?: string; isSettingReminder?: boolean } | undefined;
   ItemEditor: { itemId: string };
   ShoppingMode: { listId: string };
   BirthdayDetail: { birthdayId: string };
@@ -33,8 +33,11 @@ export type RootStackParamList = {
   MemberDetail: { memberId: string };
   ChildEditor: { memberId?: string } | undefined;
   FamilySettings: undefined;
+  FamilyNameEditor: undefined;
+  FamilyDeletion: undefined;
   Subscription: { reachedLimit?: keyof Family['freeLimits']; requestedCount?: number } | undefined;
   Settings: undefined;
+  ProfileEditor: undefined;
   Activity: undefined;
   CalendarSources: undefined;
   EventImport: { source: 'file' | 'device' };
