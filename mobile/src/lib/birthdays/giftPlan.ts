@@ -1,4 +1,5 @@
 import type { Birthday, GiftIdea, Member } from '../../api/types';
+import { groupByKey } from '../records/groupByKey';
 import { formatCount } from '../text/formatCount';
 import { sortByText } from '../text/sortByText';
 
@@ -27,20 +28,17 @@ export function getGiftPlan(giftIdeas: readonly GiftIdea[], birthdayId: string):
 
 /** Maps a birthday's id to "2 gift ideas" or, if all planned gifts are bought, "1 gift bought". */
 export function summarizeGiftPlans(giftIdeas: readonly GiftIdea[]): Map<string, string> {
-  const countsByBirthdayId = new Map<string, { idea: number; bought: number }>();
-  for (const { birthdayId, status } of giftIdeas) {
-    if (status !== 'given') {
-      const counts = countsByBirthdayId.get(birthdayId) ?? { idea: 0, bought: 0 };
-      counts[status] += 1;
-      countsByBirthdayId.set(birthdayId, counts);
-    }
+  const planned = giftIdeas.filter(({ status }) => status !== 'given');
+  const summaries = new Map<string, string>();
+  for (const [birthdayId, gifts] of groupByKey(planned, (giftIdea) => giftIdea.birthdayId)) {
+    const ideaCount = gifts.filter(({ status }) => status === 'idea').length;
+    const summary =
+      ideaCount > 0
+        ? formatCount(ideaCount, 'gift idea')
+        : `${formatCount(gifts.length, 'gift')} bought`;
+    summaries.set(birthdayId, summary);
   }
-  return new Map(
-    Array.from(countsByBirthdayId, ([birthdayId, { idea, bought }]) => [
-      birthdayId,
-      idea > 0 ? formatCount(idea, 'gift idea') : `${formatCount(bought, 'gift')} bought`,
-    ]),
-  );
+  return summaries;
 }
 
 /** Names the members who receive the gift ideas. `userId` must not be the linked member. */

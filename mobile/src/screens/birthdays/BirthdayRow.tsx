@@ -9,6 +9,7 @@ import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { Text } from '../../components/Text';
 import { describeAge, describeCountdown } from '../../lib/birthdays/upcomingBirthdays';
 import { DAYS_PER_WEEK } from '../../lib/calendar/epochDays';
+import { joinDetails } from '../../lib/text/joinDetails';
 import { spacing } from '../../theme';
 import { DateTile } from './DateTile';
 import { useBirthdayButton, type BirthdayItemProps } from './useBirthdayButton';
@@ -24,7 +25,7 @@ export const BirthdayRow = memo(function BirthdayRow(props: BirthdayItemProps): 
   const countdown = describeCountdown(daysUntil);
   const details = [
     describeAge(age) ?? format(date, 'EEEE'),
-    isNarrow && countdown,
+    isNarrow ? countdown : undefined,
     props.giftSummary,
   ];
 
@@ -36,7 +37,7 @@ export const BirthdayRow = memo(function BirthdayRow(props: BirthdayItemProps): 
         leading={<DateTile date={date} />}
         subtitle={
           <View style={styles.details}>
-            <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
+            <Text variant="secondary">{joinDetails(details)}</Text>
             {!birthday.shared && (
               <View style={styles.visibility}>
                 <Icon name="lock-closed" size={12} />

@@ -1,4 +1,4 @@
-import { createFormats } from '../../format/createFormats';
+import { formats } from '../../../../test/formats';
 import { describeBirthDate, describeCountdown } from '../upcomingBirthdays';
 
 test.each([
@@ -17,13 +17,5 @@ test.each([
   [{ month: 1, day: 13, year: 2027 }, '13 January 2027 · today'],
   [{ month: 2, day: 29, year: null }, '29 February · in 46 days'],
 ])('describes %j as %j', (birthDate, expected) => {
-  const formats = createFormats({
-    languageTag: 'en-GB',
-    timeZone: 'UTC',
-    uses24HourClock: true,
-    weekStartsOn: 1,
-    currencyCode: 'GBP',
-  });
-
   expect(describeBirthDate(birthDate, new Date('2027-01-13T22:30'), formats)).toBe(expected);
 });

@@ -8,6 +8,7 @@ import {
   type StandInState,
 } from '../../../../dev/standIns/standInState';
 import { createTestEngine, type FamilyData } from '../../../../test/createTestEngine';
+import { pressControl } from '../../../../test/interactions';
 import { buildBirthday, buildFamily, buildGiftIdea } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
 import type { ContactsService } from '../../../services/contacts';
@@ -35,10 +36,6 @@ async function renderImport({ standIns, contacts = fakeContacts, ...data }: Opti
     services: { contacts },
     standIns: { contactsPermission: 'granted', contactsSample: 'two', ...standIns },
   });
-}
-
-async function pressControl(role: string, name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 async function returnFromSettings(changes: Partial<StandInState>) {

@@ -1,6 +1,7 @@
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestEngine, type FamilyData } from '../../../../test/createTestEngine';
+import { enterText, pressControl } from '../../../../test/interactions';
 import {
   buildBirthday,
   buildFamily,
@@ -21,15 +22,6 @@ const EDITOR_SCREENS = {
   BirthdayEditor: BirthdayEditorScreen,
   GiftIdeaEditor: GiftIdeaEditorScreen,
 };
-
-async function pressControl(role: string, name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-}
-
-function enterText(label: string, text: string) {
-  return fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
 
 async function renderTab(data?: FamilyData) {
   return renderApp({
