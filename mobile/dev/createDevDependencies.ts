@@ -23,11 +23,12 @@ export function createPhoneDependencies(): AppDependencies {
   return dependencies;
 }
 
-/** Hides inactive tabs, input outlines and scrollbars, as a phone does. */
+/** Hides inactive tabs, input outlines and scrollbars, and lets text areas grow, as a phone does. */
 function emulatePhoneRendering(): void {
   enableScreens();
   const style = document.head.appendChild(document.createElement('style'));
-  style.textContent = 'input, textarea { outline: none } * { scrollbar-width: none }';
+  style.textContent =
+    'input, textarea { outline: none } textarea { field-sizing: content } * { scrollbar-width: none }';
 }
 
 export function createPreviewDependencies(): AppDependencies {

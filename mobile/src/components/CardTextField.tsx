@@ -9,10 +9,24 @@ import { TextInput, type TextInputProps } from './TextInput';
 export interface CardTextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string;
   icon?: IconName;
+  /** Shows a long single-line value on several lines. */
+  isWrapping?: boolean;
 }
 
 /** An input that is a row of a RowGroup. Its label is the default placeholder. */
-export function CardTextField({ error, icon, ...inputProps }: CardTextFieldProps): ReactNode {
+export function CardTextField({
+  error,
+  icon,
+  isWrapping,
+  ...inputProps
+}: CardTextFieldProps): ReactNode {
+  const wrappingProps: Partial<TextInputProps> = {
+    multiline: true,
+    scrollEnabled: false,
+    submitBehavior: inputProps.submitBehavior ?? 'blurAndSubmit',
+    onChangeText: (text) => inputProps.onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
+  };
+
   return (
     <View style={styles.container}>
       <View style={styles.row}>
@@ -20,7 +34,12 @@ export function CardTextField({ error, icon, ...inputProps }: CardTextFieldProps
         <TextInput
           placeholder={inputProps.label}
           {...inputProps}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          {...(isWrapping && wrappingProps)}
+          style={[
+            styles.input,
+            isWrapping && styles.wrappingInput,
+            inputProps.multiline && styles.multilineInput,
+          ]}
         />
       </View>
       <FieldError message={error} style={styles.error} />
@@ -32,6 +51,7 @@ const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.row },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   input: { flex: 1, minWidth: 0, minHeight: sizes.row, paddingHorizontal: 0 },
+  wrappingInput: { paddingTop: spacing.row, paddingBottom: spacing.row },
   multilineInput: {
     minHeight: 2 * sizes.row,
     paddingVertical: spacing.row,

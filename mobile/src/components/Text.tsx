@@ -46,7 +46,7 @@ export function Text({
         textStyles[variant],
         { color: colour ?? toneColour },
         weight && { fontFamily: fontFamilies[weight] },
-        isCentred && styles.centred,
+        isCentred ? styles.centred : styles.leading,
         isTabular && styles.tabular,
         isStruck && styles.struck,
         style,
@@ -56,6 +56,8 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  // Without an alignment, a right-to-left name moves to the opposite edge of its row.
+  leading: { textAlign: 'left' },
   centred: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
   struck: { textDecorationLine: 'line-through' },
