@@ -124,7 +124,6 @@ export async function createTestDevice(data: FamilyData = {}) {
 
     /** Replaces the engine with one that has only the stored state. */
     async restartApp() {
-      jest.clearAllTimers();
       device.engine = createEngine();
       await device.engine.load();
     },

@@ -69,6 +69,8 @@ export async function createTestEngine({
     tokenStorage: createMemoryTokenStorage(isSignedIn ? 'token' : null),
     network: staticNetwork,
     openSocket: openIdleSocket,
+    // A test that sets the system time does not thereby simulate a change of the device's clock.
+    getMonotonicTime: () => Date.now(),
     fetch: (request, init) => currentFetch(request, init),
   });
   await engine.synchronize();

@@ -93,6 +93,7 @@ export function createSyncEngine({
   fetch = (request, init) => globalThis.fetch(request, init),
   openSocket = (url) => new WebSocket(url),
   getDeviceTime = () => Date.now(),
+  getMonotonicTime = () => performance.now(),
 }: EngineOptions): SyncEngine {
   const listeners = new Set<() => void>();
   const notifyListeners = () => listeners.forEach((listener) => listener());
@@ -107,8 +108,9 @@ export function createSyncEngine({
     fetch,
     openSocket,
     getDeviceTime,
+    getMonotonicTime,
     notifyListeners,
-    clock: createServerClock(getDeviceTime, deviceValues),
+    clock: createServerClock({ getDeviceTime, getMonotonicTime }, deviceValues),
     queryClient: new QueryClient({
       defaultOptions: { queries: defaultOptions, mutations: defaultOptions },
     }),

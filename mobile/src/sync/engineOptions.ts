@@ -16,6 +16,8 @@ export interface EngineOptions {
   openSocket?: OpenSocket;
   /** Returns the device's time in epoch milliseconds. */
   getDeviceTime?: () => number;
+  /** Returns elapsed milliseconds, which a change of the device's time does not affect. */
+  getMonotonicTime?: () => number;
 }
 
 /** The dependencies that the modules of one engine share. */

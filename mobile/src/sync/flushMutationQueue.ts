@@ -19,6 +19,12 @@ function isRefusal(error: unknown): error is ApiError {
   );
 }
 
+/** The server would cap a future `updatedAt` anew on each retry, and so overwrite later edits. */
+async function capFutureTimes({ clock, queue }: Replica, mutations: readonly Mutation[]) {
+  const futureMutations = mutations.filter(({ updatedAt }) => clock.isFutureTime(updatedAt));
+  await queue.setUpdatedAt(futureMutations, new Date(clock.getTime()).toISOString());
+}
+
 async function dropMutations(replica: Replica, refused: readonly Mutation[], error: ApiError) {
   const { queue, values } = replica;
   const laterMutations = queue.getUnsent().slice(refused.length);
@@ -36,14 +42,16 @@ async function dropMutations(replica: Replica, refused: readonly Mutation[], err
  * Any other failure is thrown and leaves the mutation at the head of the queue.
  */
 export async function flushMutationQueue(replica: Replica): Promise<void> {
-  const { queue, recordApi, values } = replica;
+  const { clock, queue, recordApi, values } = replica;
   for (let requestCount = 0; requestCount < MAX_REQUEST_COUNT; requestCount += 1) {
     const [mutation] = queue.getUnsent();
-    if (!mutation) return;
+    // The pull that follows verifies the clock, and then the flush runs again.
+    if (!mutation || !clock.isVerified()) return;
     const { batchId } = mutation;
     const mutations = batchId
       ? queue.getUnsent().filter((candidate) => candidate.batchId === batchId)
       : [mutation];
+    await capFutureTimes(replica, mutations);
 
     try {
       if (batchId) {

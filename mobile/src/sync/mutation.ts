@@ -51,6 +51,18 @@ function selectFields(edit: RecordEdit, record: AnyRecord | undefined): Fields |
   }
 }
 
+function getEditTime(
+  edit: RecordEdit,
+  record: AnyRecord | undefined,
+  earliestTime: number,
+): number {
+  const getTimeAfter = ({ updatedAt }: AnyRecord) =>
+    Math.max(earliestTime, Date.parse(updatedAt) + 1);
+  // A restore must be later than the delete of the same version.
+  if (edit.action === 'restore') return getTimeAfter(edit.record) + 1;
+  return record ? getTimeAfter(record) : earliestTime;
+}
+
 /**
  * Converts `edit` of `record`, as the user sees it, into a mutation that is stamped at
  * `earliestTime` or just after the edited version. Returns undefined if `edit` changes nothing.
@@ -63,13 +75,12 @@ export function planMutation(
   const fields = selectFields(edit, record);
   if (!fields) return undefined;
   const { action, recordType, id, dependsOnId } = edit;
-  const time = record ? Math.max(earliestTime, Date.parse(record.updatedAt) + 1) : earliestTime;
   return {
     action,
     recordType,
     id,
     fields,
-    updatedAt: new Date(time).toISOString(),
+    updatedAt: new Date(getEditTime(edit, record, earliestTime)).toISOString(),
     recordName: getRecordName(recordType, { ...record, ...fields }),
     dependsOnId,
   };

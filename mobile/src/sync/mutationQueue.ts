@@ -20,6 +20,7 @@ export interface MutationQueue {
   hasUnsentMutation(recordType: RecordType, id: string): boolean;
   /** Stores all of `mutations` or, throwing StorageError, none. */
   append(mutations: readonly Mutation[]): Promise<void>;
+  setUpdatedAt(mutations: readonly Mutation[], updatedAt: string): Promise<void>;
   markAccepted(mutations: readonly Mutation[]): Promise<void>;
   remove(mutations: readonly Mutation[]): Promise<void>;
 }
@@ -68,6 +69,15 @@ export async function loadMutationQueue(scope: StorageScope): Promise<MutationQu
 
   const getKey = (mutation: Mutation) => String(keyByMutation.get(mutation));
 
+  function rewriteEntries(mutations: readonly Mutation[]) {
+    return scope.tryWrite(
+      mutations.map((mutation) => [
+        getKey(mutation),
+        { mutation, isAccepted: accepted.has(mutation) },
+      ]),
+    );
+  }
+
   return {
     corruptEntryCount: corruptKeys.length,
     getUnsent: () => getUnsentIndex().mutations,
@@ -100,13 +110,16 @@ export async function loadMutationQueue(scope: StorageScope): Promise<MutationQu
       unsent = undefined;
     },
 
+    async setUpdatedAt(mutations, updatedAt) {
+      for (const mutation of mutations) mutation.updatedAt = updatedAt;
+      await rewriteEntries(mutations);
+    },
+
     async markAccepted(mutations) {
       mutations.forEach((mutation) => accepted.add(mutation));
       unsent = undefined;
       // If this write fails, a restart sends the mutation again, which the server ignores.
-      await scope.tryWrite(
-        mutations.map((mutation) => [getKey(mutation), { mutation, isAccepted: true }]),
-      );
+      await rewriteEntries(mutations);
     },
 
     async remove(mutations) {

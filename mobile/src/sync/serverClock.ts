@@ -1,32 +1,46 @@
+import type { EngineOptions } from './engineOptions';
 import type { StoredValues } from './storedValues';
 
 const OFFSET_KEY = 'serverClockOffset';
-const TOLERANCE_MS = 250;
+const MAX_LAG_MS = 250;
+// A smaller difference can come from network latency.
+const MIN_CLOCK_CHANGE_MS = 60_000;
 
 export interface ServerClock {
   /** Returns the estimated server time in epoch milliseconds. */
   getTime(): number;
   /** Corrects the estimate by the `serverTimestamp` of a request that was sent at `requestTime`. */
   correctOffset(serverTimestamp: string, requestTime: number): void;
+  /** False after a launch or a change of the device's clock, until the next `correctOffset`. */
+  isVerified(): boolean;
+  isFutureTime(timestamp: string): boolean;
 }
 
 export function createServerClock(
-  getDeviceTime: () => number,
+  {
+    getDeviceTime,
+    getMonotonicTime,
+  }: Required<Pick<EngineOptions, 'getDeviceTime' | 'getMonotonicTime'>>,
   deviceValues: StoredValues,
 ): ServerClock {
   const getOffset = () => deviceValues.get(OFFSET_KEY, 0);
   const getTime = () => getDeviceTime() + getOffset();
+  const getTimeOrigin = () => getDeviceTime() - getMonotonicTime();
+  let verifiedTimeOrigin = Infinity;
 
   return {
     getTime,
+    isVerified: () => Math.abs(getTimeOrigin() - verifiedTimeOrigin) < MIN_CLOCK_CHANGE_MS,
+    isFutureTime: (timestamp) => Date.parse(timestamp) - getTime() >= MIN_CLOCK_CHANGE_MS,
+
     correctOffset(serverTimestamp, requestTime) {
-      const responseTime = getTime();
-      const deviation = Date.parse(serverTimestamp) - (requestTime + responseTime) / 2;
-      // The server read its clock during the request, so a smaller deviation proves no error.
-      const uncertainty = (responseTime - requestTime) / 2 + TOLERANCE_MS;
-      if (Math.abs(deviation) > uncertainty) {
-        void deviceValues.set(OFFSET_KEY, Math.round(getOffset() + deviation));
-      }
+      const serverTime = Date.parse(serverTimestamp);
+      const lag = serverTime - getTime();
+      // The server read its clock during the request. The estimate may lag a little, but must not
+      // lead, because the server replaces an `updatedAt` in its future with the time of arrival.
+      const isLeading = requestTime > serverTime || -lag >= MIN_CLOCK_CHANGE_MS;
+      if (isLeading || lag > MAX_LAG_MS) void deviceValues.set(OFFSET_KEY, getOffset() + lag);
+      verifiedTimeOrigin = getTimeOrigin();
     },
   };
 }

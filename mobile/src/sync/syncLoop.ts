@@ -31,12 +31,11 @@ export function createSyncLoop(
   sessions: SessionManager,
   loadStoredState: () => Promise<void>,
 ): SyncLoop {
-  const { network, queryClient, notifyListeners } = context;
+  const { getMonotonicTime, network, queryClient, notifyListeners } = context;
   const requestCycle = coalesceRuns(runCycle);
   const liveConnection = createLiveConnection(context, requestCycle);
   let isOnline = true;
   let flushFailureCount = 0;
-  // Both are `performance.now()` values, which a change of the device's clock does not affect.
   let backoffEndTime = 0;
   let retryAfterTime = 0;
 
@@ -55,7 +54,7 @@ export function createSyncLoop(
 
   function canFlush({ queue }: Replica) {
     const startTime = Math.max(backoffEndTime, retryAfterTime);
-    return queue.getUnsent().length > 0 && performance.now() >= startTime;
+    return queue.getUnsent().length > 0 && getMonotonicTime() >= startTime;
   }
 
   async function flushWithBackoff(replica: Replica) {
@@ -64,11 +63,11 @@ export function createSyncLoop(
       flushFailureCount = 0;
     } catch (error) {
       const backoff = Math.min(INITIAL_BACKOFF_MS * 2 ** flushFailureCount, MAX_BACKOFF_MS);
-      backoffEndTime = performance.now() + backoff;
+      backoffEndTime = getMonotonicTime() + backoff;
       flushFailureCount += 1;
       // After an API error the pull still runs: it may succeed, or find that access has ended.
       if (!(error instanceof ApiError)) throw error;
-      retryAfterTime = performance.now() + error.retryAfterSeconds * 1000;
+      retryAfterTime = getMonotonicTime() + error.retryAfterSeconds * 1000;
     } finally {
       notifyListeners();
     }

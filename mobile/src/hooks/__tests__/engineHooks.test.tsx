@@ -27,7 +27,7 @@ const sam = buildMember();
 const [eggs, jam] = ['Eggs', 'Jam'].map((name) => buildListItem({ name }));
 const tick = { action: 'update', recordType: 'listItems', id: eggs.id, fields: { bought: true } };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ doNotFake: [], advanceTimers: false }));
 
 function runAction(action) {
   return act(async () => {

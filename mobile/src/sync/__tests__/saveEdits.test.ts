@@ -99,12 +99,14 @@ describe('updatedAt', () => {
   const SERVER_TIME = '2027-01-11T15:00:00.000Z';
 
   test('is later than the edited version, also when the clock is behind it', async () => {
-    const item = buildListItem({ updatedAt: SERVER_TIME });
+    const item = buildListItem({ updatedAt: NOW });
     const device = await createTestDevice({ listItems: [item] });
+    jest.setSystemTime(new Date('2027-01-11T09:00:00Z'));
+    device.queuePage({ serverTimestamp: NOW });
 
     const [{ query }] = await sendEdits(device, [buildDelete('listItems', item)]);
 
-    expect(query.updatedAt).toBe('2027-01-11T15:00:00.001Z');
+    expect(query.updatedAt).toBe('2027-01-11T12:00:00.001Z');
   });
 
   test('follows the server’s clock, also after an offline restart', async () => {
@@ -114,8 +116,32 @@ describe('updatedAt', () => {
     device.responder = failRequest;
     await device.restartApp();
 
-    const [{ body }] = await sendEdits(device, [buildItemCreate('Rice')]);
+    await device.engine.saveEdits([buildItemCreate('Rice')]);
 
-    expect(body.updatedAt).toBe(SERVER_TIME);
+    expect(device.engine.getRecords('listItems')).toMatchObject([{ updatedAt: SERVER_TIME }]);
+  });
+
+  test('of a restore is later than that of its delete', async () => {
+    const item = buildListItem();
+    const device = await createTestDevice({ listItems: [item] });
+    const restore = { action: 'restore', recordType: 'listItems', id: item.id, record: item };
+
+    const writes = await sendEdits(device, [buildDelete('listItems', item), restore]);
+
+    expect(writes.map(({ query }) => query.updatedAt)).toEqual([NOW, '2027-01-11T12:00:00.001Z']);
+  });
+
+  test('from a clock that was moved ahead is capped once, and not again for a retry', async () => {
+    const device = await createTestDevice();
+    jest.setSystemTime(new Date('2027-01-11T18:00:00Z'));
+    device.queuePage({ serverTimestamp: NOW });
+    device.respondToNextWrite(failRequest);
+    await sendEdits(device, [buildItemCreate('Rice')]);
+    await device.restartApp();
+    device.queuePage({ serverTimestamp: SERVER_TIME });
+
+    await device.engine.synchronize();
+
+    expect(device.getWrites().map(({ body }) => body.updatedAt)).toEqual([NOW, NOW]);
   });
 });
