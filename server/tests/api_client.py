@@ -13,6 +13,8 @@ from dev.fake_store import ReceiptRequest, sign_receipt
 from dev.mail_log import MailLog
 from kinweek.app import create_app
 from kinweek.clock import format_instant
+from kinweek.services.sessions import create_session
+from kinweek.services.sign_in import find_or_create_user
 
 RECORD_PATHS = {
     "events": "/events",
@@ -89,11 +91,11 @@ def create_receipt(days, **claims):
 
 
 class UserClient:
-    def __init__(self, http, token, user):
+    def __init__(self, http, token, user_id, email):
         self.http = http
         self.token = token
-        self.id = user["id"]
-        self.email = user["authId"]
+        self.id = user_id
+        self.email = email
 
     def request(self, method, path, headers=None, **options):
         headers = {"Authorization": f"Bearer {self.token}", **(headers or {})}
@@ -190,17 +192,29 @@ class Server:
     def verify_code(self, email, code):
         return self.http.post("/auth/verify", json={"email": email, "code": code})
 
-    def sign_in(self, email=None):
-        email = email or create_email()
-        return UserClient(self.http, **read_json(self.verify_code(email, self.request_code(email))))
+    def sign_in(self, email):
+        result = read_json(self.verify_code(email, self.request_code(email)))
+        return UserClient(self.http, result["token"], result["user"]["id"], email)
+
+    def create_user(self):
+        """Return a new signed-in user. Skips the code exchange, which dominates setup time."""
+        context = self.http.app.state.context
+
+        async def insert_user():
+            async with context.database.open_write_session.begin() as session:
+                user = await find_or_create_user(session, create_email())
+                token = create_session(session, context.settings, user.id)
+            return UserClient(self.http, token, str(user.id), user.auth_id)
+
+        return self.http.portal.call(insert_user)
 
     def create_owner(self):
-        owner = self.sign_in()
+        owner = self.create_user()
         read_json(owner.create_family())
         return owner
 
     def create_member(self, owner):
-        member = self.sign_in()
+        member = self.create_user()
         read_json(member.join_family(owner.fetch_family()["inviteCode"]))
         return member
 

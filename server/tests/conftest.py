@@ -62,7 +62,7 @@ def server(settings):
 @pytest.fixture
 def user(server):
     """A signed-in user who has no family."""
-    return server.sign_in()
+    return server.create_user()
 
 
 @pytest.fixture

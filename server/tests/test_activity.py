@@ -1,5 +1,6 @@
 import pytest
 
+from kinweek.schemas.activity import ActivityPage
 from kinweek.services.activity_feed import MAX_ENTRY_COUNT
 from tests.api_client import (
     PARENTS,
@@ -39,6 +40,15 @@ def test_shared_event_notifies_the_other_member(owner, member, cursor):
         "count": 1,
         "shouldNotify": True,
     }
+
+
+def test_page_matches_its_response_model(owner, member):
+    for record_type in RECORD_PATHS:
+        member.create_record(record_type)
+
+    page = read_json(owner.get("/activity"))
+
+    assert ActivityPage.model_validate(page).model_dump(mode="json") == page
 
 
 def test_author_sees_the_entry_without_notification(owner):

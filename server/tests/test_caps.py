@@ -63,7 +63,7 @@ def test_twenty_concurrent_child_creates_stop_at_the_cap(owner):
 
 def test_twenty_concurrent_joins_stop_at_the_cap(server, owner):
     code = owner.fetch_family()["inviteCode"]
-    users = [server.sign_in() for _ in range(20)]
+    users = [server.create_user() for _ in range(20)]
 
     responses = run_concurrently(lambda user: user.join_family(code), users)
 

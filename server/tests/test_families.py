@@ -122,9 +122,9 @@ def test_failed_joins_are_limited_per_client_address(settings, invite_code):
     with run_server(
         settings, client_address="192.0.2.9", daily_failed_joins_per_address=1
     ) as server:
-        server.sign_in().join_family("000000")
+        server.create_user().join_family("000000")
 
-        assert read_error(server.sign_in().join_family(invite_code)) == (429, "rate_limited")
+        assert read_error(server.create_user().join_family(invite_code)) == (429, "rate_limited")
 
 
 def test_rename_reaches_the_other_members(owner, member):

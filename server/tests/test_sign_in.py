@@ -26,7 +26,9 @@ def submit_wrong_codes(server, email, count):
         server.verify_code(email, WRONG_CODE)
 
 
-def test_first_sign_in_creates_user_with_defaults(user):
+def test_first_sign_in_creates_user_with_defaults(server, email):
+    user = server.sign_in(email)
+
     assert read_json(user.get("/me")) == {
         "id": user.id,
         "authId": user.email,

@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from kinweek.routes.dependencies import ContextDep, FamilyWriteDep, MembershipDep
 from kinweek.schemas.activity import ActivityPage, PushRequest
@@ -9,11 +9,12 @@ from kinweek.services.records.tasks import send_task_reminder
 router = APIRouter(tags=["activity"])
 
 
-@router.get("/activity")
+@router.get("/activity", response_model=ActivityPage)
 async def get_activity_page(
     membership: MembershipDep, context: ContextDep, since: Cursor | None = None
-) -> ActivityPage:
-    return await read_activity_page(context.database, membership, since)
+) -> Response:
+    content = await read_activity_page(context.database, membership, since)
+    return Response(content, media_type="application/json")
 
 
 @router.post("/push", status_code=204)

@@ -37,8 +37,11 @@ class Activity(Schema):
     should_notify: bool
 
 
-class ActivityPage(Schema):
+class ActivityHeader(Schema):
     cursor: Cursor
+
+
+class ActivityPage(ActivityHeader):
     entries: list[Activity]
 
 

@@ -1,3 +1,5 @@
+"""Builds the JSON of an ActivityPage."""
+
 from datetime import datetime, timedelta
 
 from sqlalchemy import and_, any_, bindparam, case, or_, select, true
@@ -5,13 +7,14 @@ from sqlalchemy import and_, any_, bindparam, case, or_, select, true
 from kinweek.clock import get_current_time
 from kinweek.database import Database
 from kinweek.models import Activity, User
-from kinweek.schemas.activity import ActivityPage
+from kinweek.schemas import activity as schemas
+from kinweek.services.json_queries import build_json_array, build_schema_columns, merge_json
 from kinweek.services.parameters import FAMILY_ID, SINCE, USER_ID
 from kinweek.services.records.registry import RECORD_TYPES
 from kinweek.services.sessions import Membership
 
 ACTIVITY_RETENTION = timedelta(days=30)
-MAX_ENTRY_COUNT = 300
+MAX_ENTRY_COUNT = 2000
 
 # Evaluated on the record as it is now, so its entries disappear when it becomes private.
 IS_RECORD_VISIBLE = case(
@@ -34,7 +37,7 @@ SHOULD_NOTIFY = and_(
     User.push_enabled,
     or_(User.change_alerts_enabled, Activity.action == "reminded"),
 )
-SELECT_ENTRIES = (
+ENTRIES = (
     select(Activity.__table__, SHOULD_NOTIFY.label("should_notify"))
     .join(User, and_(User.id == USER_ID, User.family_id == Activity.family_id))
     .where(
@@ -46,16 +49,21 @@ SELECT_ENTRIES = (
     )
     .order_by(Activity.created_at.desc())
     .limit(MAX_ENTRY_COUNT)
+    .subquery()
+)
+SELECT_ENTRIES_JSON = select(
+    build_json_array("entries", select(*build_schema_columns(ENTRIES, schemas.Activity)).subquery())
 )
 
 
 async def read_activity_page(
     database: Database, membership: Membership, since: datetime | None
-) -> ActivityPage:
+) -> str:
+    header = schemas.ActivityHeader(cursor=membership.cursor)
     cutoff = get_current_time() - ACTIVITY_RETENTION
     since = max(since or cutoff, cutoff)
     if since >= membership.cursor:
-        return ActivityPage(cursor=membership.cursor, entries=[])
+        return merge_json(header, {"entries": "[]"})
 
     parameters = {
         "family_id": membership.family_id,
@@ -64,6 +72,5 @@ async def read_activity_page(
         "cursor": membership.cursor,
     }
     async with database.read_engine.connect() as connection:
-        result = await connection.execute(SELECT_ENTRIES, parameters)
-    entries = [dict(row) for row in result.mappings()]
-    return ActivityPage.model_validate({"cursor": membership.cursor, "entries": entries})
+        result = await connection.execute(SELECT_ENTRIES_JSON, parameters)
+    return merge_json(header, dict(result.mappings().one()))

@@ -7,6 +7,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import (
     ColumnElement,
     DateTime,
+    FromClause,
     Label,
     Subquery,
     Text,
@@ -16,7 +17,7 @@ from sqlalchemy import (
     select,
 )
 
-from kinweek.models import Base, User
+from kinweek.models import User
 from kinweek.schemas.base import Schema
 from kinweek.schemas.users import Member
 from kinweek.services.parameters import FAMILY_ID, USER_ID
@@ -27,11 +28,11 @@ SQL_INSTANT_FORMAT = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""", Text)
 NO_FAMILY_ID = UUID(int=0)
 
 
-def build_schema_columns(model: type[Base], schema: type[Schema]) -> list[Label[Any]]:
-    """Return the column of `model` for each field of `schema`, named and formatted as in JSON."""
+def build_schema_columns(source: FromClause, schema: type[Schema]) -> list[Label[Any]]:
+    """Return the column of `source` for each field of `schema`, named and formatted as in JSON."""
     columns = []
     for field_name in schema.model_fields:
-        column: ColumnElement[Any] = model.__table__.c[field_name]
+        column: ColumnElement[Any] = source.c[field_name]
         if isinstance(column.type, DateTime):
             column = func.to_char(column, SQL_INSTANT_FORMAT)
         elif field_name == "family_id":
@@ -49,7 +50,7 @@ def build_json_array(name: str, rows: Subquery) -> Label[str]:
 def build_records_json(record_type: RecordType[Any], *criteria: ColumnElement[bool]) -> Label[str]:
     """Return the JSON array of the undeleted records that match `criteria` and USER_ID may see."""
     model = record_type.model
-    rows = select(*build_schema_columns(model, record_type.schema)).where(
+    rows = select(*build_schema_columns(model.__table__, record_type.schema)).where(
         model.deleted_at.is_(None), model.build_visibility_filter(USER_ID), *criteria
     )
     return build_json_array(record_type.name, rows.subquery())
@@ -57,7 +58,7 @@ def build_records_json(record_type: RecordType[Any], *criteria: ColumnElement[bo
 
 MEMBERS_JSON = build_json_array(
     "members",
-    select(*build_schema_columns(User, Member))
+    select(*build_schema_columns(User.__table__, Member))
     .where(User.family_id == FAMILY_ID)
     .order_by(User.joined_at)
     .subquery(),

@@ -3,7 +3,7 @@
 import math
 from datetime import timedelta
 
-from sqlalchemy import case
+from sqlalchemy import bindparam, case, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,25 +14,33 @@ from kinweek.models import RateLimitCounter
 HOUR = timedelta(hours=1)
 DAY = timedelta(days=1)
 
+IS_EXPIRED = RateLimitCounter.expires_at <= bindparam("now")
+LOCK_COUNTER = (
+    select(RateLimitCounter)
+    .from_statement(
+        insert(RateLimitCounter)
+        .values(key=bindparam("counter_key"), count=0, expires_at=bindparam("window_end"))
+        .on_conflict_do_update(
+            index_elements=[RateLimitCounter.key],
+            set_={
+                "count": case((IS_EXPIRED, 0), else_=RateLimitCounter.count),
+                "expires_at": case(
+                    (IS_EXPIRED, bindparam("window_end")), else_=RateLimitCounter.expires_at
+                ),
+            },
+        )
+        .returning(RateLimitCounter)
+    )
+    .execution_options(populate_existing=True)
+)
+
 
 async def lock_counter(session: AsyncSession, key: str, window: timedelta) -> RateLimitCounter:
     """Return the counter of `key`, locked until the transaction ends and reset if expired."""
     now = get_current_time()
-    is_expired = RateLimitCounter.expires_at <= now
-    result = await session.scalars(
-        insert(RateLimitCounter)
-        .values(key=key, count=0, expires_at=now + window)
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key],
-            set_={
-                "count": case((is_expired, 0), else_=RateLimitCounter.count),
-                "expires_at": case((is_expired, now + window), else_=RateLimitCounter.expires_at),
-            },
-        )
-        .returning(RateLimitCounter)
-        .execution_options(populate_existing=True)
-    )
-    return result.one()
+    parameters = {"counter_key": key, "now": now, "window_end": now + window}
+    counter: RateLimitCounter = (await session.scalars(LOCK_COUNTER, parameters)).one()
+    return counter
 
 
 async def check_rate_limits(

@@ -4,13 +4,26 @@ from collections.abc import Sequence
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Executable, bindparam, select
 
 from kinweek.errors import NotFoundError, RecordDeletedError
-from kinweek.models import SyncedRecord
+from kinweek.models import RECORD_MODELS, SyncedRecord
 from kinweek.services.family_write import FamilyWrite
 
 ModelT = TypeVar("ModelT", bound=SyncedRecord)
+
+
+SELECT_BY_ID: dict[type[SyncedRecord], Executable] = {
+    model: select(model).where(model.id == bindparam("record_id")) for model in RECORD_MODELS
+}
+
+
+async def find_record(write: FamilyWrite, model: type[ModelT], record_id: UUID) -> ModelT | None:
+    """Return the row with `record_id` without any access check."""
+    record: ModelT | None = await write.session.scalar(
+        SELECT_BY_ID[model], {"record_id": record_id}
+    )
+    return record
 
 
 def is_accessible(write: FamilyWrite, record: SyncedRecord) -> bool:
@@ -19,7 +32,7 @@ def is_accessible(write: FamilyWrite, record: SyncedRecord) -> bool:
 
 async def get_record(write: FamilyWrite, model: type[ModelT], record_id: UUID) -> ModelT:
     """Return a record, deleted or not. One that the caller may not see is reported as missing."""
-    record = await write.session.get(model, record_id)
+    record = await find_record(write, model, record_id)
     if record is None or not is_accessible(write, record):
         raise NotFoundError(f"{model.__name__} {record_id} does not exist")
     return record

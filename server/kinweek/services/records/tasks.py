@@ -8,12 +8,12 @@ from kinweek.schemas.activity import Action
 from kinweek.services.activity_log import ActivitySubject, log_activity
 from kinweek.services.family_write import FamilyWrite
 from kinweek.services.records.access import resolve_member, resolve_members
-from kinweek.services.records.lookup import get_undeleted_record, is_accessible
+from kinweek.services.records.lookup import find_record, get_undeleted_record, is_accessible
 from kinweek.services.records.record_type import AppliedEdit, Changes, RecordType
 
 
 async def get_creator_id(write: FamilyWrite, predecessor_id: UUID | None) -> UUID:
-    predecessor = await write.session.get(Task, predecessor_id) if predecessor_id else None
+    predecessor = await find_record(write, Task, predecessor_id) if predecessor_id else None
     if predecessor and is_accessible(write, predecessor):
         return predecessor.creator_id
     return write.user_id

@@ -17,7 +17,7 @@ from kinweek.services.records.conflicts import (
     find_conflicting_editor,
     get_newest_editor,
 )
-from kinweek.services.records.lookup import ModelT, get_record, get_undeleted_record
+from kinweek.services.records.lookup import ModelT, find_record, get_record, get_undeleted_record
 from kinweek.services.records.record_type import RecordType
 
 # The content of a deleted row is kept, and can be restored, for this long.
@@ -75,7 +75,7 @@ async def create_record(
     write: FamilyWrite, record_type: RecordType[ModelT], body: RecordCreate
 ) -> Record:
     """Create a record. If `body.id` exists, return that record unchanged."""
-    if await write.session.get(record_type.model, body.id):
+    if await find_record(write, record_type.model, body.id):
         return serialize_record(record_type, await get_record(write, record_type.model, body.id))
 
     record = await add_record(write, record_type, body)
