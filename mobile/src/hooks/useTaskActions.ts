@@ -5,6 +5,7 @@ import type { Task } from '../api/types';
 import { planTaskSkip, planTaskToggle } from '../lib/tasks/planTaskActions';
 import { useConfirm } from './useConfirm';
 import { useSaveEdits } from './useSaveEdits';
+import { useToast } from './useToast';
 
 /** Each action resolves to whether its edit was stored. */
 export interface TaskActions {
@@ -19,6 +20,7 @@ export interface TaskActions {
 export function useTaskActions(): TaskActions {
   const saveEdits = useSaveEdits();
   const requestConfirmation = useConfirm();
+  const showToast = useToast();
 
   return useMemo(
     () => ({
@@ -26,7 +28,19 @@ export function useTaskActions(): TaskActions {
         void selectionAsync();
         return saveEdits(planTaskToggle(task, new Date()));
       },
-      skipTask: (task) => saveEdits(planTaskSkip(task, new Date())),
+      skipTask: async (task) => {
+        const { id, title, dueAt, reminderAt } = task;
+        const undoSkip = (): Promise<boolean> =>
+          saveEdits([{ action: 'update', recordType: 'tasks', id, fields: { dueAt, reminderAt } }]);
+        const isStored = await saveEdits(planTaskSkip(task, new Date()));
+        if (isStored) {
+          showToast({
+            message: `Skipped “${title}”`,
+            action: { label: 'Undo', onPress: undoSkip },
+          });
+        }
+        return isStored;
+      },
       assignTask: ({ id }, assigneeId) =>
         saveEdits([{ action: 'update', recordType: 'tasks', id, fields: { assigneeId } }]),
       deleteTask: async ({ id, title, status, repeat }) => {
@@ -40,6 +54,6 @@ export function useTaskActions(): TaskActions {
         return isConfirmed && saveEdits([{ action: 'delete', recordType: 'tasks', id }]);
       },
     }),
-    [saveEdits, requestConfirmation],
+    [saveEdits, requestConfirmation, showToast],
   );
 }

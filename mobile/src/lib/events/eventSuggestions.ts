@@ -44,7 +44,7 @@ export function applySuggestion(draft: EventDraft, event: CalendarEvent): EventD
     ...draft,
     ...(draft.visibility === 'shared' && { visibility, ownerId, participantIds }),
     title,
-    location: draft.location || location,
+    location,
     reminderOffsets,
     times: event.allDay || times.allDay ? { ...times, allDay: true } : { ...times, end },
   };

@@ -1,10 +1,18 @@
 import { addDays } from 'date-fns/addDays';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { isSameDay } from 'date-fns/isSameDay';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import { getLocalDay, parseIsoDate } from '../calendar/epochDays';
 import type { EventDraft, EventTimes } from './eventDraft';
 import { getFirstRepeatDay } from './repeatRule';
+
+/** Switches "All day". An end at midnight does not add a day to the event. */
+export function setEventAllDay(times: EventTimes, allDay: boolean): EventTimes {
+  const lastMinute = subMinutes(times.end, 1);
+  const endsAtMidnight = times.end > times.start && !isSameDay(lastMinute, times.end);
+  return { ...times, allDay, end: allDay && endsAtMidnight ? lastMinute : times.end };
+}
 
 /** Moves the start to `start` and the end by the same amount. */
 export function shiftEventTimes(times: EventTimes, start: Date): EventTimes {

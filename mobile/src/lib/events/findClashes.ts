@@ -11,7 +11,8 @@ export interface Clash {
 
 type Audience = Pick<CalendarEvent, 'ownerId' | 'visibility' | 'participantIds'>;
 
-function getAttendeeIds({ ownerId, visibility, participantIds }: Audience): string[] {
+/** Returns the participants, or the owner if there are none. */
+export function getAttendeeIds({ ownerId, visibility, participantIds }: Audience): string[] {
   return visibility === 'shared' && participantIds.length > 0 ? participantIds : [ownerId];
 }
 

@@ -8,6 +8,8 @@ import type { RecordEdit } from '../records/recordEdit';
 // Every device must derive the same successor id, so this value never changes.
 const SUCCESSOR_NAMESPACE = '6f1d3c52-8b0e-4a47-9c35-2e7a90d4b1f8';
 
+type Repetition = Pick<Task, 'dueAt' | 'reminderAt' | 'repeatAnchorAt'>;
+
 export function getSuccessorId(taskId: string): string {
   return createNameBasedUuid(taskId, SUCCESSOR_NAMESPACE);
 }
@@ -26,10 +28,11 @@ export function getNextAssigneeId({
 }
 
 /** Returns the first repetition after the due date that is not overdue at `now`, if any. */
-function getNextRepetition(task: Task, now: Date): Pick<Task, 'dueAt' | 'reminderAt'> | undefined {
+function getNextRepetition(task: Task, now: Date): Repetition | undefined {
   if (task.repeat === 'none' || task.dueAt === null) return undefined;
   const { timeZone } = task;
-  const anchor = toWallClockTime(Date.parse(task.repeatAnchorAt ?? task.dueAt), timeZone);
+  const repeatAnchorAt = task.repeatAnchorAt ?? task.dueAt;
+  const anchor = toWallClockTime(Date.parse(repeatAnchorAt), timeZone);
   const dueDay = toWallClockTime(Date.parse(task.dueAt), timeZone).day;
   const current = toWallClockTime(now.getTime(), timeZone);
   const lastMissedDay = current.timeOfDay > anchor.timeOfDay ? current.day : current.day - 1;
@@ -37,11 +40,11 @@ function getNextRepetition(task: Task, now: Date): Pick<Task, 'dueAt' | 'reminde
   const nextDay = findNextRepeatDay(task, anchor.day, Math.max(dueDay, lastMissedDay));
   if (nextDay === undefined) return undefined;
   const dueAt = new Date(toTimestamp(nextDay, anchor.timeOfDay, timeZone)).toISOString();
-  if (task.reminderAt === null) return { dueAt, reminderAt: null };
+  if (task.reminderAt === null) return { dueAt, repeatAnchorAt, reminderAt: null };
 
   const reminder = toWallClockTime(Date.parse(task.reminderAt), timeZone);
   const reminderAt = toTimestamp(reminder.day + nextDay - dueDay, reminder.timeOfDay, timeZone);
-  return { dueAt, reminderAt: new Date(reminderAt).toISOString() };
+  return { dueAt, repeatAnchorAt, reminderAt: new Date(reminderAt).toISOString() };
 }
 
 function planSuccessor(task: Task, now: Date): RecordEdit[] {
@@ -59,7 +62,6 @@ function planSuccessor(task: Task, now: Date): RecordEdit[] {
     repeat: task.repeat,
     repeatInterval: task.repeatInterval,
     repeatWeekdays: task.repeatWeekdays,
-    repeatAnchorAt: task.repeatAnchorAt ?? task.dueAt,
     rotationIds: task.rotationIds,
   };
   return [{ action: 'create', recordType: 'tasks', id: getSuccessorId(task.id), fields }];

@@ -1,9 +1,12 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 import type { CreateFields, Task } from '../../api/types';
+import { getLocalDay } from '../calendar/epochDays';
 import type { RepeatRule } from '../calendar/recurrence';
 import { NO_REPEAT, pickRepeatRule } from '../events/repeatRule';
 import { hasChangedFields, pickChangedFields } from '../records/pickChangedFields';
 import type { RecordEdit } from '../records/recordEdit';
-import { toDueAt } from './taskDue';
+import { moveDueToDay, toDueAt } from './taskDue';
 import type { TaskDue } from './taskDue';
 import { getTaskDueDate } from './taskStatus';
 
@@ -13,6 +16,13 @@ export interface TaskDraft extends Pick<Task, 'title' | 'note' | 'assigneeId' | 
   rule: RepeatRule;
   reminderAt: Date | null;
 }
+
+interface DraftPair {
+  initialDraft: TaskDraft;
+  draft: TaskDraft;
+}
+
+type ScheduleFields = Partial<CreateFields<'tasks'>>;
 
 export function createNewTaskDraft(assigneeId: string): TaskDraft {
   return {
@@ -39,7 +49,7 @@ export function createTaskDraft(task: Task): TaskDraft {
   };
 }
 
-function toScheduleFields(draft: TaskDraft, timeZone: string): Partial<CreateFields<'tasks'>> {
+function toScheduleFields(draft: TaskDraft, timeZone: string): ScheduleFields {
   const dueAt = draft.due && toDueAt(draft.due, timeZone);
   const rule = dueAt === null ? NO_REPEAT : draft.rule;
   return {
@@ -69,17 +79,34 @@ export function planTaskCreation(id: string, draft: TaskDraft, timeZone: string)
   return [{ action: 'create', recordType: 'tasks', id, fields }];
 }
 
-/** Plans an update of what differs between the drafts. Due date, zone and rule change together. */
-export function planTaskUpdate(
-  id: string,
-  { initialDraft, draft }: { initialDraft: TaskDraft; draft: TaskDraft },
+/** Keeps the anchor's date if only the time changes, so that a series on the 31st stays there. */
+function getEditedSchedule(
+  task: Task,
+  { initialDraft, draft }: DraftPair,
   timeZone: string,
-): RecordEdit[] {
+): ScheduleFields {
   const schedule = toScheduleFields(draft, timeZone);
+  const anchorDate = getTaskDueDate({ ...task, dueAt: task.repeatAnchorAt });
+  const { due } = draft;
+  const keepsDueDay = due && initialDraft.due && isSameDay(due.date, initialDraft.due.date);
+  if (!anchorDate || !keepsDueDay || hasChangedFields(initialDraft.rule, draft.rule))
+    return schedule;
+  return {
+    ...schedule,
+    repeatAnchorAt: toDueAt(moveDueToDay(due, getLocalDay(anchorDate)), timeZone),
+  };
+}
+
+/** Plans an update of what differs between the drafts. Due date, zone and rule change together. */
+export function planTaskUpdate(task: Task, drafts: DraftPair, timeZone: string): RecordEdit[] {
+  const { initialDraft, draft } = drafts;
+  const changesSchedule = hasChangedFields(
+    toScheduleFields(initialDraft, timeZone),
+    toScheduleFields(draft, timeZone),
+  );
   const fields = {
-    ...(hasChangedFields(toScheduleFields(initialDraft, timeZone), schedule) && schedule),
+    ...(changesSchedule && getEditedSchedule(task, drafts, timeZone)),
     ...pickChangedFields(toDetailFields(initialDraft), toDetailFields(draft)),
   };
-  const isEmpty = Object.keys(fields).length === 0;
-  return isEmpty ? [] : [{ action: 'update', recordType: 'tasks', id, fields }];
+  return [{ action: 'update', recordType: 'tasks', id: task.id, fields }];
 }

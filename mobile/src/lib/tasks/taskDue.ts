@@ -8,6 +8,7 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { getLocalDate, getLocalDay } from '../calendar/epochDays';
+import type { EpochDay } from '../calendar/epochDays';
 import type { RepeatRule } from '../calendar/recurrence';
 import { toTimestamp } from '../calendar/timeZones';
 import { getFirstRepeatDay } from '../events/repeatRule';
@@ -32,10 +33,13 @@ export function addDefaultDueTime({ date }: TaskDue, now: Date): TaskDue {
   return { date: min([defaultTime, startOfMinute(endOfDay(date))]), hasTime: true };
 }
 
+export function getMorningReminder(dueDate: Date): Date {
+  return getLocalDate(getLocalDay(dueDate), DEFAULT_REMINDER_MINUTE);
+}
+
 /** Returns the due time, or the morning of the due day, or the next full hour if that has passed. */
 export function getDefaultReminder(due: TaskDue | null, now: Date): Date {
-  const morning = getLocalDate(getLocalDay(due?.date ?? now), DEFAULT_REMINDER_MINUTE);
-  return ensureFuture(due?.hasTime ? due.date : morning, now);
+  return ensureFuture(due?.hasTime ? due.date : getMorningReminder(due?.date ?? now), now);
 }
 
 /** Returns `reminderAt` moved by as much as the due date moves from `previousDue` to `due`. */
@@ -45,10 +49,13 @@ export function moveReminder(reminderAt: Date, previousDue: TaskDue, due: TaskDu
     : addDays(reminderAt, getLocalDay(due.date) - getLocalDay(previousDue.date));
 }
 
+export function moveDueToDay(due: TaskDue, day: EpochDay): TaskDue {
+  return { ...due, date: addDays(due.date, day - getLocalDay(due.date)) };
+}
+
 /** Moves `due` forward to the first day that `rule` allows. */
 export function alignDueToRule(due: TaskDue, rule: RepeatRule): TaskDue {
-  const dueDay = getLocalDay(due.date);
-  return { ...due, date: addDays(due.date, getFirstRepeatDay(rule, dueDay) - dueDay) };
+  return moveDueToDay(due, getFirstRepeatDay(rule, getLocalDay(due.date)));
 }
 
 /** Returns the API's `dueAt`. A date with no time is due at the end of its day in `timeZone`. */

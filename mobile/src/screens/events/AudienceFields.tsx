@@ -53,6 +53,7 @@ export function AudienceFields({ storedOwnerId }: Props): ReactNode {
       label: member.displayName,
       leading: <Avatar member={member} />,
     }));
+  // If another adult's event is removed while it is open, the form saves a copy.
   const selectedOwnerId = getCopyOwnerId(ownerId, userId, members);
 
   function changeVisibility(newVisibility: EventDraft['visibility']): void {

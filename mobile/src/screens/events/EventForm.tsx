@@ -82,7 +82,12 @@ export function EventForm(options: EventEditorOptions): ReactNode {
               tone="accent"
               onPress={() => duplicateEvent(event.id)}
             />
-            <Row title="Delete event" icon="trash-outline" tone="error" onPress={deleteEvent} />
+            <Row
+              title="Delete event"
+              icon="trash-outline"
+              tone="error"
+              onPress={() => void deleteEvent()}
+            />
           </RowGroup>
         )}
       </EditorScreen>

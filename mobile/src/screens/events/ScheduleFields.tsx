@@ -8,7 +8,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { getLocalDay } from '../../lib/calendar/epochDays';
 import type { RepeatRule } from '../../lib/calendar/recurrence';
 import type { EventDraft } from '../../lib/events/eventDraft';
-import { moveEventStart, shiftEventTimes } from '../../lib/events/eventTimes';
+import { moveEventStart, setEventAllDay, shiftEventTimes } from '../../lib/events/eventTimes';
 import { EventTimeRow } from './EventTimeRow';
 import { RepeatUntilRow } from './RepeatUntilRow';
 
@@ -48,7 +48,7 @@ export function ScheduleFields({ hasDefaultEnd, timesError, repeatUntilError }: 
       <SwitchRow
         title="All day"
         value={times.allDay}
-        onChange={(allDay) => setTimes({ ...times, allDay })}
+        onChange={(allDay) => setTimes(setEventAllDay(times, allDay))}
       />
       <EventTimeRow
         title="Starts"

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
@@ -11,7 +10,6 @@ import { TitleSuggestions } from './TitleSuggestions';
 
 export function TitleFields({ isBlankEvent }: { isBlankEvent: boolean }): ReactNode {
   const { control } = useFormContext<EventDraft>();
-  const [offersSuggestions, setOffersSuggestions] = useState(isBlankEvent);
 
   return (
     <RowGroup>
@@ -24,10 +22,11 @@ export function TitleFields({ isBlankEvent }: { isBlankEvent: boolean }): ReactN
           autoFocus={isBlankEvent}
           autoCapitalize="sentences"
           returnKeyType="done"
+          isWrapping
           requiredMessage="Give the event a title."
           maxLength={MAX_LENGTHS.Event.title}
         />
-        {offersSuggestions && <TitleSuggestions onApply={() => setOffersSuggestions(false)} />}
+        {isBlankEvent && <TitleSuggestions />}
       </View>
       <FormTextField
         control={control}
@@ -37,6 +36,7 @@ export function TitleFields({ isBlankEvent }: { isBlankEvent: boolean }): ReactN
         autoCapitalize="words"
         textContentType="location"
         returnKeyType="done"
+        isWrapping
         maxLength={MAX_LENGTHS.Event.location}
       />
     </RowGroup>

@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Task } from '../../api/types';
 import { Icon } from '../../components/Icon';
-import { PendingBadge } from '../../components/PendingBadge';
 import { Text } from '../../components/Text';
 import type { TaskDescription } from '../../lib/tasks/describeTask';
 import { spacing } from '../../theme';
@@ -11,13 +10,13 @@ import { spacing } from '../../theme';
 const URGENCY_TONES = { overdue: 'error', today: 'accent', none: 'secondary' } as const;
 const ICON_SIZE = 13;
 
-interface Props {
+interface Props extends PropsWithChildren {
   task: Task;
   description: TaskDescription;
 }
 
 /** The second line of a TaskRow. */
-export function TaskDetails({ task, description }: Props): ReactNode {
+export function TaskDetails({ task, description, children }: Props): ReactNode {
   const { statusText, urgency, nextTurnText } = description;
   const isOpen = task.status === 'open';
   return (
@@ -38,9 +37,7 @@ export function TaskDetails({ task, description }: Props): ReactNode {
           )}
         </View>
       )}
-      <View style={styles.badge}>
-        <PendingBadge recordType="tasks" id={task.id} />
-      </View>
+      {children}
     </View>
   );
 }
@@ -49,6 +46,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   text: { flexShrink: 1 },
   repeat: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  // The badge is taller than the text, and the row must not grow when it appears.
-  badge: { marginBottom: -spacing.xs },
 });

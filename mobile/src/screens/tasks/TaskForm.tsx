@@ -41,7 +41,7 @@ export function TaskForm({ taskId, initialDraft }: Props): ReactNode {
   function storeDraft(draft: TaskDraft): Promise<boolean> {
     return saveEdits(
       task
-        ? planTaskUpdate(task.id, { initialDraft, draft }, timeZone)
+        ? planTaskUpdate(task, { initialDraft, draft }, timeZone)
         : planTaskCreation(newTaskId, draft, timeZone),
     );
   }
@@ -77,6 +77,7 @@ export function TaskForm({ taskId, initialDraft }: Props): ReactNode {
             autoFocus={!taskId}
             autoCapitalize="sentences"
             returnKeyType="done"
+            isWrapping
             requiredMessage="Give the task a title."
             maxLength={MAX_LENGTHS.Task.title}
           />

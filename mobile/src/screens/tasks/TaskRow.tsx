@@ -6,6 +6,7 @@ import type { Task } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { Checkbox } from '../../components/Checkbox';
 import { Chip } from '../../components/Chip';
+import { PendingBadge } from '../../components/PendingBadge';
 import { getDeleteActionProps, SwipeToDelete } from '../../components/SwipeToDelete';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -43,6 +44,10 @@ export const TaskRow = memo(function TaskRow({
   const description = describeTask(task, { isOverdue, members, today, formats });
   const { assignee, accessibilityLabel } = description;
   const isDone = task.status === 'done';
+  const offersAssign = !assignee && !isDone;
+  const offersSkip = !offersAssign && isOverdue && task.repeat !== 'none';
+  const hasShortcut = offersAssign || offersSkip;
+  const pendingBadge = <PendingBadge recordType="tasks" id={task.id} />;
   const openTask = (): void => openRecord('tasks', task.id);
   const handleDelete = (): void => void deleteTask(task);
 
@@ -63,9 +68,12 @@ export const TaskRow = memo(function TaskRow({
         >
           {task.title}
         </Text>
-        <TaskDetails task={task} description={description} />
+        <TaskDetails task={task} description={description}>
+          {hasShortcut && pendingBadge}
+        </TaskDetails>
       </Touchable>
-      {!assignee && !isDone && (
+      {!hasShortcut && pendingBadge}
+      {offersAssign && (
         <Chip
           label="Assign"
           aria-label={`Assign ${task.title}`}
@@ -73,7 +81,7 @@ export const TaskRow = memo(function TaskRow({
           onPress={() => onAssign(task)}
         />
       )}
-      {assignee && isOverdue && task.repeat !== 'none' && (
+      {offersSkip && (
         <Chip label="Skip" aria-label={`Skip ${task.title}`} onPress={() => skipTask(task)} />
       )}
       {assignee && (

@@ -1,6 +1,11 @@
 import { buildUser } from '../../../../test/records';
 import { createNewEventDraft } from '../eventDraft';
-import { getEventTimesError, getRepeatUntilError, moveEventStart } from '../eventTimes';
+import {
+  getEventTimesError,
+  getRepeatUntilError,
+  moveEventStart,
+  setEventAllDay,
+} from '../eventTimes';
 import { NO_REPEAT } from '../repeatRule';
 
 function parseLocalTime(text: string) {
@@ -56,4 +61,10 @@ it.each([
   expect(
     getRepeatUntilError({ ...draft, rule: { ...NO_REPEAT, repeat: 'daily' }, repeatUntil }),
   ).toBe(expected);
+});
+
+it('makes an event that ends at midnight an all-day event of one day', () => {
+  const times = setEventAllDay(buildTimes('01-14 23:00', '01-15 00:00'), true);
+
+  expect(times).toEqual(buildTimes('01-14 23:00', '01-14 23:59', true));
 });

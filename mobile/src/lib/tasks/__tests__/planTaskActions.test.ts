@@ -90,7 +90,11 @@ it('skips a missed task to its next date without changing the assignee', () => {
   expect(edits).toEqual([
     expect.objectContaining({
       id: 'bins',
-      fields: { dueAt: '2027-04-06T16:00:00.000Z', reminderAt: null },
+      fields: {
+        dueAt: '2027-04-06T16:00:00.000Z',
+        repeatAnchorAt: weeklyTask.dueAt,
+        reminderAt: null,
+      },
     }),
   ]);
 });

@@ -91,6 +91,15 @@ describe('a new event', () => {
     expect(screen.getByLabelText('Location')).toHaveDisplayValue('Music school');
   });
 
+  it('suggests no earlier event once another field is filled in', async () => {
+    await renderNewEvent({ events: [piano] });
+    await enterText('Title', 'pi');
+
+    await pressControl('Ivy', 'checkbox');
+
+    expect(screen.queryByRole('button', { name: 'Fill in from Piano' })).toBeNull();
+  });
+
   it('asks before a changed time is discarded', async () => {
     await renderNewEvent();
     await pickDateTime('Start time', new Date(2027, 0, 14, 18));

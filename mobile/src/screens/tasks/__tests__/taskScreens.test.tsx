@@ -65,6 +65,15 @@ describe('Tasks', () => {
     expect(getOpenTasks()).toMatchObject([{ id: bins.id, dueAt: getEndOfDay(6) }]);
   });
 
+  it('undoes a skip', async () => {
+    const { getOpenTasks } = await renderTasks();
+    await pressControl('Skip Bins');
+
+    await pressControl('Undo');
+
+    expect(getOpenTasks()).toMatchObject([{ dueAt: bins.dueAt }]);
+  });
+
   it('assigns an unassigned task', async () => {
     const { getOpenTasks } = await renderTasks({ tasks: [{ ...bins, assigneeId: null }] });
     await pressControl('Assign Bins');
