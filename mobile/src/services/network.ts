@@ -9,7 +9,14 @@ export function createDeviceNetwork(apiUrl: string): NetworkService {
   // The default probe address belongs to Google.
   NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityMethod: 'GET' });
   return {
-    subscribe: (listener) =>
-      NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    subscribe(listener) {
+      let lastConnection: string | undefined;
+      return NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
+        // NetInfo also reports changes of details such as the signal strength.
+        const connection = [type, isConnected, isInternetReachable].join();
+        if (connection !== lastConnection) listener(isConnected !== false);
+        lastConnection = connection;
+      });
+    },
   };
 }
