@@ -1,8 +1,8 @@
 import { createFormats } from '../lib/format/createFormats';
 import { deriveReminders } from '../lib/reminders/deriveReminders';
-import type { ReminderRecords } from '../lib/reminders/deriveReminders';
 import { diffReminders } from '../lib/reminders/diffReminders';
 import type { Reminder } from '../lib/reminders/localNotification';
+import type { ReminderRecords } from '../lib/reminders/reminderContext';
 import { coalesceRuns } from '../sync/concurrency';
 import type { SyncEngine } from '../sync/createSyncEngine';
 import type { AppServices } from './AppServices';

@@ -27,6 +27,12 @@ function getOldestEntry(burst: ActivityBurst): Activity {
   return burst.at(-1) ?? burst[0];
 }
 
+function mergeBursts(newerBurst: ActivityBurst, olderBurst: ActivityBurst): ActivityBurst {
+  const entryById = new Map([...olderBurst, ...newerBurst].map((entry) => [entry.id, entry]));
+  const [newestEntry = newerBurst[0], ...olderEntries] = sortNewestFirst([...entryById.values()]);
+  return [newestEntry, ...olderEntries];
+}
+
 /**
  * Returns one notification per member for `entries`, and one per "Remind" request. If a member
  * continues an earlier burst, the notification silently replaces the earlier one.
@@ -36,7 +42,9 @@ export function planChangeNotifications(
   previousBursts: NotifiedBursts,
   context: ActivityContext & { familyName: string },
 ): NotificationPlan {
-  const newEntries = entries.filter(({ shouldNotify }) => shouldNotify);
+  // The entry of a running import arrives again with a higher count.
+  const notifiedIds = new Set([...previousBursts.values()].flat().map(({ id }) => id));
+  const newEntries = entries.filter(({ id, shouldNotify }) => shouldNotify || notifiedIds.has(id));
   const changes = newEntries.filter(({ action }) => action !== 'reminded');
   const notifications = newEntries
     .filter(({ action }) => action === 'reminded')
@@ -50,7 +58,7 @@ export function planChangeNotifications(
     const previousBurst = previousBursts.get(actorId);
     const isContinuation =
       previousBurst !== undefined && isWithinBurstGap(getOldestEntry(newBurst), previousBurst[0]);
-    const burst: ActivityBurst = isContinuation ? [...newBurst, ...previousBurst] : newBurst;
+    const burst = isContinuation ? mergeBursts(newBurst, previousBurst) : newBurst;
     notifiedBursts.set(actorId, burst);
     notifications.push({
       id: `change:${getOldestEntry(burst).id}`,

@@ -1,5 +1,5 @@
 import { addYears } from 'date-fns/addYears';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import ICAL from 'ical.js';
 
 import { formatIsoDate, getLocalDate, getLocalDay } from '../calendar/epochDays';
@@ -43,6 +43,8 @@ interface Series {
 
 const MAX_OCCURRENCES_PER_RULE = 5000;
 const END_OF_DAY = millisecondsInDay - 1;
+const NOON = millisecondsInDay / 2;
+const ZONE_OFFSET_STEP = 15 * millisecondsInMinute;
 
 /** Names an occurrence by its original start. */
 export function getOccurrenceKey({ day, timeOfDay }: WallClockTime): string {
@@ -62,10 +64,9 @@ function toSeriesTime(
 
 /** Outlook states a day of an all-day series as its local midnight converted to UTC. */
 function roundToMidnight(time: SourceTime): SourceTime {
-  const isBeforeMidnight = time.timeOfDay >= millisecondsInDay / 2 && time.timeOfDay % 60_000 === 0;
-  return time.zoneId === 'UTC' && isBeforeMidnight
-    ? { ...time, day: time.day + 1, isDate: true }
-    : { ...time, isDate: true };
+  const isEasternMidnight =
+    time.zoneId === 'UTC' && time.timeOfDay >= NOON && time.timeOfDay % ZONE_OFFSET_STEP === 0;
+  return { ...time, day: isEasternMidnight ? time.day + 1 : time.day, isDate: true };
 }
 
 function readSeries(
@@ -144,8 +145,7 @@ function listRuleStarts(
   rule: ICAL.Recur,
   context: ConversionContext,
 ): WallClockTime[] {
-  const windowStart = getLocalDate(Math.max(context.today, source.start.day));
-  const lastDay = getLocalDay(addYears(windowStart, EXPANSION_YEAR_COUNT)) - 1;
+  const lastDay = getLocalDay(addYears(getLocalDate(context.today), EXPANSION_YEAR_COUNT)) - 1;
   const end = until && until.day <= lastDay ? until : { day: lastDay, timeOfDay: END_OF_DAY };
 
   const starts: WallClockTime[] = [];

@@ -21,9 +21,9 @@ class BoundedRuleIterator extends ICAL.RecurIterator {
     return super.check_contracting_rules();
   }
 
-  override increment_year(yearCount: number): void {
+  override increment_month(): void {
     this.assertBeforeUntil();
-    super.increment_year(yearCount);
+    super.increment_month();
   }
 }
 

@@ -43,8 +43,8 @@ function isCancelled(component: ICAL.Component): boolean {
 
 /** Identifies an event whose UID is missing or shared with other events. */
 function getContentId(component: ICAL.Component): string {
-  const [start] = readTimes(component, 'dtstart');
-  return `${readText(component, 'summary')} ${start ? getOccurrenceKey(start) : ''}`;
+  const startValue = component.getFirstProperty('dtstart')?.toJSON().at(-1);
+  return `${readText(component, 'summary')} ${startValue}`;
 }
 
 function addToGroup(groups: Map<string, EventGroup>, component: ICAL.Component): void {

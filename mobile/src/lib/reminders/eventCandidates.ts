@@ -1,37 +1,14 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { CalendarEvent } from '../../api/types';
-import { formatIsoDate, getLocalDate, getLocalDay } from '../calendar/epochDays';
+import { getLocalDate, getLocalDay } from '../calendar/epochDays';
 import { expandOccurrences } from '../calendar/expandOccurrences';
 import type { Occurrence, TimeRange } from '../calendar/expandOccurrences';
+import { groupByKey } from '../records/groupByKey';
 import { joinDetails } from '../text/joinDetails';
 import { describeChildren, isEventRecipient } from './recipients';
 import { DEFAULT_REMINDER_MINUTE, flatMapUsable } from './reminderContext';
 import type { ReminderCandidate, ReminderContext } from './reminderContext';
-
-type EventsByOffset = ReadonlyMap<number, readonly CalendarEvent[]>;
-
-// The UTC date of an all-day event's start can be this many days before the viewer's date.
-const PAST_MARGIN_DAYS = 2;
-
-/** Returns the events that can still remind the user, under each of their reminder offsets. */
-export function groupEventsByOffset(
-  events: readonly CalendarEvent[],
-  context: ReminderContext,
-): EventsByOffset {
-  const earliestStart = formatIsoDate(getLocalDay(context.now) - PAST_MARGIN_DAYS);
-  const eventsByOffset = new Map<number, CalendarEvent[]>();
-  for (const event of events) {
-    const isUpcoming = event.repeat !== 'none' || event.start > earliestStart;
-    if (isUpcoming && event.reminderOffsets.length > 0 && isEventRecipient(event, context)) {
-      for (const offset of event.reminderOffsets) {
-        if (!eventsByOffset.has(offset)) eventsByOffset.set(offset, []);
-        eventsByOffset.get(offset)?.push(event);
-      }
-    }
-  }
-  return eventsByOffset;
-}
 
 function expandUsableEvents(events: readonly CalendarEvent[], range: TimeRange): Occurrence[] {
   try {
@@ -70,16 +47,23 @@ function createCandidate(
 
 /** Returns at least the candidates that fire from `context.now` to the timestamp `windowEnd`. */
 export function listEventCandidates(
-  eventsByOffset: EventsByOffset,
+  events: readonly CalendarEvent[],
   windowEnd: number,
   context: ReminderContext,
 ): ReminderCandidate[] {
-  return flatMapUsable([...eventsByOffset], ([offset, events]) => {
+  const reminders = flatMapUsable(events, (event) =>
+    isEventRecipient(event, context)
+      ? event.reminderOffsets.map((offset) => ({ event, offset }))
+      : [],
+  );
+  // Each offset shifts the window, so the events that share one are expanded together.
+  return flatMapUsable([...groupByKey(reminders, ({ offset }) => offset)], ([offset, group]) => {
+    const groupEvents = group.map(({ event }) => event);
     const range = {
       start: new Date(context.now.getTime() + offset * millisecondsInMinute),
       end: new Date(windowEnd + offset * millisecondsInMinute),
     };
-    return expandUsableEvents(events, range).map((occurrence) =>
+    return expandUsableEvents(groupEvents, range).map((occurrence) =>
       createCandidate(occurrence, offset, context),
     );
   });

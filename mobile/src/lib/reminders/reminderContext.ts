@@ -1,9 +1,12 @@
-import type { Member } from '../../api/types';
+import type { Member, RecordOf } from '../../api/types';
 import type { Formats } from '../format/createFormats';
 import type { LocalNotification, RecordLink } from './localNotification';
 
 /** The minute of the day, 09:00, of a reminder whose record has no time. */
 export const DEFAULT_REMINDER_MINUTE = 9 * 60;
+
+type ReminderRecordType = 'events' | 'tasks' | 'lists' | 'listItems' | 'birthdays' | 'giftIdeas';
+export type ReminderRecords = { [Type in ReminderRecordType]: readonly RecordOf<Type>[] };
 
 export interface ReminderContext {
   userId: string;
