@@ -91,6 +91,15 @@ def test_restore_older_than_the_delete_is_refused(owner, record_type, record):
     assert read_error(response) == (409, "record_deleted")
 
 
+def test_restore_older_than_a_second_delete_is_refused(owner, member, record_type, record):
+    owner.delete_record(record_type, record, updatedAt=get_timestamp(minutes=-10))
+    member.delete_record(record_type, record)
+
+    response = owner.restore_record(record_type, record, updatedAt=get_timestamp(minutes=-9))
+
+    assert read_error(response) == (409, "record_deleted")
+
+
 def test_restore_under_a_deleted_parent_is_refused(owner, record_type, record):
     delete_parent(owner, record_type, record)
 

@@ -107,10 +107,12 @@ async def delete_record(
     write: FamilyWrite, record_type: RecordType[ModelT], record_id: UUID, updated_at: datetime
 ) -> None:
     record = await get_record(write, record_type.model, record_id)
+    edited_at = cap_edit_time(updated_at)
     if record.deleted_at:
+        # An undo that was made before this delete must not restore the record.
+        record.updated_at = max(record.updated_at, edited_at)
         return
     await record_type.prepare_delete(write, record)
-    edited_at = cap_edit_time(updated_at)
     if edited_at < record.updated_at:
         raise build_conflict_error(record_type, record, get_newest_editor(record))
 
