@@ -19,17 +19,17 @@ interface Props {
 }
 
 export function ColourPicker({ label, value, onChange, otherMembers = [] }: Props): ReactNode {
-  function renderSwatch(colour: (typeof MEMBER_COLOURS)[number]): ReactNode {
-    const isSelected = colour.value === value.toUpperCase();
-    const member = otherMembers.find((other) => other.colour.toUpperCase() === colour.value);
+  function renderSwatch({ name, value: colour }: (typeof MEMBER_COLOURS)[number]): ReactNode {
+    const isSelected = colour === value.toUpperCase();
+    const member = otherMembers.find((other) => other.colour.toUpperCase() === colour);
     return (
       <Touchable
-        key={colour.value}
+        key={colour}
         role="radio"
-        aria-label={member ? `${colour.name}, used by ${member.displayName}` : colour.name}
+        aria-label={member ? `${name}, used by ${member.displayName}` : name}
         aria-checked={isSelected}
-        onPress={() => onChange(colour.value)}
-        style={[styles.swatch, { backgroundColor: colour.value }]}
+        onPress={() => onChange(colour)}
+        style={[styles.swatch, { backgroundColor: colour }]}
       >
         {isSelected && <Icon name="checkmark" size={24} colour={ON_MEMBER_COLOUR} />}
         {!isSelected && member && <Avatar member={member} size={34} />}
