@@ -2,20 +2,31 @@ from uuid import uuid4
 
 import psycopg
 import pytest
+from psycopg import sql
 
 from dev.app import RAISED_RATE_LIMIT
-from dev.databases import create_database, drop_database, get_database_url, migrate_database
+from dev.databases import (
+    create_database,
+    drop_database,
+    execute_on_server,
+    get_database_url,
+    migrate_database,
+)
 from dev.fake_store import PUBLIC_KEY_PEM
 from kinweek.config import Settings
 from tests.api_client import read_json, run_server
 
 
+def pytest_sessionstart():
+    try:
+        execute_on_server(get_database_url(), sql.SQL("SELECT 1"))
+    except SystemExit as error:
+        pytest.exit(str(error), returncode=1)
+
+
 def provide_database():
     database_url = get_database_url(f"kinweek_test_{uuid4().hex}")
-    try:
-        create_database(database_url)
-    except SystemExit as error:
-        pytest.exit(str(error))
+    create_database(database_url)
     migrate_database(database_url)
     yield database_url
     drop_database(database_url)
@@ -23,7 +34,7 @@ def provide_database():
 
 @pytest.fixture(scope="session")
 def database_url():
-    """One database for the run. Tests are independent because each has its own users."""
+    """One database per worker. Tests are independent because each has its own users."""
     yield from provide_database()
 
 
