@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import {
@@ -47,20 +47,25 @@ export function Button({
     secondary: { buttonColor: palette.control, textColor: isDestructive ? accent : palette.text },
     text: { textColor: accent },
   }[variant];
+  const hasIcon = isLoading || icon !== undefined;
+
+  function renderIcon({ color }: { color: string }): ReactNode {
+    if (isLoading) return <ActivityIndicator aria-hidden color={accent} />;
+    return icon && <Icon name={icon} colour={color} />;
+  }
 
   return (
     <PaperButton
       {...colours}
       mode={variant === 'text' ? 'text' : 'contained'}
-      icon={icon && (({ color }) => <Icon name={icon} colour={color} />)}
-      loading={isLoading}
+      icon={hasIcon ? renderIcon : undefined}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       accessibilityLabel={accessibilityLabel}
       maxFontSizeMultiplier={maxFontScales.reflowing}
       style={[isCompact ? styles.compactButton : styles.button, style]}
       contentStyle={isCompact ? styles.compactContent : styles.content}
-      labelStyle={[styles.label, variant !== 'text' && !icon && !isLoading && styles.narrowMargins]}
+      labelStyle={[styles.label, variant !== 'text' && !hasIcon && styles.narrowMargins]}
     >
       {label}
     </PaperButton>

@@ -27,6 +27,7 @@ export function useDiscardGuard(isDirty: boolean): (navigate?: () => void) => vo
 
   return (navigate = navigation.goBack) => {
     isFinishedRef.current = true;
-    navigate();
+    // The user can close an editor while its save waits for the server.
+    if (navigation.isFocused()) navigate();
   };
 }
