@@ -31,7 +31,7 @@ export async function downloadPhoto(
   });
   const buffer = await unwrapResponse(request);
   const contentType = (await request).response.headers.get('Content-Type');
-  if (!buffer || !contentType?.startsWith('image/')) {
+  if (!contentType?.startsWith('image/')) {
     throw new NetworkError(`The photo of userId ${userId} has Content-Type ${contentType}`);
   }
   const characters = Array.from(new Uint8Array(buffer), (byte) => String.fromCharCode(byte));

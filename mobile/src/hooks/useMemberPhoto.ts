@@ -29,6 +29,11 @@ function storePhoto(engine: SyncEngine, memberId: string, version: number): Prom
   });
 }
 
+function removeStoredPhoto({ familyValues }: SyncEngine, memberId: string): void {
+  const key = getStorageKey(memberId);
+  if (familyValues.get(key)) void familyValues.set(key, undefined);
+}
+
 /** Returns the member's photo. It is stored with the family's data, so it also shows offline. */
 export function useMemberPhoto(member: Member | undefined): ImageURISource | undefined {
   const engine = useEngine();
@@ -43,7 +48,8 @@ export function useMemberPhoto(member: Member | undefined): ImageURISource | und
   );
 
   useEffect(() => {
-    if (shouldDownload && version !== null) void storePhoto(engine, memberId, version);
+    if (version === null) removeStoredPhoto(engine, memberId);
+    else if (shouldDownload) void storePhoto(engine, memberId, version);
   }, [engine, memberId, shouldDownload, version]);
 
   return source;

@@ -30,7 +30,7 @@ async function recoverPurchase(
 
 /**
  * Sends the server a store transaction that it has not verified: an interrupted purchase or a
- * renewal. Runs on the owner's device at launch, on reconnect and when the plan's status changes.
+ * renewal. Runs on the owner's device on mount, on reconnect and when the plan's status changes.
  */
 export function usePurchaseRecovery(): void {
   const engine = useEngine();

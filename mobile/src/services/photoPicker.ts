@@ -6,7 +6,7 @@ export interface PhotoPickerService {
   pickPhoto(): Promise<Blob | null>;
 }
 
-const JPEG_QUALITY = 0.6;
+const JPEG_QUALITY = 0.5;
 
 export const devicePhotoPicker: PhotoPickerService = {
   async pickPhoto() {

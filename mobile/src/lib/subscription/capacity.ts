@@ -19,7 +19,7 @@ export function isPremiumStatus(status: SyncPage['subscriptionStatus']): boolean
 }
 
 export function isWithinFreeLimit({ usedCount, freeLimit }: Capacity, addedCount: number): boolean {
-  return usedCount + addedCount <= freeLimit;
+  return addedCount <= Math.max(0, freeLimit - usedCount);
 }
 
 /** Returns the reason why the free plan has no room for `addedCount` more records. */

@@ -37,7 +37,7 @@ export function FamilyDeletionScreen(): ReactNode {
       <ScrollContent contentContainerStyle={styles.content}>
         <PageHero
           title="Delete this family?"
-          subtitle="Every event, task, list and birthday is deleted for all members, personal ones too. This can’t be undone."
+          subtitle="Everyone loses all events, tasks, lists and birthdays for good, personal ones too."
         >
           <IconTile icon="trash" size={76} tone="error" />
         </PageHero>

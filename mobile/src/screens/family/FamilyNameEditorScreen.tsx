@@ -24,7 +24,7 @@ export function FamilyNameEditorScreen(): ReactNode {
   });
 
   return (
-    <EditorScreen title="Rename" isSaving={formState.isSubmitting} onSave={saveName}>
+    <EditorScreen title="Rename family" isSaving={formState.isSubmitting} onSave={saveName}>
       <FormTextField
         control={control}
         name="name"

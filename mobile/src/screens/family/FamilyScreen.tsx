@@ -30,9 +30,9 @@ export function FamilyScreen(): ReactNode {
         title={family.name}
         actions={
           <RoundButton
-            icon="ellipsis-horizontal"
-            label="Manage family"
-            onPress={() => navigation.navigate('FamilySettings')}
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
           />
         }
       />
@@ -62,10 +62,10 @@ export function FamilyScreen(): ReactNode {
             onPress={() => navigation.navigate('Subscription')}
           />
           <Row
-            title="Settings"
-            leading={<IconTile icon="settings" />}
+            title="Manage family"
+            leading={<IconTile icon="people" />}
             accessory="chevron"
-            onPress={() => navigation.navigate('Settings')}
+            onPress={() => navigation.navigate('FamilySettings')}
           />
         </RowGroup>
       </ScrollContent>

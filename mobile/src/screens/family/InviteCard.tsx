@@ -26,6 +26,18 @@ export function InviteCard(): ReactNode {
   const { isFull, freeLimit } = useCapacity('members');
   const { copyCode, shareInvite, regenerateCode, isRegenerating } = useInviteActions();
 
+  if (isFull) {
+    return (
+      <InviteNotice
+        icon="people"
+        title="Make room for more"
+        message={`The free plan covers ${formatCount(freeLimit, 'member')}. With Plus, there’s no limit.`}
+      >
+        <Button label="Invite" icon="sparkles" onPress={shareInvite} />
+      </InviteNotice>
+    );
+  }
+
   if (isInviteExpired(inviteExpiresAt, now)) {
     return (
       <InviteNotice
@@ -42,18 +54,6 @@ export function InviteCard(): ReactNode {
             onPress={regenerateCode}
           />
         )}
-      </InviteNotice>
-    );
-  }
-
-  if (isFull) {
-    return (
-      <InviteNotice
-        icon="people"
-        title="Your family is full"
-        message={`The free plan covers ${formatCount(freeLimit, 'member')}. Kinweek Plus has room for everyone.`}
-      >
-        <Button label="Invite" icon="sparkles" onPress={shareInvite} />
       </InviteNotice>
     );
   }

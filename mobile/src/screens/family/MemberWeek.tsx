@@ -1,10 +1,12 @@
 import { addDays } from 'date-fns/addDays';
+import { max } from 'date-fns/max';
 import { useMemo, type ReactNode } from 'react';
 
 import type { Task } from '../../api/types';
-import { Badge } from '../../components/Badge';
+import { DateTile } from '../../components/DateTile';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
 import { useCurrentUser } from '../../hooks/useFamily';
 import { useFormats } from '../../hooks/useFormats';
 import { useNow } from '../../hooks/useNow';
@@ -44,7 +46,7 @@ export function MemberWeek({ memberId }: { memberId: string }): ReactNode {
             ? `Since ${formats.formatShortDate(start, today)}`
             : `${formats.formatRelativeDate(start, today)}, ${time}`
         }
-        leading={<IconTile icon="calendar" tone="calendar" />}
+        leading={<DateTile date={max([start, today])} />}
         accessory="chevron"
         onPress={() => openRecord('events', event.id, start.toISOString())}
       />
@@ -52,13 +54,21 @@ export function MemberWeek({ memberId }: { memberId: string }): ReactNode {
   }
 
   function renderTask(task: Task): ReactNode {
+    const dueText = describeDueDate(task, today, formats);
     return (
       <Row
         key={task.id}
         title={task.title}
-        subtitle={describeDueDate(task, today, formats)}
-        leading={<IconTile icon="checkmark-circle-outline" tone="tasks" />}
-        trailing={isTaskOverdue(task, now) && <Badge label="Overdue" tone="error" />}
+        subtitle={
+          isTaskOverdue(task, now) ? (
+            <Text variant="secondary" tone="error">
+              Overdue · {dueText}
+            </Text>
+          ) : (
+            dueText
+          )
+        }
+        leading={<IconTile icon="checkmark-circle-outline" tone="tasks" size={44} />}
         accessory="chevron"
         onPress={() => openRecord('tasks', task.id)}
       />
@@ -69,12 +79,14 @@ export function MemberWeek({ memberId }: { memberId: string }): ReactNode {
     <>
       <PreviewSection
         title={`Next ${DAY_COUNT} days`}
+        emptyIcon="calendar-clear-outline"
         emptyMessage={isCurrentUser ? 'No plans' : 'No shared plans'}
         items={plans}
         renderItem={renderPlan}
       />
       <PreviewSection
         title="Open tasks"
+        emptyIcon="checkmark-done"
         emptyMessage="Nothing to do"
         items={openTasks}
         renderItem={renderTask}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -9,6 +10,7 @@ const ROW_COUNT_STEP = 10;
 
 interface Props<Item> {
   title: string;
+  emptyIcon: IconName;
   emptyMessage: string;
   items: readonly Item[];
   /** Returns a row with a `key`. */
@@ -18,6 +20,7 @@ interface Props<Item> {
 /** A card with the first few of `items`, and a row that shows more. */
 export function PreviewSection<Item>({
   title,
+  emptyIcon,
   emptyMessage,
   items,
   renderItem,
@@ -27,7 +30,7 @@ export function PreviewSection<Item>({
     <>
       <SectionLabel title={title} detail={items.length > 0 ? items.length : undefined} />
       <RowGroup>
-        {items.length === 0 && <Row title={emptyMessage} tone="secondary" />}
+        {items.length === 0 && <Row icon={emptyIcon} title={emptyMessage} tone="secondary" />}
         {items.slice(0, rowCount).map(renderItem)}
         {items.length > rowCount && (
           <Row

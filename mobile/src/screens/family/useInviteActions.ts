@@ -4,6 +4,7 @@ import { unwrapResponse } from '../../api/unwrapResponse';
 import { hasCapacity } from '../../hooks/useCapacity';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFamily } from '../../hooks/useFamily';
+import { useIsOwner } from '../../hooks/useIsOwner';
 import { useRequireCapacity } from '../../hooks/useRequireCapacity';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useServices } from '../../hooks/useServices';
@@ -25,6 +26,7 @@ interface InviteActions {
 export function useInviteActions(): InviteActions {
   const engine = useEngine();
   const family = useFamily();
+  const isOwner = useIsOwner();
   const { sharing } = useServices();
   const requireCapacity = useRequireCapacity();
   const requestConfirmation = useConfirm();
@@ -36,13 +38,24 @@ export function useInviteActions(): InviteActions {
     showToast({ message: 'Code copied' });
   }
 
-  async function shareInvite(): Promise<void> {
+  function requestNewCode(): Promise<boolean> {
+    return runAction(({ api }) => unwrapResponse(api.POST('/family/invite-code')));
+  }
+
+  /** Resolves to whether someone can now join with the family's code. */
+  async function prepareInvite(): Promise<boolean> {
     if (!hasCapacity(engine, 'members')) {
-      if (!(await requireCapacity('members'))) return;
+      if (!(await requireCapacity('members'))) return false;
       // iOS cannot present the share sheet while the Subscription modal is closing.
       await new Promise((resolve) => setTimeout(resolve, MODAL_TRANSITION_MS));
     }
-    await sharing.shareText(buildInviteMessage(family)).catch(() => {
+    if (!isInviteExpired(family.inviteExpiresAt, new Date())) return true;
+    return isOwner && requestNewCode();
+  }
+
+  async function shareInvite(): Promise<void> {
+    if (!(await prepareInvite())) return;
+    await sharing.shareText(buildInviteMessage(engine.getFamily() ?? family)).catch(() => {
       showToast({ message: 'Couldn’t open sharing. Copy the code instead.', tone: 'error' });
     });
   }
@@ -55,10 +68,7 @@ export function useInviteActions(): InviteActions {
         message: `${family.inviteCode} and any invite links you’ve sent will stop working.`,
         confirmLabel: 'Replace code',
       }));
-    if (!isConfirmed) return;
-    if (await runAction(({ api }) => unwrapResponse(api.POST('/family/invite-code')))) {
-      showToast({ message: 'Your new code is ready' });
-    }
+    if (isConfirmed && (await requestNewCode())) showToast({ message: 'Your new code is ready' });
   }
 
   return { copyCode, shareInvite, regenerateCode, isRegenerating: isPending };

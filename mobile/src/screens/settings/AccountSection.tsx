@@ -16,7 +16,7 @@ function buildSignOutDialog(pendingCount: number): ConfirmOptions {
   if (pendingCount === 0) {
     return {
       title: 'Sign out?',
-      message: 'Reminders stop on this phone. Everything will be here when you sign in again.',
+      message: 'Nothing is lost, but reminders stop on this phone until you sign in again.',
       confirmLabel: 'Sign out',
     };
   }

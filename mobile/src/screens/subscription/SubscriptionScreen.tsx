@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar';
 import { Mark } from '../../components/Mark';
@@ -10,6 +10,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { getCapacity } from '../../hooks/useCapacity';
 import { useEngineValue } from '../../hooks/useEngineValue';
 import { useSubscriptionStatus } from '../../hooks/useFamily';
+import { usePurchaseRecovery } from '../../hooks/usePurchaseRecovery';
 import { useToast } from '../../hooks/useToast';
 import { describeReachedLimit, isPremiumStatus } from '../../lib/subscription/capacity';
 import type { ScreenProps } from '../../navigation/types';
@@ -19,9 +20,12 @@ import { PlanStatus } from './PlanStatus';
 import { SubscriptionFooter } from './SubscriptionFooter';
 
 const TAGLINE = 'One subscription covers the whole family.';
+// On a shorter screen, the mark would push the comparison out of view.
+const MIN_HEIGHT_FOR_MARK = 700;
 
 export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscription'>): ReactNode {
   const { reachedLimit, requestedCount = 1 } = route.params ?? {};
+  const { height } = useWindowDimensions();
   const showToast = useToast();
   const isPremium = isPremiumStatus(useSubscriptionStatus());
   const reason = useEngineValue(
@@ -29,6 +33,9 @@ export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscript
       reachedLimit &&
       describeReachedLimit(reachedLimit, getCapacity(engine, reachedLimit), requestedCount),
   );
+
+  // Finds a payment that is not verified yet, before the owner pays again.
+  usePurchaseRecovery();
 
   // Closing this screen resumes the action that `reachedLimit` interrupted.
   useEffect(() => {
@@ -43,7 +50,7 @@ export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscript
       <ScreenHeader leaveButton="close" />
       <ScrollContent contentContainerStyle={styles.content}>
         <PageHero title="Kinweek Plus" subtitle={reason ? `${reason}\n${TAGLINE}` : TAGLINE}>
-          <Mark size={72} />
+          {height >= MIN_HEIGHT_FOR_MARK && <Mark size={72} />}
         </PageHero>
         <PlanStatus />
         <PlanComparison />

@@ -1,0 +1,110 @@
+import { fetchLatestCode } from '../dev/devMail';
+import { callApi, createEmail, createFamily, createRecord, joinFamily } from './support/accounts';
+import { API_URL } from './support/addresses';
+import { answerDialog, openFamilyRow, pressRow } from './support/familyPages';
+import { expect, getVisibleText, openTab, pressButton, test } from './support/fixtures';
+
+test('an invite link survives sign-in and joins the family', async ({ openApp }) => {
+  const { family } = await createFamily();
+  const email = createEmail();
+  const page = await openApp(null, { path: `/join/${family.inviteCode}` });
+
+  await page.getByLabel('E-mail').fill(email);
+  await pressButton(page, 'Send code');
+  await page.getByLabel('6-digit code').waitFor();
+  await page.getByLabel('6-digit code').fill(await fetchLatestCode(API_URL, email));
+  await page.getByLabel('Your name').fill('Tom');
+  await pressButton(page, 'Join family');
+
+  await openTab(page, 'Family');
+  await expect(page.getByTestId('member-row')).toContainText(['Tom (you)', 'Maya']);
+});
+
+test('a removed member’s device clears the family’s data and says why', async ({ openApp }) => {
+  const { family, owner } = await createFamily();
+  await createRecord(owner, 'lists', { name: 'Camping gear' });
+  const memberPage = await openApp(await joinFamily(family));
+  const readMemberStorage = () => memberPage.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(readMemberStorage).toContain('Camping gear');
+  const ownerPage = await openApp(owner);
+
+  await openFamilyRow(ownerPage, 'Tom');
+  await pressRow(ownerPage, 'Remove from family');
+  await answerDialog(ownerPage, 'Remove');
+
+  await expect(ownerPage.getByTestId('member-row')).toHaveCount(1);
+  await expect(memberPage.getByText('You’re no longer a member of Home')).toBeVisible();
+  expect(await readMemberStorage()).not.toContain('Camping gear');
+});
+
+test('the owner transfers ownership', async ({ openApp }) => {
+  const { family, owner } = await createFamily();
+  await joinFamily(family);
+  const page = await openApp(owner);
+  await openFamilyRow(page, 'Manage family');
+
+  await pressRow(page, 'Transfer ownership');
+  await pressRow(page, 'Tom');
+  await answerDialog(page, 'Transfer');
+
+  await expect(getVisibleText(page, '2 members · owned by Tom')).toBeVisible();
+  await expect(getVisibleText(page, 'Delete family')).toBeHidden();
+});
+
+test('a member leaves the family', async ({ openApp }) => {
+  const { family, owner } = await createFamily();
+  const page = await openApp(await joinFamily(family));
+  await openFamilyRow(page, 'Manage family');
+
+  await pressRow(page, 'Leave family');
+  await answerDialog(page, 'Leave');
+
+  await expect(getVisibleText(page, 'Set up your family')).toBeVisible();
+  expect((await callApi(owner, 'GET', '/sync')).members).toHaveLength(1);
+});
+
+test('typing its name deletes the family for every member', async ({ openApp }) => {
+  const { family, owner } = await createFamily('Smith & Söhne');
+  const { token } = await joinFamily(family);
+  const page = await openApp(owner);
+  await openFamilyRow(page, 'Manage family');
+
+  await pressRow(page, 'Delete family');
+  await page.getByLabel('to confirm').fill('Smith & Söhne');
+  await pressButton(page, 'Delete everything');
+
+  await expect(getVisibleText(page, 'Set up your family')).toBeVisible();
+  expect(await callApi({ token }, 'GET', '/me')).toMatchObject({ familyId: null });
+});
+
+test('the owner renames the family', async ({ openApp }) => {
+  const page = await openApp((await createFamily()).owner);
+  await openFamilyRow(page, 'Manage family');
+
+  await pressRow(page, 'Rename family');
+  await page.getByLabel('Family name').fill('The Okafors');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('heading', { name: 'The Okafors' })).toBeVisible();
+});
+
+test('the owner replaces the invite code', async ({ openApp }) => {
+  const { family, owner } = await createFamily();
+  const page = await openApp(owner);
+  await openTab(page, 'Family');
+
+  await pressButton(page, 'Get a new code');
+  await answerDialog(page, 'Replace code');
+
+  await expect(page.getByRole('img', { name: 'Invite code' })).not.toHaveText(family.inviteCode);
+});
+
+test('a child with no e-mail becomes a member', async ({ openApp }) => {
+  const page = await openApp((await createFamily()).owner);
+
+  await openFamilyRow(page, 'Add a child');
+  await page.getByLabel('Child’s name').fill('Ivy');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByTestId('member-row').filter({ hasText: 'Ivy' })).toBeVisible();
+});

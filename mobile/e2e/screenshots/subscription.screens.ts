@@ -1,0 +1,72 @@
+import type { Route } from '@playwright/test';
+import { subDays } from 'date-fns/subDays';
+
+import { createFamily, createRecord, grantPremium, joinFamily } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { openFamilyRow } from '../support/familyPages';
+import { openTab, pressButton, test, updateStandIns } from '../support/fixtures';
+
+const BUY_LABEL = /^Get Plus/;
+
+test('at the list cap', async ({ openApp }) => {
+  const { owner } = await createFamily();
+  await createRecord(owner, 'lists', { name: 'Groceries' });
+  await createRecord(owner, 'lists', { name: 'DIY' });
+  const page = await openApp(owner);
+  await openTab(page, 'Lists');
+  await pressButton(page, 'Add list');
+  await captureScreen(page, 'subscription-cap');
+  await pressButton(page, 'Restore purchase');
+  await captureScreen(page, 'subscription-nothing-to-restore');
+  for (const purchaseOutcome of ['cancelled', 'failure'] as const) {
+    await updateStandIns(page, { purchaseOutcome });
+    await pressButton(page, BUY_LABEL);
+    await captureScreen(page, `subscription-${purchaseOutcome}`);
+  }
+  await page.context().setOffline(true);
+  await captureScreen(page, 'subscription-offline');
+});
+
+test('an interrupted purchase', async ({ openApp }) => {
+  const page = await openApp((await createFamily()).owner);
+  await openFamilyRow(page, 'Subscription');
+  await page.route('**/billing/purchases', (route) => route.abort());
+  const storeRoutes: Route[] = [];
+  await page.route('**/dev/store/receipts', (route) => storeRoutes.push(route));
+  await pressButton(page, BUY_LABEL);
+  await captureScreen(page, 'subscription-purchasing');
+  await storeRoutes[0]!.continue();
+  await page.getByText('Try again now').waitFor();
+  await page.unroute('**/billing/purchases');
+  await captureScreen(page, 'subscription-unverified');
+  await pressButton(page, 'Try again now');
+  await page.getByText('Purchase restored.').waitFor();
+  await captureScreen(page, 'subscription-active');
+});
+
+for (const [status, elapsedDayCount] of [
+  ['grace', 1],
+  ['expired', 20],
+] as const) {
+  test(`status ${status}`, async ({ openApp }) => {
+    const { owner } = await createFamily();
+    await grantPremium(owner, subDays(new Date(), elapsedDayCount).toISOString());
+    const page = await openApp(owner);
+    await openFamilyRow(page, 'Subscription');
+    await captureScreen(page, `subscription-${status}`);
+  });
+}
+
+test('no store', async ({ openApp }) => {
+  const page = await openApp((await createFamily()).owner, {
+    standIns: { purchaseOutcome: 'unavailable' },
+  });
+  await openFamilyRow(page, 'Subscription');
+  await captureScreen(page, 'subscription-unavailable');
+});
+
+test('a member who is not the owner', async ({ openApp }) => {
+  const page = await openApp(await joinFamily((await createFamily()).family));
+  await openFamilyRow(page, 'Subscription');
+  await captureScreen(page, 'subscription-member');
+});
