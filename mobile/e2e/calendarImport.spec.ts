@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
+import { buildLargeCalendar } from '../test/calendarFiles';
 import { callApi, createFamily, joinFamily } from './support/accounts';
 import { LAUNCH_TIME, showView } from './support/calendar';
 import {
-  buildLargeCalendar,
   chooseCalendarFile,
   createFeed,
   mockFeed,
@@ -94,9 +94,9 @@ test('a weekly event of a phone calendar is imported as one series', async ({ op
   await page.getByRole('checkbox', { name: /^Work/ }).click();
   await pressButton(page, 'Preview events');
 
-  await pressButton(page, 'Import 2 events');
+  await pressButton(page, 'Import 3 events');
 
-  await getVisibleText(page, 'Imported 2 events').waitFor();
+  await getVisibleText(page, 'Imported 3 events').waitFor();
   const { events } = await callApi(owner, 'GET', '/sync');
   expect(events).toContainEqual(
     expect.objectContaining({ title: 'Team planning', repeat: 'weekly', visibility: 'personal' }),

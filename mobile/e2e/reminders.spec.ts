@@ -99,7 +99,7 @@ test('"Done" on a reminder from another member completes the task', async ({ ope
     .getByRole('button', { name: 'Done' })
     .click();
 
-  await expect(getNotifications(ownerPage)).toHaveText([/Tom completed Bins/]);
+  await expect(getNotifications(ownerPage)).toHaveText([/Tom completed “Bins”/]);
 });
 
 test('a shared event notifies another member, and a personal one does not', async ({ openApp }) => {
@@ -137,7 +137,7 @@ test('a row of Recent activity opens its record', async ({ openApp }) => {
   const page = await openApp(owner);
   await openFamilyRow(page, 'Recent activity');
 
-  await pressButton(page, /^Tom added Bins/);
+  await pressButton(page, /Tom added “Bins”/);
 
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Bins');
 });

@@ -28,7 +28,7 @@ test('activity', async ({ openApp }) => {
   await captureScreen(page, 'reminders-permission-denied');
 
   await openFamilyRow(page, 'Recent activity');
-  await getVisibleText(page, 'Tom bought 4 items').waitFor();
+  await getVisibleText(page, /Tom bought 4 items/).waitFor();
   await captureScreen(page, 'activity-filled');
 
   await page.context().setOffline(true);

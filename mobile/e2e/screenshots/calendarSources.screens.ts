@@ -1,8 +1,7 @@
-import { buildCalendarFile } from '../../test/calendarFiles';
+import { buildCalendarFile, buildLargeCalendar } from '../../test/calendarFiles';
 import { createFamily } from '../support/accounts';
 import { LAUNCH_TIME, showView } from '../support/calendar';
 import {
-  buildLargeCalendar,
   chooseCalendarFile,
   createFeed,
   FEED_URL,

@@ -45,22 +45,27 @@ export function getActorName(entry: Activity, { userId, members }: ActivityConte
   return member?.displayName ?? (entry.recordType ? 'A former member' : entry.title);
 }
 
-function describeStart(entry: Activity, { formats, today }: ActivityContext): string {
-  if (!entry.startsAt) return '';
+/** Returns the start of the entry's event, such as "Mon 11 Jan at 9:00", if it has one. */
+export function describeEventStart(
+  entry: Activity,
+  { formats, today }: ActivityContext,
+): string | undefined {
+  if (entry.recordType !== 'events' || !entry.startsAt) return undefined;
   const start = new Date(entry.startsAt);
-  if (!entry.allDay)
-    return `, ${formats.formatShortDate(start, today)} at ${formats.formatTime(start)}`;
-  const { day } = toWallClockTime(start.getTime(), entry.timeZone ?? 'UTC');
-  return `, ${formats.formatShortDate(getLocalDate(day), today)}`;
+  if (entry.allDay) {
+    const { day } = toWallClockTime(start.getTime(), entry.timeZone ?? 'UTC');
+    return formats.formatShortDate(getLocalDate(day), today);
+  }
+  return `${formats.formatShortDate(start, today)} at ${formats.formatTime(start)}`;
 }
 
-function describeRecord(entry: Activity, recordType: RecordType, context: ActivityContext): string {
+function describeRecord(entry: Activity, recordType: RecordType): string {
   switch (recordType) {
-    case 'events':
-      return entry.title + describeStart(entry, context);
+    case 'tasks':
+      return `“${entry.title}”`;
     case 'birthdays':
       return `${entry.title}’s birthday`;
-    case 'tasks':
+    case 'events':
     case 'listItems':
       return entry.title;
     default:
@@ -84,21 +89,29 @@ function collapseByRecord(burst: ActivityBurst): ActivityBurst {
   return [newestEntry, ...olderEntries];
 }
 
-/** Returns what follows the member's name: "added Dentist, Mon 11 Jan at 9:00", "bought 12 items". */
-export function describeBurst(burst: ActivityBurst, context: ActivityContext): string {
+/** Returns what follows the member's name: "added Dentist", "bought 12 items". */
+export function describeBurst(burst: ActivityBurst): string {
   const entries = collapseByRecord(burst);
   const [entry] = entries;
   const { action, recordType } = entry;
   if (entries.some((other) => other.action !== action || other.recordType !== recordType)) {
     const otherChanges = formatCount(entries.length - 1, 'other change');
-    return `${describeBurst([entry], context)} and made ${otherChanges}`;
+    return `${describeBurst([entry])} and made ${otherChanges}`;
   }
   if (!recordType) return VERBS[action];
   if (entries.length === 1 && action !== 'imported') {
-    return `${VERBS[action]} ${describeRecord(entry, recordType, context)}`;
+    return `${VERBS[action]} ${describeRecord(entry, recordType)}`;
   }
   const recordCount = entries.reduce((sum, { count }) => sum + count, 0);
   return `${VERBS[action]} ${formatCount(recordCount, NOUNS[recordType])}`;
+}
+
+/** Returns the text of a notification: "Tom added Dentist, Mon 11 Jan at 9:00". */
+export function describeChange(burst: ActivityBurst, context: ActivityContext): string {
+  const [entry, ...otherEntries] = collapseByRecord(burst);
+  const sentence = `${getActorName(entry, context)} ${describeBurst(burst)}`;
+  const start = describeEventStart(entry, context);
+  return start && otherEntries.length === 0 ? `${sentence}, ${start}` : sentence;
 }
 
 function getEntryLink({

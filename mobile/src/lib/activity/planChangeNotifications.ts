@@ -2,7 +2,7 @@ import type { Activity } from '../../api/types';
 import { groupByKey } from '../records/groupByKey';
 import type { LocalNotification } from '../reminders/localNotification';
 import { isWithinBurstGap, sortNewestFirst } from './bursts';
-import { describeBurst, getActorName, getBurstLink } from './describeActivity';
+import { describeChange, getActorName, getBurstLink } from './describeActivity';
 import type { ActivityBurst, ActivityContext } from './describeActivity';
 
 /** The entries behind each member's latest notification, by member id. */
@@ -64,7 +64,7 @@ export function planChangeNotifications(
       id: `change:${getOldestEntry(burst).id}`,
       kind: 'change',
       title: context.familyName,
-      body: `${getActorName(burst[0], context)} ${describeBurst(burst, context)}`,
+      body: describeChange(burst, context),
       link: getBurstLink(burst),
       isSilent: isContinuation,
     });

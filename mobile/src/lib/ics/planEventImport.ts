@@ -43,14 +43,19 @@ export function planEventImport(
   existingEvents: readonly CalendarEvent[],
   { visibility, createId }: ImportOptions,
 ): ImportPlan {
-  const existingSeries = existingEvents.filter(({ repeat }) => repeat !== 'none');
+  // A personal import must not take an occurrence out of a series that the family shares.
+  const existingSeries = existingEvents.filter(
+    (event) => event.repeat !== 'none' && event.visibility === visibility,
+  );
   const seriesByRef = new Map(existingSeries.map((series) => [series.sourceRef, series]));
-  const newSeriesIdByRef = new Map<string | undefined, string>();
+  const seriesIdByRef = new Map<string | null | undefined, string>(
+    existingSeries.map(({ sourceRef, id }) => [sourceRef, id]),
+  );
 
   const creates = selectNewEvents(events, existingEvents).map((event) => {
     const id = createId();
-    if (event.repeat !== 'none') newSeriesIdByRef.set(event.sourceRef, id);
-    const seriesId = newSeriesIdByRef.get(findSeriesRef(event.sourceRef)) ?? null;
+    if (event.repeat !== 'none') seriesIdByRef.set(event.sourceRef, id);
+    const seriesId = seriesIdByRef.get(findSeriesRef(event.sourceRef)) ?? null;
     return { ...event, id, visibility, seriesId };
   });
   const seriesEdits = events.flatMap((event) =>

@@ -11,6 +11,7 @@ import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useRecord } from '../../hooks/useRecords';
 import {
   describeBurst,
+  describeEventStart,
   getActorName,
   getBurstLink,
   type ActivityBurst,
@@ -21,6 +22,9 @@ import { sizes, spacing, usePalette, type Area } from '../../theme';
 
 const AVATAR_SIZE = 36;
 const BADGE_SIZE = 20;
+const CHEVRON_SIZE = 17;
+// Keeps the English word order when the sentence starts with a right-to-left name.
+const LEFT_TO_RIGHT_MARK = '\u200E';
 
 const BADGES: Record<RecordType | 'members', { icon: IconName; area: Area }> = {
   events: { icon: 'calendar-clear', area: 'calendar' },
@@ -48,6 +52,11 @@ export const ActivityRow = memo(function ActivityRow({ burst, context }: Props):
   const actor = context.members.find(({ id }) => id === entry.actorId);
   const badge = BADGES[entry.recordType ?? 'members'];
   const parentName = entry.parentId && record && 'name' in record ? record.name : undefined;
+  const details = joinDetails([
+    describeEventStart(entry, context),
+    parentName,
+    burst.length > 1 ? burst.map(({ title }) => title).join(', ') : undefined,
+  ]);
 
   function getOpenAction(): (() => void) | undefined {
     if (link) return record && (() => openRecord(link.recordType, link.id));
@@ -77,18 +86,21 @@ export const ActivityRow = memo(function ActivityRow({ burst, context }: Props):
       </View>
       <View style={styles.labels}>
         <Text>
-          <Text weight="semibold">{getActorName(entry, context)}</Text>{' '}
-          {describeBurst(burst, context)}
+          {LEFT_TO_RIGHT_MARK}
+          <Text weight="semibold">{getActorName(entry, context)}</Text> {describeBurst(burst)}
         </Text>
-        <Text variant="secondary" numberOfLines={1} isTabular>
-          {joinDetails([
-            context.formats.formatTime(new Date(entry.createdAt)),
-            parentName,
-            burst.length > 1 ? burst.map(({ title }) => title).join(', ') : undefined,
-          ])}
-        </Text>
+        {details !== '' && (
+          <Text variant="secondary" numberOfLines={1}>
+            {details}
+          </Text>
+        )}
       </View>
-      {openAction && <Icon name="chevron-forward" size={17} />}
+      <Text variant="secondary" isTabular isInGrid>
+        {context.formats.formatTime(new Date(entry.createdAt))}
+      </Text>
+      <View style={styles.accessory}>
+        {openAction && <Icon name="chevron-forward" size={CHEVRON_SIZE} />}
+      </View>
     </Container>
   );
 });
@@ -99,8 +111,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.row,
-    paddingRight: spacing.md,
-    paddingVertical: spacing.sm + 2,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.md,
   },
   badge: {
     position: 'absolute',
@@ -113,5 +125,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  labels: { flex: 1, marginLeft: spacing.lg, marginRight: spacing.xs },
+  labels: { flex: 1, marginLeft: spacing.lg, marginRight: spacing.sm },
+  accessory: { width: CHEVRON_SIZE, marginLeft: 2 },
 });

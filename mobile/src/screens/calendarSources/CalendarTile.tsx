@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
 import { ON_MEMBER_COLOUR } from '../../theme';
 
 export const SOURCE_TILE_SIZE = 38;
 
 /** A calendar's icon on its own colour. */
-export function CalendarTile({ colour }: { colour: string }): ReactNode {
+export function CalendarTile({ icon, colour }: { icon: IconName; colour: string }): ReactNode {
   return (
     <View style={[styles.tile, { backgroundColor: colour }]}>
-      <Icon name="calendar" colour={ON_MEMBER_COLOUR} />
+      <Icon name={icon} colour={ON_MEMBER_COLOUR} />
     </View>
   );
 }

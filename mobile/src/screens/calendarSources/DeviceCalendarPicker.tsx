@@ -93,7 +93,9 @@ export function DeviceCalendarPicker({
           {calendars.data.map((calendar) => (
             <OptionRow
               key={calendar.id}
-              leading={<CalendarTile colour={calendar.colour ?? FORMER_MEMBER_COLOUR} />}
+              leading={
+                <CalendarTile icon="calendar" colour={calendar.colour ?? FORMER_MEMBER_COLOUR} />
+              }
               title={calendar.title}
               subtitle={calendar.accountName}
               isMultiple

@@ -16,7 +16,7 @@ export function FeedRow({ feed, onPress }: Props): ReactNode {
   const { summary, failureCause } = useFeedStatus(feed);
   return (
     <Row
-      leading={<CalendarTile colour={feed.colour} />}
+      leading={<CalendarTile icon="link" colour={feed.colour} />}
       title={feed.name}
       subtitle={
         <Text variant="secondary" tone={failureCause ? 'warning' : 'secondary'}>

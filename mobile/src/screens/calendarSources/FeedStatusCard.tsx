@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { CalendarFeed } from '../../api/types';
+import { ActionRow } from '../../components/ActionRow';
 import { Banner } from '../../components/Banner';
-import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { useFeedStore } from '../../hooks/useFeedStore';
 import { formatCount } from '../../lib/text/formatCount';
@@ -15,12 +15,12 @@ export function FeedStatusCard({ feed }: { feed: CalendarFeed }): ReactNode {
   return (
     <>
       <RowGroup>
-        <Row
+        <ActionRow
           icon="refresh"
           tone="accent"
           title="Update now"
           subtitle={summary}
-          aria-busy={isRefreshing}
+          isPending={isRefreshing}
           onPress={() => refreshFeed(feed)}
         />
       </RowGroup>

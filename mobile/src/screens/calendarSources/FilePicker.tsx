@@ -44,7 +44,7 @@ export function FilePicker({ onRead }: { onRead: (calendar: ParsedCalendar) => v
         <EmptyState
           icon="document-text"
           title="Choose an .ics file"
-          message="You’ll see what’s in it before anything is added."
+          message="You’ll see a preview first."
           action={{
             label: 'Choose file',
             icon: 'folder-open',
@@ -58,18 +58,10 @@ export function FilePicker({ onRead }: { onRead: (calendar: ParsedCalendar) => v
         <Row
           icon="logo-google"
           title="Google Calendar"
-          subtitle="On the web: Settings, Import & export, Export. Unzip the download."
+          subtitle="In a browser: Settings › Import & export › Export, then unzip the download"
         />
-        <Row
-          icon="logo-apple"
-          title="Apple Calendar"
-          subtitle="On a Mac: select a calendar, then File, Export."
-        />
-        <Row
-          icon="logo-microsoft"
-          title="Outlook"
-          subtitle="On a PC: open the calendar, then File, Save Calendar."
-        />
+        <Row icon="logo-apple" title="Apple Calendar" subtitle="On a Mac: File › Export" />
+        <Row icon="logo-microsoft" title="Outlook" subtitle="On a PC: File › Save Calendar" />
       </RowGroup>
     </ScrollContent>
   );

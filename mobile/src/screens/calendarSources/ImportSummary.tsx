@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
-import { Text } from '../../components/Text';
+import { PageHero } from '../../components/PageHero';
 import type { ParsedCalendar } from '../../lib/ics/importedEvent';
 import { formatCount } from '../../lib/text/formatCount';
-import { joinDetails } from '../../lib/text/joinDetails';
 import { spacing } from '../../theme';
 
 interface Props {
@@ -15,24 +15,33 @@ interface Props {
 
 export function ImportSummary({ calendar, newCount }: Props): ReactNode {
   const existingCount = calendar.events.length - newCount;
+  const skippedCount = calendar.skipped.length;
   return (
-    <View style={styles.summary}>
-      <IconTile icon="calendar" size={64} />
-      <Text role="heading" variant="pageTitle" isCentred style={styles.title}>
-        {formatCount(newCount, existingCount > 0 ? 'new event' : 'event')}
-      </Text>
-      <Text tone="secondary" isCentred style={styles.source}>
-        {joinDetails([
-          calendar.name,
-          existingCount > 0 ? `${existingCount} already in Kinweek` : undefined,
-        ])}
-      </Text>
-    </View>
+    <>
+      <PageHero
+        title={formatCount(newCount, existingCount > 0 ? 'new event' : 'event')}
+        subtitle={`from ${calendar.name}`}
+      >
+        <IconTile icon="calendar" size={64} />
+      </PageHero>
+      <View style={styles.badges}>
+        {existingCount > 0 && (
+          <Badge icon="checkmark" tone="success" label={`${existingCount} already in Kinweek`} />
+        )}
+        {skippedCount > 0 && (
+          <Badge icon="alert-circle" tone="warning" label={`${skippedCount} can’t be imported`} />
+        )}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', paddingBottom: spacing.xs },
-  title: { marginTop: spacing.md },
-  source: { alignSelf: 'stretch' },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
 });

@@ -17,7 +17,7 @@ export interface EventImport {
   importedCount: number | undefined;
   errorMessage: string | undefined;
   startImport(visibility: CalendarEvent['visibility']): Promise<void>;
-  /** Stops after the current batch. */
+  /** The batch that is already queued is still sent. */
   stopImport(): void;
 }
 
@@ -32,39 +32,42 @@ export function useEventImport(events: readonly ImportedEvent[]): EventImport {
   const [errorMessage, setErrorMessage] = useState<string>();
   const controllerRef = useRef<AbortController>(null);
 
-  async function startImport(visibility: CalendarEvent['visibility']): Promise<void> {
-    const controller = new AbortController();
-    controllerRef.current = controller;
-    setErrorMessage(undefined);
-    setImportedCount(0);
-    try {
-      const { creates, seriesEdits } = planEventImport(events, engine.getRecords('events'), {
-        visibility,
-        createId: randomUUID,
-      });
-      await engine.saveEdits(seriesEdits);
-      await engine.importEvents(creates, setImportedCount, controller.signal);
-      if (!controller.signal.aborted) {
-        showToast({ message: `Imported ${formatCount(creates.length, 'event')}` });
-        if (navigation.isFocused()) {
-          navigation.navigate('Tabs', { screen: 'Calendar' }, { pop: true });
-          return;
-        }
-      }
-    } catch (error) {
-      const message = `The import stopped. ${getErrorMessage(error)}`;
-      setErrorMessage(message);
-      if (!navigation.isFocused()) showToast({ message, tone: 'error' });
-    }
+  function showRemainingEvents(): void {
     setImportedCount(undefined);
     setNewEvents(findNewEvents());
   }
 
-  return {
-    newEvents,
-    importedCount,
-    errorMessage,
-    startImport,
-    stopImport: () => controllerRef.current?.abort(),
-  };
+  async function startImport(visibility: CalendarEvent['visibility']): Promise<void> {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const reportProgress = (count: number): void => {
+      if (!signal.aborted) setImportedCount(count);
+    };
+    const { creates, seriesEdits } = planEventImport(events, engine.getRecords('events'), {
+      visibility,
+      createId: randomUUID,
+    });
+    setErrorMessage(undefined);
+    reportProgress(0);
+    try {
+      await engine.saveEdits(seriesEdits);
+      await engine.importEvents(creates, reportProgress, signal);
+      if (signal.aborted) return;
+      showToast({ message: `Imported ${formatCount(creates.length, 'event')}` });
+      if (navigation.isFocused())
+        navigation.navigate('Tabs', { screen: 'Calendar' }, { pop: true });
+    } catch (error) {
+      const message = `The import stopped. ${getErrorMessage(error)}`;
+      if (!navigation.isFocused()) showToast({ message, tone: 'error' });
+      setErrorMessage(message);
+      showRemainingEvents();
+    }
+  }
+
+  function stopImport(): void {
+    controllerRef.current?.abort();
+    showRemainingEvents();
+  }
+
+  return { newEvents, importedCount, errorMessage, startImport, stopImport };
 }

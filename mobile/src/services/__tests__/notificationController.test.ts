@@ -152,7 +152,7 @@ describe('while the app is open', () => {
 
     await waitFor(() =>
       expect(device.notifications.listDelivered()).toMatchObject([
-        { body: 'Tom added Pack lunches' },
+        { body: 'Tom added “Pack lunches”' },
       ]),
     );
   });
@@ -248,7 +248,7 @@ describe('the background task', () => {
     await device.runBackgroundTask();
     await device.runBackgroundTask();
 
-    expect(present.mock.calls).toMatchObject([[{ body: 'Tom added Pack lunches' }]]);
+    expect(present.mock.calls).toMatchObject([[{ body: 'Tom added “Pack lunches”' }]]);
   });
 
   test('presents a change in the run after a failed request', async () => {

@@ -2,7 +2,7 @@ import { ACTOR, buildActivity } from '../../../../test/activityEntries';
 import { formats } from '../../../../test/formats';
 import { buildMember, createId, USER_ID } from '../../../../test/records';
 import { buildActivityRows } from '../buildActivityRows';
-import { describeBurst, getActorName, getBurstLink } from '../describeActivity';
+import { describeChange, getActorName, getBurstLink } from '../describeActivity';
 import { planChangeNotifications } from '../planChangeNotifications';
 
 const LIST_ID = createId();
@@ -27,11 +27,11 @@ function buildPurchase(overrides = {}) {
   });
 }
 
-describe('describeBurst', () => {
+describe('describeChange', () => {
   test.each([
     [
       { recordType: 'events', title: 'Dentist', startsAt: new Date(2027, 0, 11, 9).toISOString() },
-      'added Dentist, Mon 11 Jan at 9:00',
+      'Tom added Dentist, Mon 11 Jan at 9:00',
     ],
     [
       {
@@ -41,31 +41,36 @@ describe('describeBurst', () => {
         allDay: true,
         timeZone: 'Europe/Berlin',
       },
-      'added Fair, Sat 12 Jun',
+      'Tom added Fair, Sat 12 Jun',
     ],
-    [{ action: 'completed' }, 'completed Pack lunches'],
-    [{ action: 'deleted', recordType: 'lists', title: 'DIY' }, 'removed the list DIY'],
-    [{ action: 'updated', recordType: 'birthdays', title: 'Priya' }, 'changed Priya’s birthday'],
+    [{ action: 'completed' }, 'Tom completed “Pack lunches”'],
+    [{ action: 'deleted', recordType: 'lists', title: 'DIY' }, 'Tom removed the list DIY'],
+    [
+      { action: 'updated', recordType: 'birthdays', title: 'Priya' },
+      'Tom changed Priya’s birthday',
+    ],
     [
       { action: 'imported', recordType: 'events', recordId: null, count: 250 },
-      'imported 250 events',
+      'Tom imported 250 events',
     ],
-    [{ action: 'joined', recordType: null, recordId: null }, 'joined the family'],
+    [{ action: 'joined', recordType: null, recordId: null }, 'Tom joined the family'],
   ])('describes %j as %j', (fields, expectedText) => {
-    expect(describeBurst([buildActivity(fields)], context)).toBe(expectedText);
+    expect(describeChange([buildActivity(fields)], context)).toBe(expectedText);
   });
 
   test('names the latest of unlike changes and counts the others', () => {
     const burst = [buildActivity(), buildPurchase(), buildPurchase()];
 
-    expect(describeBurst(burst, context)).toBe('added Pack lunches and made 2 other changes');
+    expect(describeChange(burst, context)).toBe(
+      'Tom added “Pack lunches” and made 2 other changes',
+    );
   });
 
   test('treats a creation and its correction as one addition', () => {
     const creation = buildActivity({ title: 'Pack lunhces' });
     const correction = buildActivity({ action: 'updated', recordId: creation.recordId });
 
-    expect(describeBurst([correction, creation], context)).toBe('added Pack lunches');
+    expect(describeChange([correction, creation], context)).toBe('Tom added “Pack lunches”');
   });
 });
 

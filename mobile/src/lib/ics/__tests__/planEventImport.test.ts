@@ -32,7 +32,7 @@ test.each([
 });
 
 test('removes a newly moved occurrence from the series of an earlier import', () => {
-  const existingSeries = buildEvent(series);
+  const existingSeries = buildEvent({ ...series, visibility: 'personal' });
 
   const { seriesEdits } = planImport(parseEvents(SERIES, MOVED_OCCURRENCE).events, [
     existingSeries,
@@ -41,4 +41,12 @@ test('removes a newly moved occurrence from the series of an earlier import', ()
   expect(seriesEdits).toMatchObject([
     { id: existingSeries.id, fields: { excludedDates: ['2027-01-19'] } },
   ]);
+});
+
+test('does not change a shared series in a personal import', () => {
+  const sharedSeries = buildEvent({ ...series, visibility: 'shared' });
+
+  const { seriesEdits } = planImport(parseEvents(SERIES, MOVED_OCCURRENCE).events, [sharedSeries]);
+
+  expect(seriesEdits).toEqual([]);
 });

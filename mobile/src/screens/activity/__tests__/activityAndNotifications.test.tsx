@@ -31,7 +31,7 @@ describe('Recent activity', () => {
   test('a row opens its record', async () => {
     const { navigation } = await renderActivity([buildActivity({ recordId: task.id })]);
 
-    await pressControl('button', /Tom added Pack lunches/);
+    await pressControl('button', /Tom added “Pack lunches”/);
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'TaskEditor',
@@ -42,7 +42,7 @@ describe('Recent activity', () => {
   test('the row of a deleted record is not a button', async () => {
     await renderActivity([buildActivity()]);
 
-    expect(await screen.findByText('Tom added Pack lunches')).toBeVisible();
+    expect(await screen.findByText(/Tom added “Pack lunches”/)).toBeVisible();
     expect(screen.queryByRole('button', { name: /Pack lunches/ })).toBeNull();
   });
 

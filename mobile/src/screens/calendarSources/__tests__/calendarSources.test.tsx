@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { browserCalendarFiles } from '../../../../dev/standIns/calendarFiles';
-import { buildCalendarFile } from '../../../../test/calendarFiles';
+import { buildCalendarFile, buildLargeCalendar } from '../../../../test/calendarFiles';
 import { buildJsonResponse, createTestEngine } from '../../../../test/createTestEngine';
 import { enterText, pressControl } from '../../../../test/interactions';
 import { buildCalendarFeed, buildSyncPage } from '../../../../test/records';
@@ -53,6 +53,15 @@ describe('import', () => {
     expect(engine.getRecords('events')).toMatchObject([
       { title: 'Sports day', visibility: 'personal' },
     ]);
+  });
+
+  test('stopping an import that is paused offline offers the remaining events', async () => {
+    await chooseFile({ readText: async () => buildLargeCalendar(130) });
+    await pressControl('button', 'Import 130 events');
+
+    await pressControl('button', 'Stop');
+
+    expect(screen.getByRole('button', { name: 'Import 30 events' })).toBeVisible();
   });
 
   test('refuses a file over 20 MB without reading it', async () => {
