@@ -43,6 +43,18 @@ test('the Today pill returns from a scrolled month view', async ({ openApp }) =>
   await expect(getMonthTitle(page)).toHaveAccessibleName(/^January 2027/);
 });
 
+test('the month view keeps its position while an event is added', async ({ openApp }) => {
+  const page = await openCalendarWithDentist(openApp);
+  await expect(getDayButton(page, 'Today')).toBeInViewport();
+  await scrollList(page, 'month-weeks', { top: 1000 });
+  await getDayButton(page, 'Friday 2 April').click(LONG_PRESS);
+  await page.getByRole('textbox', { name: 'Title' }).fill('Picnic');
+
+  await pressButton(page, 'Save');
+
+  await expect(getDayButton(page, 'Friday 2 April, Picnic')).toBeInViewport();
+});
+
 test('a month chosen in the picker survives a switch of view', async ({ openApp }) => {
   const page = await openCalendarWithDentist(openApp);
   await getMonthTitle(page).click();

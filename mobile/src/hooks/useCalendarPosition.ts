@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 
 import { getSelectedDay } from '../lib/calendar/calendarPosition';
@@ -65,7 +66,10 @@ export function useCalendarPosition(): CalendarPosition {
     },
     [showDay, setView, view],
   );
-  const setVisibleDays = useCallback((days: DayRange) => setViewport({ viewKey, days }), [viewKey]);
+  const setVisibleDays = useCallback(
+    (days: DayRange) => setViewport((previous) => replaceEqualDeep(previous, { viewKey, days })),
+    [viewKey],
+  );
 
   function showView(nextView: CalendarViewName): void {
     showDay(selectedDay);

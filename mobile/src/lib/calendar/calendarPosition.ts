@@ -7,7 +7,7 @@ import type { DayRange, EpochDay } from './epochDays';
 
 export type CalendarViewName = 'month' | 'week' | 'agenda';
 
-/** The month and week views scroll this many weeks each way from the week that they open on. */
+/** The week view pages this many weeks each way from the week that it opens on. */
 export const SCROLLABLE_WEEK_COUNT = 260;
 
 const DEFAULT_START_HOUR = 9;

@@ -10,15 +10,20 @@ export interface MinuteRange {
   endMinute: number;
 }
 
-export interface TimeBlock extends MinuteRange {
-  item: EventItem;
+export interface BlockPosition extends MinuteRange {
   columnIndex: number;
   /** The number of columns into which the day is divided at this block. */
   columnCount: number;
+  /** The number of columns that the block covers. Blocks that start later are drawn above it. */
+  columnSpan: number;
+}
+
+export interface TimeBlock extends BlockPosition {
+  item: EventItem;
 }
 
 /** Stands, in the last column, for `count` events that do not fit. */
-export interface OverflowBlock extends MinuteRange {
+export interface OverflowBlock extends BlockPosition {
   count: number;
 }
 
@@ -27,8 +32,11 @@ export interface TimeGridLayout {
   overflowBlocks: OverflowBlock[];
 }
 
-export const MAX_COLUMN_COUNT = 3;
+const MAX_COLUMN_COUNT = 3;
 const MIN_BLOCK_MINUTES = 30;
+
+/** The top part of a block, which holds its title and which no other block may cover. */
+const TITLE_MINUTES = 45;
 
 export function getMinuteOfDay(date: Date): number {
   return date.getHours() * minutesInHour + date.getMinutes();
@@ -44,7 +52,7 @@ function createBlock(item: EventItem, day: EpochDay): TimeBlock {
     getLocalDay(end) > day ? minutesInDay : getMinuteOfDay(end),
     startMinute + MIN_BLOCK_MINUTES,
   );
-  return { item, startMinute, endMinute, columnIndex: 0, columnCount: 1 };
+  return { item, startMinute, endMinute, columnIndex: 0, columnCount: 1, columnSpan: 1 };
 }
 
 /** Splits `blocks`, sorted by start, wherever no block spans the boundary. */
@@ -79,6 +87,18 @@ function isOverflowing({ columnIndex, columnCount }: TimeBlock): boolean {
   return columnCount > MAX_COLUMN_COUNT && columnIndex >= MAX_COLUMN_COUNT - 1;
 }
 
+/** Extends `block` to the right, up to the first of `neighbours` that is level with its title. */
+function widenBlock(block: TimeBlock, neighbours: BlockPosition[]): TimeBlock {
+  const columnCount = Math.min(block.columnCount, MAX_COLUMN_COUNT);
+  const titleEndMinute = Math.min(block.endMinute, block.startMinute + TITLE_MINUTES);
+  const occupiedColumns = neighbours
+    .filter((other) => other.startMinute < titleEndMinute && other.endMinute > block.startMinute)
+    .map((other) => other.columnIndex)
+    .filter((columnIndex) => columnIndex > block.columnIndex);
+  const columnSpan = Math.min(columnCount, ...occupiedColumns) - block.columnIndex;
+  return { ...block, columnCount, columnSpan };
+}
+
 /** Positions the timed `items` of `day` by wall-clock time. Overlapping items share the width. */
 export function layOutTimeGrid(items: readonly EventItem[], day: EpochDay): TimeGridLayout {
   const sortedBlocks = items
@@ -90,16 +110,17 @@ export function layOutTimeGrid(items: readonly EventItem[], day: EpochDay): Time
   const blocks = groupOverlappingBlocks(sortedBlocks).flatMap((group) =>
     assignColumns(group.blocks),
   );
-  return {
-    blocks: blocks
-      .filter((block) => !isOverflowing(block))
-      .map((block) => ({ ...block, columnCount: Math.min(block.columnCount, MAX_COLUMN_COUNT) })),
-    overflowBlocks: groupOverlappingBlocks(blocks.filter(isOverflowing)).map((group) => ({
-      startMinute: group.startMinute,
-      endMinute: group.endMinute,
-      count: group.blocks.length,
-    })),
-  };
+  const visibleBlocks = blocks.filter((block) => !isOverflowing(block));
+  const overflowBlocks = groupOverlappingBlocks(blocks.filter(isOverflowing)).map((group) => ({
+    startMinute: group.startMinute,
+    endMinute: group.endMinute,
+    columnIndex: MAX_COLUMN_COUNT - 1,
+    columnCount: MAX_COLUMN_COUNT,
+    columnSpan: 1,
+    count: group.blocks.length,
+  }));
+  const neighbours = [...visibleBlocks, ...overflowBlocks];
+  return { blocks: visibleBlocks.map((block) => widenBlock(block, neighbours)), overflowBlocks };
 }
 
 /** Counts the events of `layout` that lie wholly within `range`. */

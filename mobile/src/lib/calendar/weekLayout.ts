@@ -49,13 +49,3 @@ export function layOutWeek(content: CalendarContent, weekStart: EpochDay): WeekL
   const allDayRowCount = hasHiddenItems ? MAX_ALL_DAY_BAR_ROWS + 1 : countBarRows(allDayBars);
   return { allDayBars, allDayRowCount, columns };
 }
-
-/** Returns `layOutWeek` for `content`, computing each week once. */
-export function memoizeWeekLayouts(content: CalendarContent): (weekStart: EpochDay) => WeekLayout {
-  const layouts = new Map<EpochDay, WeekLayout>();
-  return (weekStart) => {
-    const layout = layouts.get(weekStart) ?? layOutWeek(content, weekStart);
-    layouts.set(weekStart, layout);
-    return layout;
-  };
-}

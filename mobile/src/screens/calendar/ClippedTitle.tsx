@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 
-// Text breaks a word that is wider than its box, so the box extends far past the clipping edge.
-const HIDDEN_WIDTH = 600;
+// Text breaks a word that is wider than its box, so the box is wider than the longest title.
+const TEXT_BOX_WIDTH = 1400;
 
 interface Props {
   lines: string[];
@@ -15,13 +15,7 @@ interface Props {
 export function ClippedTitle({ lines, colour }: Props): ReactNode {
   return (
     <View style={styles.clip}>
-      <Text
-        variant="chip"
-        colour={colour}
-        numberOfLines={lines.length}
-        isInGrid
-        style={styles.text}
-      >
+      <Text variant="chip" colour={colour} isInGrid style={styles.text}>
         {lines.join('\n')}
       </Text>
     </View>
@@ -30,5 +24,5 @@ export function ClippedTitle({ lines, colour }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
-  text: { marginRight: -HIDDEN_WIDTH, letterSpacing: -0.2, textAlign: 'left' },
+  text: { width: TEXT_BOX_WIDTH, letterSpacing: -0.2 },
 });

@@ -33,7 +33,7 @@ function renameEvent(engine, { id }, title) {
   );
 }
 
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
+beforeEach(() => jest.useFakeTimers({ now: NOW, doNotFake: [], advanceTimers: false }));
 afterEach(() => jest.restoreAllMocks());
 
 it.each(['month', 'week', 'agenda'])(

@@ -17,14 +17,14 @@ interface Props {
 }
 
 export function AgendaBirthdayRow({ item, onPress }: Props): ReactNode {
-  const { id } = item.record;
+  const { id, name } = item.record;
   const giftSummary = getGiftSummaries(useRecords('giftIdeas')).get(id);
 
   return (
     <AgendaRowLayout
       onPress={onPress}
       leading={<IconTile icon="gift" size={34} tone="birthdays" />}
-      title={describeBirthday(item)}
+      title={item.age ? describeBirthday(item) : name}
       subtitle={<AgendaSubtitle text={giftSummary ?? 'Birthday'} recordType="birthdays" id={id} />}
       accessory="chevron"
     />

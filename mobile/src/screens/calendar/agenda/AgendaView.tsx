@@ -37,7 +37,7 @@ export const AgendaView = memo(function AgendaView({
   const [minRowCount, setMinRowCount] = useState(ROWS_PER_PAGE);
   const [yearCount, setYearCount] = useState(1);
 
-  const lastDay = getLocalDay(addYears(getLocalDate(initialDay), yearCount));
+  const lastDay = getLocalDay(addYears(getLocalDate(initialDay), yearCount)) - 1;
   const { rows, isComplete } = useMemo(
     () => buildAgenda(content, { firstDay: initialDay, lastDay }, minRowCount),
     [content, initialDay, lastDay, minRowCount],

@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native';
-
 import { useFormats } from '../../../hooks/useFormats';
-import { maxFontScales, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
+import { useGridFontScale } from '../useGridFontScale';
 
 const WIDEST_TIME = new Date(2001, 0, 1, 22);
 const TIME_CHARACTER_WIDTH = 7;
@@ -10,7 +9,7 @@ export const STRIPE_WIDTH = 4;
 
 /** Returns the width of the column before a row's title, which fits a time in the device's format. */
 export function useLeadingWidth(): number {
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.grid);
+  const fontScale = useGridFontScale();
   const characterCount = useFormats().formatTime(WIDEST_TIME).length;
   const timeWidth = (characterCount * TIME_CHARACTER_WIDTH + TIME_MARGIN) * fontScale;
   return spacing.sm + timeWidth + spacing.md + STRIPE_WIDTH;

@@ -6,34 +6,27 @@ import { useFormats } from '../../../hooks/useFormats';
 import type { EventItem } from '../../../lib/calendar/calendarItems';
 import { getTimesOnDay } from '../../../lib/calendar/describeItems';
 import type { EpochDay } from '../../../lib/calendar/epochDays';
-import { wrapTitle } from '../../../lib/calendar/wrapTitle';
-import { radii, textStyles } from '../../../theme';
+import { radii } from '../../../theme';
 import { ClippedTitle } from '../ClippedTitle';
 import { ItemIcon } from '../ItemIcon';
 import { useItemTint } from '../useItemTint';
-
-const MAX_TITLE_LINE_COUNT = 2;
-const PADDING = 3;
+import { CHIP_PADDING, wrapChipTitle, type CellMetrics } from './monthMetrics';
 
 interface Props {
   item: EventItem;
   day: EpochDay;
-  width: number;
+  metrics: CellMetrics;
 }
 
-export function MonthChip({ item, day, width }: Props): ReactNode {
+export function MonthChip({ item, day, metrics }: Props): ReactNode {
   const tint = useItemTint(item);
   const { formatCompactTime } = useFormats();
   const { start, end } = getTimesOnDay(item, day);
-  const lineWidth = (width - PADDING) / textStyles.chip.fontSize;
   const labelWithoutStart = end ? `–${formatCompactTime(end)}` : 'all day';
 
   return (
     <View testID="event-chip" style={[styles.chip, { backgroundColor: tint.background }]}>
-      <ClippedTitle
-        lines={wrapTitle(item.record.title, lineWidth, MAX_TITLE_LINE_COUNT)}
-        colour={tint.text}
-      />
+      <ClippedTitle lines={wrapChipTitle(item.record.title, metrics)} colour={tint.text} />
       <View style={styles.detail}>
         <ItemIcon item={item} colour={tint.text} />
         <Text
@@ -52,12 +45,13 @@ export function MonthChip({ item, day, width }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   chip: {
-    paddingLeft: PADDING,
+    paddingLeft: CHIP_PADDING.left,
     paddingRight: 1,
-    paddingVertical: 2,
+    paddingTop: CHIP_PADDING.top,
+    paddingBottom: CHIP_PADDING.bottom,
     borderRadius: radii.chip,
     overflow: 'hidden',
   },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: 2, marginTop: 1 },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   time: { flexShrink: 0, letterSpacing: -0.2 },
 });

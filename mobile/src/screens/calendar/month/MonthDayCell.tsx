@@ -8,6 +8,7 @@ import { useCalendarActions } from '../../../hooks/useCalendarActions';
 import { useFormats } from '../../../hooks/useFormats';
 import { useToday } from '../../../hooks/useToday';
 import { countBarRows } from '../../../lib/calendar/barLayout';
+import { getItemKey } from '../../../lib/calendar/calendarItems';
 import { describeMonthCell } from '../../../lib/calendar/describeItems';
 import { getLocalDay, type EpochDay } from '../../../lib/calendar/epochDays';
 import type { MonthCell } from '../../../lib/calendar/monthLayout';
@@ -17,18 +18,21 @@ import { DayNumber } from '../DayNumber';
 import { BAR_ROW_HEIGHT, CHIP_GAP } from '../ItemBar';
 import { ItemLabel } from '../ItemLabel';
 import { MonthChip } from './MonthChip';
+import { DAY_NUMBER_DIAMETER, MARKER_HEIGHT, type CellMetrics } from './monthMetrics';
 
-const DAY_NUMBER_DIAMETER = 26;
-export const DAY_HEADER_HEIGHT = spacing.xs + DAY_NUMBER_DIAMETER + CHIP_GAP;
 const ACCESSIBILITY_ACTIONS = [{ name: 'addEvent', label: 'Add event' }];
 
 interface Props {
   cell: MonthCell;
-  width: number;
+  metrics: CellMetrics;
   onPress: (day: EpochDay) => void;
 }
 
-export const MonthDayCell = memo(function MonthDayCell({ cell, width, onPress }: Props): ReactNode {
+export const MonthDayCell = memo(function MonthDayCell({
+  cell,
+  metrics,
+  onPress,
+}: Props): ReactNode {
   const { day, bars, chips, markers, hiddenCount } = cell;
   const today = getLocalDay(useToday());
   const formats = useFormats();
@@ -39,7 +43,6 @@ export const MonthDayCell = memo(function MonthDayCell({ cell, width, onPress }:
     openNewEvent(day);
   }
 
-  // Keys are positions, so that a recycled week reuses its views.
   return (
     <Touchable
       aria-label={describeMonthCell(cell, today, formats)}
@@ -47,17 +50,17 @@ export const MonthDayCell = memo(function MonthDayCell({ cell, width, onPress }:
       onAccessibilityAction={addEvent}
       onPress={() => onPress(day)}
       onLongPress={addEvent}
-      style={[styles.cell, { width }]}
+      style={[styles.cell, { width: metrics.width }]}
     >
       <DayNumber day={day} isToday={day === today} diameter={DAY_NUMBER_DIAMETER} variant="body" />
       {bars.length > 0 && (
         <View style={{ height: countBarRows(bars) * BAR_ROW_HEIGHT - CHIP_GAP }} />
       )}
-      {chips.map((item, index) => (
-        <MonthChip key={index} item={item} day={day} width={width - CHIP_GAP} />
+      {chips.map((item) => (
+        <MonthChip key={getItemKey(item)} item={item} day={day} metrics={metrics} />
       ))}
-      {markers.map((item, index) => (
-        <ItemLabel key={index} item={item} style={styles.marker} />
+      {markers.map((item) => (
+        <ItemLabel key={getItemKey(item)} item={item} style={styles.marker} />
       ))}
       {hiddenCount > 0 && (
         <Text variant="chip" tone="secondary" isCentred isInGrid>{`+${hiddenCount}`}</Text>
@@ -68,11 +71,9 @@ export const MonthDayCell = memo(function MonthDayCell({ cell, width, onPress }:
 
 const styles = StyleSheet.create({
   cell: {
-    minHeight: 104,
     gap: CHIP_GAP,
     paddingHorizontal: CHIP_GAP / 2,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
   },
-  marker: { paddingVertical: 1 },
+  marker: { height: MARKER_HEIGHT },
 });

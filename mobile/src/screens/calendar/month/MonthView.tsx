@@ -1,23 +1,36 @@
-import { FlashList, type ViewToken } from '@shopify/flash-list';
-import { memo, useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormats } from '../../../hooks/useFormats';
-import { listScrollableWeeks, SCROLLABLE_WEEK_COUNT } from '../../../lib/calendar/calendarPosition';
 import {
   DAYS_PER_WEEK,
   getWeekRange,
   getWeekStart,
   listDays,
-  type EpochDay,
 } from '../../../lib/calendar/epochDays';
+import { memoizeByDay } from '../../../lib/calendar/memoizeByDay';
+import { layOutMonthWeek } from '../../../lib/calendar/monthLayout';
+import { findWeekAtOffset, listWeeksBetween } from '../../../lib/calendar/weekPositions';
 import { spacing, usePalette } from '../../../theme';
 import type { CalendarViewProps } from '../calendarViewProps';
+import { useGridFontScale } from '../useGridFontScale';
 import { WeekdayInitial } from '../WeekdayInitial';
+import { getWeekHeight } from './monthMetrics';
 import { MonthWeekRow } from './MonthWeekRow';
 
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 40, minimumViewTime: 0 };
+/** The initial week lies in the middle of the content, with several years of weeks on each side. */
+const INITIAL_OFFSET = { x: 0, y: 40_000 };
 
+/** How far beyond the screen weeks are rendered. */
+const DRAW_DISTANCE = 250;
+
+/** A week counts as visible once this much of it shows. */
+const MIN_VISIBLE_HEIGHT = 52;
+
+/**
+ * Weeks differ in height, and a list component would estimate the earlier ones and then shift the
+ * content as it measures them. So weeks are positioned from computed heights, around the top week.
+ */
 export const MonthView = memo(function MonthView({
   content,
   initialDay,
@@ -25,43 +38,75 @@ export const MonthView = memo(function MonthView({
   onPressDay,
 }: CalendarViewProps): ReactNode {
   const palette = usePalette();
+  const screen = useWindowDimensions();
+  const fontScale = useGridFontScale();
   const initialWeek = getWeekStart(initialDay, useFormats().weekStartsOn);
-  const weeks = useMemo(() => listScrollableWeeks(initialWeek), [initialWeek]);
-  const columnWidth = (useWindowDimensions().width - 2 * spacing.xs) / DAYS_PER_WEEK;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [topWeek, setTopWeek] = useState({ weekStart: initialWeek, top: INITIAL_OFFSET.y });
 
-  function reportVisibleDays({ viewableItems }: { viewableItems: ViewToken<EpochDay>[] }): void {
-    const firstWeek = viewableItems.at(0);
-    const lastWeek = viewableItems.at(-1);
-    if (firstWeek && lastWeek) {
-      onVisibleDaysChange({ ...getWeekRange(lastWeek.item), firstDay: firstWeek.item });
-    }
+  const width = (screen.width - 2 * spacing.xs) / DAYS_PER_WEEK;
+  const metrics = useMemo(() => ({ width, fontScale }), [width, fontScale]);
+  const getLayout = useMemo(
+    () => memoizeByDay((weekStart) => layOutMonthWeek(content, weekStart)),
+    [content],
+  );
+  const getHeight = useMemo(
+    () => memoizeByDay((weekStart) => getWeekHeight(getLayout(weekStart), metrics)),
+    [getLayout, metrics],
+  );
+
+  function updateViewport(offset: number, height: number): void {
+    // A screen that is covered by another may report no height.
+    if (height === 0) return;
+    const first = findWeekAtOffset(topWeek, offset + MIN_VISIBLE_HEIGHT, getHeight);
+    const last = findWeekAtOffset(first, offset + height - MIN_VISIBLE_HEIGHT, getHeight);
+    setTopWeek(first);
+    onVisibleDaysChange({
+      firstDay: first.weekStart,
+      lastDay: getWeekRange(last.weekStart).lastDay,
+    });
   }
+
+  const drawnOffsets = {
+    top: topWeek.top - DRAW_DISTANCE,
+    bottom: topWeek.top + screen.height + DRAW_DISTANCE,
+  };
 
   return (
     <>
       <View aria-hidden style={[styles.weekdays, { borderColor: palette.border }]}>
         {listDays(getWeekRange(initialWeek)).map((day) => (
-          <WeekdayInitial key={day} day={day} width={columnWidth} />
+          <WeekdayInitial key={day} day={day} width={width} />
         ))}
       </View>
-      <FlashList
+      <ScrollView
+        ref={scrollViewRef}
         testID="month-weeks"
-        data={weeks}
-        initialScrollIndex={SCROLLABLE_WEEK_COUNT}
-        keyExtractor={String}
-        renderItem={({ item }) => (
-          <MonthWeekRow
-            content={content}
-            weekStart={item}
-            columnWidth={columnWidth}
-            onPressDay={onPressDay}
-          />
-        )}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={reportVisibleDays}
+        contentContainerStyle={styles.content}
+        contentOffset={INITIAL_OFFSET}
+        onContentSizeChange={() =>
+          scrollViewRef.current?.scrollTo({ y: topWeek.top, animated: false })
+        }
+        onLayout={({ nativeEvent }) => updateViewport(topWeek.top, nativeEvent.layout.height)}
+        onScroll={({ nativeEvent }) =>
+          updateViewport(nativeEvent.contentOffset.y, nativeEvent.layoutMeasurement.height)
+        }
+        scrollEventThrottle={16}
         scrollsToTop={false}
         showsVerticalScrollIndicator={false}
-      />
+      >
+        {listWeeksBetween(topWeek, drawnOffsets, getHeight).map(({ weekStart, top }) => (
+          <MonthWeekRow
+            key={weekStart}
+            weekStart={weekStart}
+            top={top}
+            height={getHeight(weekStart)}
+            layout={getLayout(weekStart)}
+            metrics={metrics}
+            onPressDay={onPressDay}
+          />
+        ))}
+      </ScrollView>
     </>
   );
 });
@@ -74,4 +119,5 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     borderBottomWidth: 1,
   },
+  content: { height: 2 * INITIAL_OFFSET.y },
 });

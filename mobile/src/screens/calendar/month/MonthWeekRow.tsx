@@ -1,47 +1,57 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CalendarContent } from '../../../lib/calendar/calendarItems';
-import type { EpochDay } from '../../../lib/calendar/epochDays';
-import { layOutMonthWeek } from '../../../lib/calendar/monthLayout';
-import { usePalette } from '../../../theme';
+import { getItemKey } from '../../../lib/calendar/calendarItems';
+import type { MonthWeekLayout } from '../../../lib/calendar/monthLayout';
+import type { WeekPosition } from '../../../lib/calendar/weekPositions';
+import { spacing, usePalette } from '../../../theme';
+import type { CalendarViewProps } from '../calendarViewProps';
 import { ItemBar } from '../ItemBar';
-import { DAY_HEADER_HEIGHT, MonthDayCell } from './MonthDayCell';
+import { MonthDayCell } from './MonthDayCell';
+import { DAY_HEADER_HEIGHT, type CellMetrics } from './monthMetrics';
 
-interface Props {
-  content: CalendarContent;
-  weekStart: EpochDay;
-  columnWidth: number;
-  onPressDay: (day: EpochDay) => void;
+interface Props extends WeekPosition, Pick<CalendarViewProps, 'onPressDay'> {
+  height: number;
+  layout: MonthWeekLayout;
+  metrics: CellMetrics;
 }
 
 export const MonthWeekRow = memo(function MonthWeekRow({
-  content,
   weekStart,
-  columnWidth,
+  top,
+  height,
+  layout,
+  metrics,
   onPressDay,
 }: Props): ReactNode {
   const palette = usePalette();
-  const { cells, bars } = layOutMonthWeek(content, weekStart);
-
   return (
-    <View style={[styles.row, { borderColor: palette.border }]}>
-      <View style={styles.cells}>
-        {cells.map((cell, index) => (
-          <MonthDayCell key={index} cell={cell} width={columnWidth} onPress={onPressDay} />
+    <View style={[styles.row, { top, height, borderColor: palette.border }]}>
+      {layout.cells.map((cell) => (
+        <MonthDayCell key={cell.day} cell={cell} metrics={metrics} onPress={onPressDay} />
+      ))}
+      <View style={styles.bars}>
+        {layout.bars.map((bar) => (
+          <ItemBar
+            key={getItemKey(bar.item)}
+            bar={bar}
+            weekStart={weekStart}
+            columnWidth={metrics.width}
+          />
         ))}
-        <View style={styles.bars}>
-          {bars.map((bar, index) => (
-            <ItemBar key={index} bar={bar} weekStart={weekStart} columnWidth={columnWidth} />
-          ))}
-        </View>
       </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', borderBottomWidth: 1 },
-  cells: { flexDirection: 'row' },
-  bars: { position: 'absolute', top: DAY_HEADER_HEIGHT, left: 0 },
+  row: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    paddingLeft: spacing.xs,
+    borderBottomWidth: 1,
+  },
+  bars: { position: 'absolute', top: DAY_HEADER_HEIGHT, left: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Touchable } from '../../../components/Touchable';
 import { useFormats } from '../../../hooks/useFormats';
@@ -7,12 +7,14 @@ import { describeTimesOnDay } from '../../../lib/calendar/describeItems';
 import { getLocalDate, type EpochDay } from '../../../lib/calendar/epochDays';
 import type { TimeBlock } from '../../../lib/calendar/timeGridLayout';
 import { wrapTitle } from '../../../lib/calendar/wrapTitle';
-import { radii, textStyles } from '../../../theme';
+import { radii, textStyles, usePalette } from '../../../theme';
 import { ClippedTitle } from '../ClippedTitle';
 import { ItemIcon } from '../ItemIcon';
 import { useItemTint } from '../useItemTint';
-import { getBlockFrame } from './weekMetrics';
+import { StickyLabel } from './StickyLabel';
+import { getBlockFrame, HOUR_HEIGHT } from './weekMetrics';
 
+const STRIPE_WIDTH = 2;
 const TEXT_INSET = 4;
 const ICON_AND_PADDING_HEIGHT = 16;
 
@@ -25,6 +27,7 @@ interface Props {
 
 export function EventBlock({ block, day, dayWidth, onPress }: Props): ReactNode {
   const { item } = block;
+  const palette = usePalette();
   const tint = useItemTint(item);
   const formats = useFormats();
   const frame = getBlockFrame(block, dayWidth);
@@ -32,16 +35,35 @@ export function EventBlock({ block, day, dayWidth, onPress }: Props): ReactNode 
   const maxLineCount = Math.floor((frame.height - ICON_AND_PADDING_HEIGHT) / lineHeight);
   const lines = wrapTitle(item.record.title, (frame.width - TEXT_INSET) / fontSize, maxLineCount);
   const date = formats.formatLongDate(getLocalDate(day));
+  const spareHeight = frame.height - ICON_AND_PADDING_HEIGHT - lines.length * lineHeight;
+  const label = (
+    <>
+      <ClippedTitle lines={lines} colour={tint.text} />
+      <ItemIcon item={item} colour={tint.text} />
+    </>
+  );
 
   return (
     <Touchable
       aria-label={`${item.record.title}, ${date}, ${describeTimesOnDay(item, day, formats)}`}
       onPress={onPress}
-      style={[styles.block, frame, { backgroundColor: tint.background }]}
+      style={[
+        styles.block,
+        frame,
+        {
+          backgroundColor: tint.background,
+          borderColor: tint.solid,
+          outlineColor: palette.background,
+        },
+      ]}
     >
-      <View style={[styles.stripe, { backgroundColor: tint.solid }]} />
-      <ClippedTitle lines={lines} colour={tint.text} />
-      <ItemIcon item={item} colour={tint.text} />
+      {spareHeight > HOUR_HEIGHT ? (
+        <StickyLabel blockTop={frame.top} maxOffset={spareHeight}>
+          {label}
+        </StickyLabel>
+      ) : (
+        label
+      )}
     </Touchable>
   );
 }
@@ -50,9 +72,11 @@ const styles = StyleSheet.create({
   block: {
     position: 'absolute',
     paddingTop: 2,
-    paddingLeft: TEXT_INSET,
+    paddingLeft: TEXT_INSET - STRIPE_WIDTH,
+    borderLeftWidth: STRIPE_WIDTH,
     borderRadius: radii.chip,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
     overflow: 'hidden',
   },
-  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 2 },
 });

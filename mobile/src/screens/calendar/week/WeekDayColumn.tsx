@@ -7,7 +7,6 @@ import { Touchable } from '../../../components/Touchable';
 import { useCalendarActions } from '../../../hooks/useCalendarActions';
 import { getItemKey } from '../../../lib/calendar/calendarItems';
 import type { EpochDay } from '../../../lib/calendar/epochDays';
-import { MAX_COLUMN_COUNT } from '../../../lib/calendar/timeGridLayout';
 import type { WeekColumn } from '../../../lib/calendar/weekLayout';
 import { formatCount } from '../../../lib/text/formatCount';
 import { radii, usePalette } from '../../../theme';
@@ -16,7 +15,6 @@ import { EventBlock } from './EventBlock';
 import { DAY_HEIGHT, getBlockFrame, MINUTE_HEIGHT } from './weekMetrics';
 
 const SLOT_MINUTES = 30;
-const LAST_COLUMN = { columnIndex: MAX_COLUMN_COUNT - 1, columnCount: MAX_COLUMN_COUNT };
 
 interface Props {
   column: WeekColumn;
@@ -63,7 +61,7 @@ export const WeekDayColumn = memo(function WeekDayColumn({
           onPress={() => onPressOverflow(day)}
           style={[
             styles.overflow,
-            getBlockFrame({ ...block, ...LAST_COLUMN }, width),
+            getBlockFrame(block, width),
             { backgroundColor: palette.control },
           ]}
         >

@@ -1,14 +1,13 @@
 import { minutesInDay } from 'date-fns/constants';
 import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
-import { clamp, useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import Animated, {
+  clamp,
+  useAnimatedScrollHandler,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { useFeedStore } from '../../../hooks/useFeedStore';
 import { useToday } from '../../../hooks/useToday';
@@ -18,6 +17,7 @@ import { getMinuteOfDay } from '../../../lib/calendar/timeGridLayout';
 import type { WeekColumn } from '../../../lib/calendar/weekLayout';
 import { HourAxis } from './HourAxis';
 import { OffscreenMarkers } from './OffscreenMarkers';
+import { GridOffsetContext } from './StickyLabel';
 import { DAY_HEIGHT, HOUR_AXIS_WIDTH, MINUTE_HEIGHT } from './weekMetrics';
 
 /** The fraction of the visible height that lies above a time that is scrolled to. */
@@ -37,9 +37,16 @@ export function WeekTimeGrid({ columns, columnWidth, children }: Props): ReactNo
   const today = getLocalDay(useToday());
   const refreshControl = useRefreshControl(useFeedStore().refreshAllFeeds);
   const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<Animated.ScrollView>(null);
+  const scrollOffset = useSharedValue(0);
   const [height, setHeight] = useState(0);
   const [topMinute, setTopMinute] = useState(0);
+
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.y);
+    const stepCount = Math.round(contentOffset.y / MINUTE_HEIGHT / SCROLL_STEP_MINUTES);
+    scheduleOnRN(setTopMinute, stepCount * SCROLL_STEP_MINUTES);
+  });
 
   function scrollToMinute(minute: number, visibleHeight: number, animated: boolean): void {
     const y = minute * MINUTE_HEIGHT - visibleHeight * FOCUS_POSITION;
@@ -52,11 +59,6 @@ export function WeekTimeGrid({ columns, columnWidth, children }: Props): ReactNo
     if (layout.height > 0) setHeight(layout.height);
   }
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const minute = nativeEvent.contentOffset.y / MINUTE_HEIGHT;
-    setTopMinute(Math.round(minute / SCROLL_STEP_MINUTES) * SCROLL_STEP_MINUTES);
-  }
-
   const bottomMinute = topMinute + height / MINUTE_HEIGHT - SCROLL_STEP_MINUTES;
   const markerProps = {
     columns,
@@ -66,18 +68,19 @@ export function WeekTimeGrid({ columns, columnWidth, children }: Props): ReactNo
 
   return (
     <View onLayout={handleLayout} style={[styles.container, height === 0 && styles.unmeasured]}>
-      <ScrollView
+      <Animated.ScrollView
         ref={scrollViewRef}
         onScroll={handleScroll}
-        scrollEventThrottle={16}
         refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}
       >
         <View style={styles.grid}>
           <HourAxis hasCurrentTime={columns.some(({ day }) => day === today)} />
-          <View style={styles.pages}>{children}</View>
+          <View style={styles.pages}>
+            <GridOffsetContext value={scrollOffset}>{children}</GridOffsetContext>
+          </View>
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
       <OffscreenMarkers
         {...markerProps}
         edge="top"

@@ -6,7 +6,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useFormats } from '../../../hooks/useFormats';
 import { listScrollableWeeks, SCROLLABLE_WEEK_COUNT } from '../../../lib/calendar/calendarPosition';
 import { DAYS_PER_WEEK, getWeekRange, getWeekStart } from '../../../lib/calendar/epochDays';
-import { memoizeWeekLayouts } from '../../../lib/calendar/weekLayout';
+import { memoizeByDay } from '../../../lib/calendar/memoizeByDay';
+import { layOutWeek } from '../../../lib/calendar/weekLayout';
 import type { CalendarViewProps } from '../calendarViewProps';
 import { NowLine } from './NowLine';
 import { WeekDayColumn } from './WeekDayColumn';
@@ -23,7 +24,10 @@ export const WeekView = memo(function WeekView({
 }: CalendarViewProps): ReactNode {
   const initialWeek = getWeekStart(initialDay, useFormats().weekStartsOn);
   const weeks = useMemo(() => listScrollableWeeks(initialWeek), [initialWeek]);
-  const getWeekLayout = useMemo(() => memoizeWeekLayouts(content), [content]);
+  const getWeekLayout = useMemo(
+    () => memoizeByDay((weekStart) => layOutWeek(content, weekStart)),
+    [content],
+  );
   const pageWidth = useWindowDimensions().width - HOUR_AXIS_WIDTH;
   const columnWidth = pageWidth / DAYS_PER_WEEK;
 

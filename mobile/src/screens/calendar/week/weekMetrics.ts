@@ -1,6 +1,6 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
-import type { TimeBlock } from '../../../lib/calendar/timeGridLayout';
+import type { BlockPosition } from '../../../lib/calendar/timeGridLayout';
 
 export const HOUR_AXIS_WIDTH = 42;
 export const HOUR_HEIGHT = 52;
@@ -17,12 +17,12 @@ export interface BlockFrame {
 }
 
 /** Returns the position of `block` within a day that is `dayWidth` points wide. */
-export function getBlockFrame(block: Omit<TimeBlock, 'item'>, dayWidth: number): BlockFrame {
+export function getBlockFrame(block: BlockPosition, dayWidth: number): BlockFrame {
   const slotWidth = (dayWidth - BLOCK_GAP) / block.columnCount;
   return {
     top: block.startMinute * MINUTE_HEIGHT + BLOCK_GAP,
     left: block.columnIndex * slotWidth + BLOCK_GAP,
-    width: slotWidth - BLOCK_GAP,
+    width: block.columnSpan * slotWidth - BLOCK_GAP,
     height: (block.endMinute - block.startMinute) * MINUTE_HEIGHT - BLOCK_GAP,
   };
 }
