@@ -5,6 +5,7 @@ const DAY = 24 * HOUR;
 const WEEK = 7 * DAY;
 
 export const MAX_REMINDER_OFFSET_COUNT = 5;
+const MAX_LISTED_OFFSET_COUNT = 3;
 
 /** The offsets that the app offers, in minutes before the start. */
 export const REMINDER_OFFSETS = [0, 5, 10, 15, 30, HOUR, 2 * HOUR, DAY, 2 * DAY, WEEK];
@@ -29,6 +30,7 @@ function formatDuration(minutes: number): string {
 /** Returns a summary such as "30 min, 1 day before", "At the start" or "None". */
 export function describeReminderOffsets(offsets: readonly number[], allDay = false): string {
   if (offsets.length === 0) return 'None';
+  if (offsets.length > MAX_LISTED_OFFSET_COUNT) return `${offsets.length} reminders`;
   const zeroLabel = allDay ? 'On the day' : 'At the start';
   const summary = [...offsets]
     .sort((left, right) => left - right)

@@ -54,6 +54,13 @@ export function describeDueDate(task: Task, today: Date, formats: Formats): stri
   return task.hasDueTime ? `${dateText}, ${formats.formatTime(dueDate)}` : dateText;
 }
 
+function describeDelay(task: Task, dueDate: Date, context: TaskContext): string {
+  const elapsedDayCount = differenceInCalendarDays(context.today, dueDate);
+  if (elapsedDayCount > 1) return `${elapsedDayCount} days`;
+  // In a zone behind the task's own, a task with no time is overdue before its day ends.
+  return elapsedDayCount < 1 && !task.hasDueTime ? 'today' : formatPastDate(dueDate, context);
+}
+
 function describeStatus(task: Task, context: TaskContext): TaskStatusDescription {
   const { isOverdue, today, formats } = context;
   if (task.status === 'done') {
@@ -62,9 +69,7 @@ function describeStatus(task: Task, context: TaskContext): TaskStatusDescription
   const dueDate = getTaskDueDate(task);
   const isDueToday = dueDate !== null && isSameDay(dueDate, today);
   if (isOverdue && dueDate !== null) {
-    // In a zone behind the task's own, a task with no time is overdue before its day ends.
-    const dateText = isDueToday && !task.hasDueTime ? 'today' : formatPastDate(dueDate, context);
-    return { statusText: `Overdue · ${dateText}`, urgency: 'overdue' };
+    return { statusText: `Overdue · ${describeDelay(task, dueDate, context)}`, urgency: 'overdue' };
   }
   return {
     statusText: describeDueDate(task, today, formats),

@@ -4,7 +4,7 @@ import { FormProvider, useWatch } from 'react-hook-form';
 
 import { Banner } from '../../components/Banner';
 import { EditorScreen } from '../../components/EditorScreen';
-import { FormTextField } from '../../components/FormTextField';
+import { NoteField } from '../../components/NoteField';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { getEventTimesError, getRepeatUntilError } from '../../lib/events/eventTimes';
@@ -64,16 +64,7 @@ export function EventForm(options: EventEditorOptions): ReactNode {
         <ClashWarning editedEventId={occurrence?.eventId} newEventId={newEventId} />
         <AudienceFields storedOwnerId={event?.ownerId} />
         <ReminderOffsetsField allDay={times.allDay} />
-        <RowGroup>
-          <FormTextField
-            control={control}
-            name="note"
-            label="Note"
-            multiline
-            autoCapitalize="sentences"
-            maxLength={MAX_LENGTHS.Event.note}
-          />
-        </RowGroup>
+        <NoteField maxLength={MAX_LENGTHS.Event.note} />
         {event && (
           <RowGroup>
             <Row

@@ -18,18 +18,19 @@ interface Props extends PropsWithChildren {
 /** The second line of a TaskRow. */
 export function TaskDetails({ task, description, children }: Props): ReactNode {
   const { statusText, urgency, nextTurnText } = description;
-  const isOpen = task.status === 'open';
   return (
     <View style={styles.line}>
-      {urgency === 'overdue' && <Icon name="alert-circle" size={ICON_SIZE} tone="error" />}
-      <Text variant="secondary" tone={URGENCY_TONES[urgency]} style={styles.text}>
-        {statusText}
-      </Text>
-      {isOpen && task.reminderAt !== null && <Icon name="notifications" size={ICON_SIZE} />}
-      {isOpen && task.note !== '' && <Icon name="document-text-outline" size={ICON_SIZE} />}
-      {isOpen && task.repeat !== 'none' && (
-        <View style={styles.repeat}>
-          <Icon name="repeat" size={ICON_SIZE + 2} />
+      <View style={styles.group}>
+        {urgency === 'overdue' && <Icon name="alert-circle" size={ICON_SIZE} tone="error" />}
+        <Text variant="secondary" tone={URGENCY_TONES[urgency]} style={styles.text}>
+          {statusText}
+        </Text>
+      </View>
+      {task.status === 'open' && (
+        <View style={styles.group}>
+          {task.reminderAt !== null && <Icon name="notifications" size={ICON_SIZE} />}
+          {task.note !== '' && <Icon name="document-text-outline" size={ICON_SIZE} />}
+          {task.repeat !== 'none' && <Icon name="repeat" size={ICON_SIZE + 2} />}
           {nextTurnText && (
             <Text variant="secondary" numberOfLines={1} style={styles.text}>
               {nextTurnText}
@@ -43,7 +44,7 @@ export function TaskDetails({ task, description, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  group: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1 },
-  repeat: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -7,6 +7,7 @@ import type { Task } from '../../api/types';
 import { Banner } from '../../components/Banner';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/FormTextField';
+import { NoteField } from '../../components/NoteField';
 import { RowGroup } from '../../components/RowGroup';
 import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
@@ -86,16 +87,7 @@ export function TaskForm({ taskId, initialDraft }: Props): ReactNode {
         <AssigneeField />
         <TaskScheduleFields />
         <TaskReminderField />
-        <RowGroup>
-          <FormTextField
-            control={control}
-            name="note"
-            label="Note"
-            multiline
-            autoCapitalize="sentences"
-            maxLength={MAX_LENGTHS.Task.note}
-          />
-        </RowGroup>
+        <NoteField maxLength={MAX_LENGTHS.Task.note} />
         {task && (
           <TaskActionRows
             task={task}

@@ -3,6 +3,7 @@ import { describeReminderOffsets, getReminderOffsetOptions } from '../reminderOf
 it.each([
   [[], false, 'None'],
   [[0], false, 'At the start'],
+  [[0, 5, 10, 15], false, '4 reminders'],
   [[0], true, 'On the day'],
   [[1440, 30], false, '30 min, 1 day before'],
   [[90, 120, 20160], false, '90 min, 2 hours, 2 weeks before'],
