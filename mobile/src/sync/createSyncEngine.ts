@@ -10,7 +10,6 @@ import { getNotices, type SyncNotice, takeNotices } from './notices';
 import { EMPTY_CHECKPOINT } from './recordCache';
 import type { RecordView } from './recordView';
 import { saveEdits } from './saveEdits';
-import { createServerClock } from './serverClock';
 import { createSessionManager, type Removal } from './session';
 import { openStorageScope } from './storage';
 import { createStoredValues, type StoredValues } from './storedValues';
@@ -110,7 +109,7 @@ export function createSyncEngine({
     getDeviceTime,
     getMonotonicTime,
     notifyListeners,
-    clock: createServerClock({ getDeviceTime, getMonotonicTime }, deviceValues),
+    deviceValues,
     queryClient: new QueryClient({
       defaultOptions: { queries: defaultOptions, mutations: defaultOptions },
     }),

@@ -4,8 +4,8 @@ import type { Fetch } from '../api/fetchWithTimeout';
 import type { NetworkService } from '../services/network';
 import type { TokenStorage } from '../services/tokenStorage';
 import type { OpenSocket } from './liveConnection';
-import type { ServerClock } from './serverClock';
 import type { KeyValueStorage } from './storage';
+import type { StoredValues } from './storedValues';
 
 export interface EngineOptions {
   apiUrl: string;
@@ -22,7 +22,7 @@ export interface EngineOptions {
 
 /** The dependencies that the modules of one engine share. */
 export interface EngineContext extends Required<EngineOptions> {
-  clock: ServerClock;
+  deviceValues: StoredValues;
   queryClient: QueryClient;
   notifyListeners(): void;
 }

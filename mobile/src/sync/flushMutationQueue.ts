@@ -45,7 +45,7 @@ export async function flushMutationQueue(replica: Replica): Promise<void> {
   const { clock, queue, recordApi, values } = replica;
   for (let requestCount = 0; requestCount < MAX_REQUEST_COUNT; requestCount += 1) {
     const [mutation] = queue.getUnsent();
-    // The pull that follows verifies the clock, and then the flush runs again.
+    // The pull that follows verifies the clock and the cursor, and then the flush runs again.
     if (!mutation || !clock.isVerified()) return;
     const { batchId } = mutation;
     const mutations = batchId

@@ -3,16 +3,22 @@ import type { SyncPage, User } from '../api/types';
 import { unwrapResponse } from '../api/unwrapResponse';
 import { addNotices } from './notices';
 import { detectOverwrites } from './recentWrites';
+import { recoverLostChanges } from './recoverLostChanges';
 import type { Replica } from './replica';
 
-async function fetchPage({ api, cache, clock, signal }: Replica): Promise<SyncPage> {
+async function fetchPage(replica: Replica): Promise<SyncPage> {
+  const { api, cache, clock, signal } = replica;
   const since = cache.getCheckpoint().cursor ?? undefined;
   const requestTime = clock.getTime();
   const page = await unwrapResponse(api.GET('/sync', { params: { query: { since } } }));
   if (signal.aborted) throw new NetworkError('The replica was closed during GET /sync');
   if (!page?.cursor) throw new NetworkError('Response to GET /sync has no cursor');
   clock.correctOffset(page.serverTimestamp, requestTime);
-  return page;
+  if (!since || page.cursor >= since) return page;
+
+  // A cursor goes back only when the server was restored from a backup.
+  await recoverLostChanges(replica, page.cursor);
+  return fetchPage(replica);
 }
 
 /** Applies all changes after the cursor to the cache. Returns the user, if a page contained it. */

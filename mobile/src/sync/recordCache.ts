@@ -9,7 +9,7 @@ const BUCKET_COUNT = 64;
 const CHECKPOINT_KEY = 'checkpoint';
 
 type Bucket = ReadonlyMap<string, AnyRecord>;
-export type Buckets = readonly Bucket[];
+type Buckets = readonly Bucket[];
 
 /** The part of the sync state that is not records. It is stored after the records it covers. */
 export interface Checkpoint {
@@ -38,6 +38,8 @@ export interface RecordCache {
   getBuckets(recordType: RecordType): Buckets;
   getRecord(recordType: RecordType, id: string): AnyRecord | undefined;
   applyPage(page: SyncPage): void;
+  /** Makes the next page replace all records. They stay readable until then. */
+  resetCursor(): void;
   /** Stores what changed since the last successful call. */
   persistChanges(): Promise<void>;
 }
@@ -130,6 +132,10 @@ export async function loadRecordCache(
         members: page.members ?? previous.members,
         subscriptionStatus: page.subscriptionStatus,
       });
+    },
+
+    resetCursor() {
+      queryClient.setQueryData<Checkpoint>([CHECKPOINT_KEY], { ...getCheckpoint(), cursor: null });
     },
 
     async persistChanges() {

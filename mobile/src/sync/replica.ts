@@ -10,7 +10,7 @@ import { addNotices } from './notices';
 import { loadRecordCache, type RecordCache } from './recordCache';
 import { createRecordView, type RecordView } from './recordView';
 import type { RecordPaths } from './sendMutations';
-import type { ServerClock } from './serverClock';
+import { createServerClock, type ServerClock } from './serverClock';
 import { type KeyValueStorage, openStorageScope } from './storage';
 import { createStoredValues, type StoredValues } from './storedValues';
 
@@ -56,10 +56,11 @@ function guardWrites(storage: KeyValueStorage, signal: AbortSignal): KeyValueSto
 }
 
 export async function openReplica(
-  { apiUrl, fetch, storage, clock, queryClient, notifyListeners }: EngineContext,
+  context: EngineContext,
   author: Author,
   token: string,
 ): Promise<Replica> {
+  const { apiUrl, fetch, storage, queryClient, notifyListeners } = context;
   const controller = new AbortController();
   const { signal } = controller;
   const scope = openStorageScope(guardWrites(storage, signal))
@@ -85,7 +86,7 @@ export async function openReplica(
     queue,
     view: createRecordView(cache, queue, author),
     values,
-    clock,
+    clock: createServerClock(context),
     errorByBatchId: new Map(),
     runSave: createMutex(),
     notifyListeners,

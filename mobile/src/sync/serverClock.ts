@@ -1,5 +1,4 @@
-import type { EngineOptions } from './engineOptions';
-import type { StoredValues } from './storedValues';
+import type { EngineContext } from './engineOptions';
 
 const OFFSET_KEY = 'serverClockOffset';
 const MAX_LAG_MS = 250;
@@ -11,18 +10,16 @@ export interface ServerClock {
   getTime(): number;
   /** Corrects the estimate by the `serverTimestamp` of a request that was sent at `requestTime`. */
   correctOffset(serverTimestamp: string, requestTime: number): void;
-  /** False after a launch or a change of the device's clock, until the next `correctOffset`. */
+  /** False at first and after a change of the device's clock, until the next `correctOffset`. */
   isVerified(): boolean;
   isFutureTime(timestamp: string): boolean;
 }
 
-export function createServerClock(
-  {
-    getDeviceTime,
-    getMonotonicTime,
-  }: Required<Pick<EngineOptions, 'getDeviceTime' | 'getMonotonicTime'>>,
-  deviceValues: StoredValues,
-): ServerClock {
+export function createServerClock({
+  deviceValues,
+  getDeviceTime,
+  getMonotonicTime,
+}: EngineContext): ServerClock {
   const getOffset = () => deviceValues.get(OFFSET_KEY, 0);
   const getTime = () => getDeviceTime() + getOffset();
   const getTimeOrigin = () => getDeviceTime() - getMonotonicTime();

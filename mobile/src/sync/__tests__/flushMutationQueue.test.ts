@@ -114,7 +114,7 @@ test('the response of a sync that started before a tick never reverts it', async
     observedValues.add(device.engine.getRecord('listItems', eggs.id).bought),
   );
 
-  deliverResponse(buildJsonResponse(buildSyncPage({ cursor: 'older', listItems: [eggs] })));
+  deliverResponse(buildJsonResponse(buildSyncPage({ cursor: 'cursor-0', listItems: [eggs] })));
   await runPendingWork();
 
   expect(observedValues).toEqual(new Set([true]));
