@@ -35,7 +35,7 @@ test('lists of the demo family', async ({ openApp }) => {
   await captureScreen(page, 'lists-filled');
 
   await pressButton(page, /^Weekly shop/);
-  await typeItem(page, 'Tomatoes 500g');
+  await typeItem(page, 'Tomato 500g');
   await captureScreen(page, 'lists-detail');
   await typeItem(page, '');
 

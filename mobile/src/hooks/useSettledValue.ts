@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
 export const SETTLE_DELAY_MS = 900;
-export const SETTLE_ANIMATION_MS = 320;
+const SETTLING_DURATION_MS = 400;
 
 interface SettledValue<Value> {
   settledValue: Value;
-  /** True for `SETTLE_ANIMATION_MS`, starting with the render in which `settledValue` changes. */
+  /** True for `SETTLING_DURATION_MS`, starting with the render in which `settledValue` changes. */
   isSettling: boolean;
 }
 
@@ -30,7 +30,7 @@ export function useSettledValue<Value>(
 
   useEffect(() => {
     if (!isSettling) return;
-    const timer = setTimeout(() => setIsSettling(false), SETTLE_ANIMATION_MS);
+    const timer = setTimeout(() => setIsSettling(false), SETTLING_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isSettling]);
 

@@ -1,6 +1,5 @@
-import type { ListItem } from '../../api/types';
 import { normalizeText } from '../text/normalizeText';
-import type { ItemHistoryIndex } from './itemHistory';
+import type { ListContext } from './itemHistory';
 import { parseItemLines, validateItems } from './parseItemLines';
 import type { ParsedLines } from './parseItemLines';
 import { createLiteralItem } from './parseItemText';
@@ -15,12 +14,8 @@ export interface ItemPreview extends ParsedLines {
 }
 
 /** Returns what the add bar adds for `text`, and the alternatives that it offers. */
-export function getItemPreview(
-  text: string,
-  history: ItemHistoryIndex,
-  listItems: readonly ListItem[],
-): ItemPreview {
-  const parsedLines = parseItemLines(text, history);
+export function getItemPreview(text: string, context: ListContext): ItemPreview {
+  const parsedLines = parseItemLines(text, context.history);
   const literalItem = createLiteralItem(text);
   if (text.trim().includes('\n') || validateItems([literalItem]).error) {
     return { ...parsedLines, suggestions: [] };
@@ -29,7 +24,7 @@ export function getItemPreview(
   const [typedItem = literalItem] = parsedLines.items;
   const isSplit = parsedLines.error !== undefined || typedItem.name !== literalItem.name;
   // In "Omega 3", the number belongs to the suggestion "Omega 3 capsules" and is not its amount.
-  const suggestions = suggestItemNames(typedItem.name, history, listItems).map((name) =>
+  const suggestions = suggestItemNames(typedItem.name, context).map((name) =>
     normalizeText(name).includes(normalizeText(text))
       ? createLiteralItem(name)
       : { ...typedItem, name },

@@ -1,8 +1,9 @@
 import type { ListItem } from '../../api/types';
+import { groupByKey } from '../records/groupByKey';
 import { AISLES, getItemAisle, OTHER_AISLE } from './aisles';
 import type { Aisle } from './aisles';
 
-export interface AisleGroup {
+interface AisleGroup {
   /** Undefined in a list that has no aisle headings. */
   aisle: Aisle | undefined;
   items: ListItem[];
@@ -27,11 +28,12 @@ function compareByLatestChange(first: ListItem, second: ListItem): number {
 /** Splits a list's `items` into aisles to buy and bought items. Empty aisles are omitted. */
 export function groupItems(items: readonly ListItem[]): ItemGroups {
   const openItems = items.filter((item) => !item.bought).sort(compareByPosition);
+  const itemsByAisle = groupByKey(openItems, getItemAisle);
   const hasAisles = items.some((item) => getItemAisle(item) !== OTHER_AISLE);
   return {
     toBuy: AISLES.map((aisle) => ({
       aisle: hasAisles ? aisle : undefined,
-      items: openItems.filter((item) => getItemAisle(item) === aisle),
+      items: itemsByAisle.get(aisle) ?? [],
     })).filter((group) => group.items.length > 0),
     bought: items.filter((item) => item.bought).sort(compareByLatestChange),
   };

@@ -9,7 +9,7 @@ import { createLiteralItem } from './parseItemText';
 import { getQuantityError, parseQuantity } from './quantity';
 import { normalizeUnit } from './units';
 
-export interface ItemFormValues {
+interface ItemFormValues {
   name: string;
   quantity: string;
   unit: string;

@@ -7,6 +7,8 @@ export interface ItemHistoryEntry {
   category: string | null;
   /** The latest item that counted towards `useCount`. */
   itemId: string;
+  /** The list of that item. */
+  listId: string;
   useCount: number;
 }
 
@@ -15,6 +17,13 @@ export type ItemHistory = readonly ItemHistoryEntry[];
 
 /** History entries by name key. */
 export type ItemHistoryIndex = ReadonlyMap<string, ItemHistoryEntry>;
+
+/** The list that receives new items. */
+export interface ListContext {
+  listId: string;
+  listItems: readonly ListItem[];
+  history: ItemHistoryIndex;
+}
 
 // Applies to listed and removed names separately, and keeps the history within one storage key.
 export const MAX_HISTORY_ENTRY_COUNT = 1000;
@@ -32,7 +41,8 @@ function updateEntry(
   if (entry && itemsById.has(entry.itemId)) {
     return category === entry.category ? entry : { ...entry, category };
   }
-  return { name: item.name, category, itemId: item.id, useCount: (entry?.useCount ?? 0) + 1 };
+  const useCount = (entry?.useCount ?? 0) + 1;
+  return { name: item.name, category, itemId: item.id, listId: item.listId, useCount };
 }
 
 /** A name whose only item was renamed is treated as a typing error. */

@@ -11,7 +11,7 @@ import type { ShoppingList } from '../../api/types';
 import { DAYS_PER_WEEK } from '../calendar/epochDays';
 import type { Formats } from '../format/createFormats';
 
-export interface ReminderPreset {
+interface ReminderPreset {
   label: string;
   date: Date;
 }

@@ -2,7 +2,7 @@ import type { ListItem } from '../../api/types';
 import type { RecordEdit } from '../records/recordEdit';
 import { getNameKey } from './getNameKey';
 import { findItemByName, getNextPosition, planItemDeletion, planItemUpdate } from './itemEdits';
-import type { ItemHistoryIndex } from './itemHistory';
+import type { ListContext } from './itemHistory';
 import type { ParsedItem } from './parseItemText';
 
 export interface ItemAddition {
@@ -13,10 +13,7 @@ export interface ItemAddition {
   undoEdits: RecordEdit[];
 }
 
-interface AdditionContext {
-  listId: string;
-  listItems: readonly ListItem[];
-  history: ItemHistoryIndex;
+interface AdditionContext extends ListContext {
   createId: () => string;
 }
 

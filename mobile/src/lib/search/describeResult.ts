@@ -8,7 +8,7 @@ import { isTaskOverdue } from '../tasks/taskStatus';
 import { joinDetails } from '../text/joinDetails';
 import type { SearchResult } from './searchIndex';
 
-export interface ResultDescription {
+interface ResultDescription {
   title: string;
   subtitle: string;
   /** The searchable text other than the title. */

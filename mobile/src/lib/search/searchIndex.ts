@@ -15,7 +15,7 @@ export type SearchResult =
   | { recordType: 'listItems'; record: ListItem }
   | { recordType: 'birthdays'; record: Birthday; date: Date; age: number | null };
 
-export interface SearchEntry {
+interface SearchEntry {
   result: SearchResult;
   /** Normalised title. */
   titleKey: string;

@@ -57,7 +57,8 @@ export function AddItemBar({ listId, autoFocus, onAdded, onClose }: Props): Reac
   // A toast would cover the chips while the next item is typed.
   const [notice, setNotice] = useTemporaryState<Notice>(NOTICE_DURATION_MS);
 
-  const preview = hasHadFocus || text !== '' ? getItemPreview(text, history, listItems) : undefined;
+  const preview =
+    hasHadFocus || text !== '' ? getItemPreview(text, { listId, listItems, history }) : undefined;
 
   function replaceText(newText: string): void {
     setText(newText);
@@ -119,7 +120,7 @@ export function AddItemBar({ listId, autoFocus, onAdded, onClose }: Props): Reac
         <TextInput
           ref={inputRef}
           label="New item"
-          placeholder="Add an item, like Milk 2 l"
+          placeholder="Add an item, like “Eggs 6”"
           multiline
           numberOfLines={countVisibleLines(text)}
           autoFocus={autoFocus}

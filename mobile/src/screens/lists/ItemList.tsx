@@ -95,7 +95,7 @@ export function ItemList({
       onTouchCancel={() => setIsTouched(false)}
       style={styles.container}
     >
-      <IsReorderingContext value={isSettling}>
+      <IsReorderingContext value={isSettling && !isMotionReduced}>
         <FlashList
           ref={listRef}
           data={rows}

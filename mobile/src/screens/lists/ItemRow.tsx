@@ -68,21 +68,23 @@ export const ItemRow = memo(function ItemRow({
               onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
               style={styles.content}
             >
-              <Text
-                variant="row"
-                tone={item.bought ? 'secondary' : 'text'}
-                isStruck={item.bought}
-                style={styles.name}
-              >
-                {item.name}
-              </Text>
-              <View style={styles.details}>
-                <PendingBadge recordType="listItems" id={item.id} />
-                {amount !== '' && (
-                  <Text tone="secondary" isTabular style={styles.amount}>
-                    {amount}
-                  </Text>
-                )}
+              <View style={styles.labels}>
+                <Text
+                  variant="row"
+                  tone={item.bought ? 'secondary' : 'text'}
+                  isStruck={item.bought}
+                  style={styles.text}
+                >
+                  {item.name}
+                </Text>
+                <View style={styles.details}>
+                  <PendingBadge recordType="listItems" id={item.id} />
+                  {amount !== '' && (
+                    <Text tone="secondary" style={styles.text}>
+                      {amount}
+                    </Text>
+                  )}
+                </View>
               </View>
               {item.bought && <Avatar member={buyer} size={24} />}
             </Touchable>
@@ -105,14 +107,15 @@ const styles = StyleSheet.create({
     paddingRight: spacing.row,
     paddingVertical: spacing.sm,
   },
-  name: { flex: 1 },
-  details: {
-    maxWidth: '48%',
+  // The details wrap below a name that leaves them no room.
+  labels: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.sm,
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
   },
-  amount: { flexShrink: 1, textAlign: 'right' },
+  details: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flexShrink: 1 },
 });

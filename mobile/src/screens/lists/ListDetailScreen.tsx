@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
@@ -25,11 +26,15 @@ import { AddItemBar } from './AddItemBar';
 import { HIGHLIGHT_DURATION_MS, ItemList } from './ItemList';
 import { ListHeaderActions } from './ListHeaderActions';
 
+// With less height above the keyboard, the banners and the button would leave no room for items.
+const MIN_HEIGHT_FOR_ACTIONS = 440;
+
 export function ListDetailScreen({ navigation, route }: ScreenProps<'ListDetail'>): ReactNode {
   const { listId, itemId } = route.params;
   const list = useRecord('lists', listId);
   const items = useListItems(listId);
   const now = useNow();
+  const visibleHeight = useWindowDimensions().height - useKeyboardState((state) => state.height);
   const { clearBoughtItems } = useItemActions();
   const [highlightedItemId, setHighlightedItemId] = useTemporaryState(
     HIGHLIGHT_DURATION_MS,
@@ -52,20 +57,22 @@ export function ListDetailScreen({ navigation, route }: ScreenProps<'ListDetail'
         subtitle={describeProgress(progress)}
         actions={<ListHeaderActions list={list} items={items} />}
       />
-      <View style={styles.header}>
-        <OfflineBanner />
-        {getUpcomingReminder(list, now) && <NotificationBanner />}
-        {progress.boughtCount < progress.itemCount && (
-          <Button label="Start shopping" icon="cart" onPress={startShopping} />
-        )}
-        {isListComplete(progress) && (
-          <Button
-            label="Clear bought items"
-            variant="secondary"
-            onPress={() => clearBoughtItems(listId)}
-          />
-        )}
-      </View>
+      {visibleHeight >= MIN_HEIGHT_FOR_ACTIONS && (
+        <View style={styles.actions}>
+          <OfflineBanner />
+          {getUpcomingReminder(list, now) && <NotificationBanner />}
+          {progress.boughtCount < progress.itemCount && (
+            <Button label="Start shopping" icon="cart" onPress={startShopping} />
+          )}
+          {isListComplete(progress) && (
+            <Button
+              label="Clear bought items"
+              variant="secondary"
+              onPress={() => clearBoughtItems(listId)}
+            />
+          )}
+        </View>
+      )}
       <ItemList
         variant="detail"
         items={items}
@@ -75,7 +82,7 @@ export function ListDetailScreen({ navigation, route }: ScreenProps<'ListDetail'
             <EmptyState
               icon={getListIcon(list.icon)}
               title="What do you need?"
-              message="Type an item below, or paste a whole list with one item on each line."
+              message="Type an item below, or paste a whole list at once."
             />
           </LoadGate>
         }
@@ -89,5 +96,5 @@ export function ListDetailScreen({ navigation, route }: ScreenProps<'ListDetail'
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs + 2 },
 });

@@ -26,7 +26,7 @@ export function ListReminderField({ value, error, onChange }: Props): ReactNode 
         <SwitchRow
           icon="notifications-outline"
           title="Reminder"
-          subtitle="Only if there’s something to buy"
+          subtitle="If anything is left to buy"
           value={value !== null}
           onChange={(isOn) => (isOn ? changeDate(getDefaultReminder(new Date())) : onChange(null))}
         />

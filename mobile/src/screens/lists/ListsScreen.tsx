@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
 import { LoadGate } from '../../components/LoadGate';
@@ -8,11 +8,15 @@ import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useContentPadding } from '../../hooks/useContentPadding';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useRecords } from '../../hooks/useRecords';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useRequireCapacity } from '../../hooks/useRequireCapacity';
 import { summarizeLists } from '../../lib/lists/listSummaries';
 import { ListCard } from './ListCard';
+
+// This screen stays mounted behind a list, where it must not delay a tick.
+const BACKGROUND_DEBOUNCE_MS = 400;
 
 export function ListsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -20,8 +24,9 @@ export function ListsScreen(): ReactNode {
   const refreshControl = useRefreshControl();
   const requireCapacity = useRequireCapacity();
   const lists = useRecords('lists');
-  // This screen stays mounted behind a list, where it must not delay a tick.
-  const items = useDeferredValue(useRecords('listItems'));
+  const currentItems = useRecords('listItems');
+  const debouncedItems = useDebouncedValue(currentItems, BACKGROUND_DEBOUNCE_MS);
+  const items = useIsFocused() ? currentItems : debouncedItems;
   const summaries = useMemo(() => summarizeLists(lists, items), [lists, items]);
 
   async function addList(): Promise<void> {

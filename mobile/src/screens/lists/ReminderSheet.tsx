@@ -54,7 +54,7 @@ export function ReminderSheet({ list, isOpen, onClose }: Props): ReactNode {
   return (
     <Sheet title="Reminder" closeLabel="Cancel" isOpen={isOpen} onClose={onClose}>
       <Text variant="secondary" style={styles.explanation}>
-        Alerts the family if there’s still something to buy.
+        Alerts the family if anything is left to buy.
       </Text>
       <RowGroup role="radiogroup">
         {presets.map((preset) => (

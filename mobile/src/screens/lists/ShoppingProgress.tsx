@@ -42,7 +42,7 @@ export function ShoppingProgress({ boughtCount, itemCount }: ListProgress): Reac
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm + 2, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  container: { gap: spacing.sm + 2, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   count: { flex: 1 },
 });

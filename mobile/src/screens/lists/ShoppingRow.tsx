@@ -40,23 +40,36 @@ export const ShoppingRow = memo(function ShoppingRow({
       >
         <CheckCircle isChecked={item.bought} size={32} />
         <View style={styles.labels}>
-          <Text variant="largeRow" tone={item.bought ? 'secondary' : 'text'} isStruck={item.bought}>
-            {item.name}
-          </Text>
-          <View style={styles.status}>
+          <View style={[styles.line, styles.nameLine]}>
+            <Text
+              variant="largeRow"
+              tone={item.bought ? 'secondary' : 'text'}
+              isStruck={item.bought}
+              style={styles.text}
+            >
+              {item.name}
+            </Text>
+            {amount !== '' && (
+              <Text
+                variant="heading"
+                weight="regular"
+                tone="secondary"
+
+                style={styles.text}
+              >
+                {amount}
+              </Text>
+            )}
+          </View>
+          <View style={styles.line}>
             {layoutItem.bought && (
-              <Text variant="secondary" numberOfLines={1} style={styles.buyer}>
+              <Text variant="secondary" numberOfLines={1} style={styles.text}>
                 {describeBuyer(buyer?.displayName)}
               </Text>
             )}
             {isSettled && <PendingBadge recordType="listItems" id={item.id} />}
           </View>
         </View>
-        {!layoutItem.bought && amount !== '' && (
-          <Text variant="heading" weight="regular" tone="secondary" isTabular style={styles.amount}>
-            {amount}
-          </Text>
-        )}
         {layoutItem.bought && <Avatar member={buyer} size={28} />}
       </Touchable>
     </CardSegment>
@@ -73,7 +86,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   labels: { flex: 1 },
-  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  buyer: { flexShrink: 1 },
-  amount: { maxWidth: '38%', textAlign: 'right' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  nameLine: { justifyContent: 'space-between' },
+  text: { flexShrink: 1 },
 });

@@ -90,7 +90,7 @@ export const SearchResultRow = memo(function SearchResultRow({
             segments={splitByMatches(title, terms)}
             variant="row"
             matchTone={tone}
-            numberOfLines={2}
+            numberOfLines={3}
           />
           <Text variant="secondary" numberOfLines={2}>
             {subtitle}

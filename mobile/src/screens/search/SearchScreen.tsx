@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -8,16 +8,19 @@ import { KeyboardSpacer } from '../../components/KeyboardSpacer';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { TextInput } from '../../components/TextInput';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../navigation/types';
 import { AreaContext, sizes, spacing } from '../../theme';
 import { SearchResults } from './SearchResults';
+
+const QUERY_DEBOUNCE_MS = 20;
 
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactNode {
   const scope = route.params?.scope;
   const inputRef = useRef<NativeTextInput>(null);
   const [query, setQuery] = useState('');
   // The screen is painted before the records are indexed, and each keystroke before its results.
-  const deferredQuery = useDeferredValue<string | null>(query, null);
+  const debouncedQuery = useDebouncedValue<string | null>(query, QUERY_DEBOUNCE_MS, null);
 
   const clearQuery = useCallback(() => {
     setQuery('');
@@ -47,8 +50,8 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
             {query !== '' && <ClearButton label="Clear search" onPress={clearQuery} />}
           </Card>
         </View>
-        {deferredQuery !== null && (
-          <SearchResults query={deferredQuery} scope={scope} onClearQuery={clearQuery} />
+        {debouncedQuery !== null && (
+          <SearchResults query={debouncedQuery} scope={scope} onClearQuery={clearQuery} />
         )}
         <KeyboardSpacer />
       </Screen>

@@ -3,7 +3,11 @@ import { indexItemHistory } from '../itemHistory';
 
 function previewText(text, ...earlierNames) {
   const entries = earlierNames.map((name) => ({ name, category: null, itemId: name, useCount: 1 }));
-  return getItemPreview(text, indexItemHistory(entries), []);
+  return getItemPreview(text, {
+    listId: 'list',
+    listItems: [],
+    history: indexItemHistory(entries),
+  });
 }
 
 describe('getItemPreview', () => {

@@ -8,7 +8,7 @@ function buildHistory(...snapshots) {
 }
 
 function buildItems(...names) {
-  return names.map((name) => buildListItem({ name }));
+  return names.map((name) => buildListItem({ name, listId: 'weekly' }));
 }
 
 function buildNumberedItems(prefix, count) {
@@ -71,25 +71,34 @@ describe('suggestItemNames', () => {
     ),
   );
 
+  function suggestNames(typedName, listItems = [], listId = 'weekly') {
+    return suggestItemNames(typedName, { listId, listItems, history });
+  }
+
   it('ranks a match at the start above a match at a later word', () => {
-    expect(suggestItemNames('tom', history, [])).toEqual(['Tomato purée', 'Cherry tomatoes']);
+    expect(suggestNames('tom')).toEqual(['Tomato purée', 'Cherry tomatoes']);
   });
 
   it('ignores case and accents', () => {
-    expect(suggestItemNames('PUREE', history, [])).toEqual(['Tomato purée']);
+    expect(suggestNames('PUREE')).toEqual(['Tomato purée']);
   });
 
   it('starts with the most used name for empty text', () => {
-    expect(suggestItemNames('', history, [])[0]).toBe('Tea');
+    expect(suggestNames('')[0]).toBe('Tea');
+  });
+
+  it.each([
+    ['', []],
+    ['te', ['Tea']],
+  ])('offers names from other lists only for typed text: %j', (typedName, expected) => {
+    expect(suggestNames(typedName, [], 'hardware')).toEqual(expected);
   });
 
   it('omits a name that is still to buy', () => {
-    expect(suggestItemNames('te', history, buildItems('tea'))).toEqual([]);
+    expect(suggestNames('te', buildItems('tea'))).toEqual([]);
   });
 
   it('offers a name that is already bought', () => {
-    expect(suggestItemNames('te', history, [buildListItem({ name: 'Tea', bought: true })])).toEqual(
-      ['Tea'],
-    );
+    expect(suggestNames('te', [buildListItem({ name: 'Tea', bought: true })])).toEqual(['Tea']);
   });
 });

@@ -347,6 +347,8 @@ describe.each(['ListDetail', 'ShoppingMode'])('%s with 500 items', (routeName) =
 
   it('ticking one item of 500 re-renders only the rows that changed', async () => {
     await renderRoute(routeName, { listItems });
+    // FlashList mounts its first rows over several frames.
+    await advanceTime(100);
     CheckCircle.mockClear();
 
     await pressControl('Part 3');

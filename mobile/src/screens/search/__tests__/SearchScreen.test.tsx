@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createTestEngine } from '../../../../test/createTestEngine';
 import {
@@ -34,10 +34,17 @@ async function renderSearch(query, { params, records = RECORDS } = {}) {
   const engine = await createTestEngine(records);
   const app = await renderApp({ screens: { Search: SearchScreen }, params, engine });
   await fireEventAsync.changeText(screen.getByLabelText('Search'), query);
+  await act(() => jest.advanceTimersByTimeAsync(100));
   return app;
 }
 
-beforeEach(() => jest.setSystemTime(new Date('2027-01-13T12:00:00Z')));
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: new Date('2027-01-13T12:00:00Z'),
+    doNotFake: [],
+    advanceTimers: false,
+  });
+});
 
 describe('SearchScreen', () => {
   it.each([
