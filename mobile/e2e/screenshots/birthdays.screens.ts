@@ -168,6 +168,13 @@ test('import picker', async ({ openApp }) => {
   await captureWithText(page, 'Already added', 'import-picker');
   await page.getByLabel('Search by name').fill('Quentin');
   await captureWithText(page, 'Clear search', 'import-no-match');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Add birthday');
+  await pressButton(page, 'Import from Calendar');
+  await pressButton(page, 'Continue');
+  await captureWithText(page, 'Grandpa Joe', 'import-calendar');
+  await pressButton(page, 'Import 4 birthdays');
+  await captureWithText(page, 'Imported 4 birthdays', 'import-done');
 });
 
 test('import of 5,000 contacts', async ({ openApp }) => {

@@ -6,8 +6,13 @@ import { useServices } from '../hooks/useServices';
 import type { PermissionService, PermissionStatus } from '../services/permission';
 import { spacing } from '../theme';
 import { Banner } from './Banner';
+import { BottomBar } from './BottomBar';
+import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Row } from './Row';
+import { RowGroup } from './RowGroup';
 import { ScrollContent } from './ScrollContent';
 
 interface Props extends PropsWithChildren {
@@ -50,14 +55,25 @@ export function PermissionGate({
 
   if (status === 'undetermined') {
     return (
-      <ScrollContent>
-        <EmptyState
-          icon={icon}
-          title={title}
-          message={explanation}
-          action={{ label: 'Continue', onPress: requestPermission }}
-        />
-      </ScrollContent>
+      <>
+        <ScrollContent>
+          <EmptyState icon={icon} title={title} message={explanation} />
+          <RowGroup>
+            <Row leading={<IconTile icon="checkmark-done" />} title="You choose what to import" />
+            <Row
+              leading={<IconTile icon="phone-portrait" />}
+              title="The rest stays on your phone"
+            />
+            <Row
+              leading={<IconTile icon="shield-checkmark" />}
+              title="The originals never change"
+            />
+          </RowGroup>
+        </ScrollContent>
+        <BottomBar>
+          <Button label="Continue" onPress={requestPermission} />
+        </BottomBar>
+      </>
     );
   }
 

@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import type { Birthday } from '../../api/types';
-import { Button } from '../../components/Button';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/FormTextField';
+import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRequireCapacity } from '../../hooks/useRequireCapacity';
@@ -43,11 +43,8 @@ export function BirthdayForm({ birthday }: { birthday: Birthday | undefined }): 
     if (await saveEdits([edit])) leaveEditor();
   }
 
-  async function handleDelete(): Promise<void> {
-    if (birthday && (await deleteBirthday(birthday))) {
-      // Also closes Birthday Detail, from which the editor was opened.
-      leaveEditor(() => navigation.dispatch(StackActions.pop(2)));
-    }
+  function leaveEditorAndDetail(): void {
+    leaveEditor(() => navigation.dispatch(StackActions.pop(2)));
   }
 
   return (
@@ -61,6 +58,7 @@ export function BirthdayForm({ birthday }: { birthday: Birthday | undefined }): 
           name="name"
           label="Name"
           variant="title"
+          isWrapping
           requiredMessage="Enter a name."
           maxLength={MAX_LENGTHS.Birthday.name}
           autoFocus={!birthday}
@@ -84,7 +82,15 @@ export function BirthdayForm({ birthday }: { birthday: Birthday | undefined }): 
         )}
       />
       {birthday && (
-        <Button label="Delete birthday" variant="secondary" isDestructive onPress={handleDelete} />
+        <RowGroup>
+          <Row
+            aria-label="Delete birthday"
+            title="Delete birthday"
+            icon="trash-outline"
+            tone="error"
+            onPress={() => deleteBirthday(birthday, leaveEditorAndDetail)}
+          />
+        </RowGroup>
       )}
     </EditorScreen>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Birthday } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { IconTile } from '../../components/IconTile';
+import { PageHero } from '../../components/PageHero';
 import { PendingBadge } from '../../components/PendingBadge';
 import { Text } from '../../components/Text';
 import { useMember } from '../../hooks/useFamily';
@@ -23,28 +24,26 @@ export function BirthdayHeading({ birthday }: { birthday: Birthday }): ReactNode
 
   return (
     <View style={styles.heading}>
-      {linkedMember ? (
-        <Avatar member={linkedMember} size={IMAGE_SIZE} />
-      ) : (
-        <IconTile icon="gift" size={IMAGE_SIZE} />
-      )}
-      <Text role="heading" variant="pageTitle" isCentred style={styles.name}>
-        {birthday.name}
-      </Text>
-      <Text tone="secondary" isCentred>
-        {describeBirthDate(birthday, today, formats)}
-      </Text>
+      <PageHero title={birthday.name} subtitle={describeBirthDate(birthday, today, formats)}>
+        {linkedMember ? (
+          <Avatar member={linkedMember} size={IMAGE_SIZE} />
+        ) : (
+          <IconTile icon="gift" size={IMAGE_SIZE} />
+        )}
+      </PageHero>
       {nextDate.getDate() !== birthday.day && (
         <Text variant="secondary" isCentred>
           Falls on {formats.formatLongDayMonth(nextDate)} in {nextDate.getFullYear()}
         </Text>
       )}
-      <PendingBadge recordType="birthdays" id={birthday.id} />
+      <View style={styles.badge}>
+        <PendingBadge recordType="birthdays" id={birthday.id} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.lg },
-  name: { alignSelf: 'stretch', marginTop: spacing.sm },
+  heading: { paddingBottom: spacing.md },
+  badge: { alignSelf: 'center' },
 });

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { DateTile } from '../../components/DateTile';
 import { Icon } from '../../components/Icon';
 import { PendingBadge } from '../../components/PendingBadge';
 import { Row } from '../../components/Row';
@@ -11,7 +12,6 @@ import { describeAge, describeCountdown } from '../../lib/birthdays/upcomingBirt
 import { DAYS_PER_WEEK } from '../../lib/calendar/epochDays';
 import { joinDetails } from '../../lib/text/joinDetails';
 import { spacing } from '../../theme';
-import { DateTile } from './DateTile';
 import { useBirthdayButton, type BirthdayItemProps } from './useBirthdayButton';
 
 // Below this window width, at a font scale of 1, the countdown moves under the name.

@@ -8,11 +8,15 @@ import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormats } from '../../hooks/useFormats';
+import { useIsPending } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { describeAge } from '../../lib/birthdays/upcomingBirthdays';
 import { getBadgeTint, spacing, useAccent, usePalette } from '../../theme';
+import { Confetti } from './Confetti';
 import { CountdownCircle } from './CountdownCircle';
 import { useBirthdayButton, type BirthdayItemProps } from './useBirthdayButton';
+
+const MAX_LARGE_NAME_LENGTH = 20;
 
 export function FeaturedBirthdayCard(props: BirthdayItemProps): ReactNode {
   const { birthday, date, age, daysUntil, buttonProps, requestDelete } = useBirthdayButton(props);
@@ -20,6 +24,9 @@ export function FeaturedBirthdayCard(props: BirthdayItemProps): ReactNode {
   const today = useToday();
   const accent = useAccent();
   const { background, text } = getBadgeTint(accent, usePalette().card);
+  const isPending = useIsPending('birthdays', birthday.id);
+  const hasBadges = props.giftSummary !== undefined || !birthday.shared || isPending;
+  const isLongName = birthday.name.length > MAX_LARGE_NAME_LENGTH;
   const ageText = describeAge(age);
 
   return (
@@ -29,18 +36,13 @@ export function FeaturedBirthdayCard(props: BirthdayItemProps): ReactNode {
           <Touchable {...buttonProps} style={styles.content}>
             <View style={styles.labels}>
               <Text variant="sectionLabel" colour={text} style={styles.date}>
-                {daysUntil === 0 ? 'Today' : 'Next up'} · {formatShortDate(date, today)}
+                {daysUntil === 0 ? 'Hooray' : 'Next up'} · {formatShortDate(date, today)}
               </Text>
-              <Text variant="pageTitle" numberOfLines={2}>
+              <Text variant={isLongName ? 'heading' : 'pageTitle'} numberOfLines={2}>
                 {birthday.name}
               </Text>
               {ageText && <Text>{ageText}</Text>}
-              <View
-                style={[
-                  styles.badges,
-                  (props.giftSummary || !birthday.shared) && styles.spacedBadges,
-                ]}
-              >
+              <View style={[styles.badges, hasBadges && styles.spacedBadges]}>
                 {props.giftSummary && (
                   <Badge icon="gift" label={props.giftSummary} surface={background} />
                 )}
@@ -50,7 +52,9 @@ export function FeaturedBirthdayCard(props: BirthdayItemProps): ReactNode {
                 <PendingBadge recordType="birthdays" id={birthday.id} />
               </View>
             </View>
-            <CountdownCircle daysUntil={daysUntil} />
+            <Confetti>
+              <CountdownCircle daysUntil={daysUntil} />
+            </Confetti>
           </Touchable>
         </View>
       </SwipeToDelete>

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import type { Birthday, GiftIdea } from '../../api/types';
-import { Button } from '../../components/Button';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/FormTextField';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFormats } from '../../hooks/useFormats';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
 import {
   getGiftIdeaFormValues,
@@ -31,7 +31,6 @@ interface Props {
 export function GiftIdeaForm({ birthday, giftIdea }: Props): ReactNode {
   const saveEdits = useSaveEdits();
   const deleteGiftIdea = useDeleteGiftIdea();
-  const { formatMoney } = useFormats();
   const [initialValues] = useState(() => getGiftIdeaFormValues(giftIdea));
   const { control, formState, handleSubmit, setFocus } = useForm({ defaultValues: initialValues });
   const leaveEditor = useDiscardGuard(formState.isDirty);
@@ -43,40 +42,37 @@ export function GiftIdeaForm({ birthday, giftIdea }: Props): ReactNode {
     if (await saveEdits([edit])) leaveEditor();
   }
 
-  async function handleDelete(): Promise<void> {
-    if (giftIdea && (await deleteGiftIdea(giftIdea))) leaveEditor();
-  }
-
   return (
     <EditorScreen
       title={giftIdea ? 'Edit gift idea' : 'New gift idea'}
       onSave={handleSubmit(saveGiftIdea)}
     >
-      <FormTextField
-        control={control}
-        name="text"
-        label="Gift idea"
-        placeholder={`What would ${birthday.name} like?`}
-        requiredMessage="Describe the gift."
-        maxLength={MAX_LENGTHS.GiftIdea.text}
-        isBoxed
-        autoFocus={!giftIdea}
-        autoCapitalize="sentences"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('price')}
-      />
-      <FormTextField
-        control={control}
-        name="price"
-        label="Price estimate"
-        placeholder={`Optional, such as ${formatMoney(25)}`}
-        icon="pricetag-outline"
-        getError={getPriceError}
-        isBoxed
-        inputMode="decimal"
-        returnKeyType="done"
-      />
+      <RowGroup>
+        <FormTextField
+          control={control}
+          name="text"
+          label="Gift idea"
+          requiredMessage="Describe the gift."
+          maxLength={MAX_LENGTHS.GiftIdea.text}
+          variant="title"
+          isWrapping
+          autoFocus={!giftIdea}
+          autoCapitalize="sentences"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('price')}
+        />
+        <FormTextField
+          control={control}
+          name="price"
+          label="Price estimate"
+          placeholder="Price estimate (optional)"
+          icon="pricetag-outline"
+          getError={getPriceError}
+          inputMode="decimal"
+          returnKeyType="done"
+        />
+      </RowGroup>
       <Controller
         control={control}
         name="status"
@@ -91,7 +87,18 @@ export function GiftIdeaForm({ birthday, giftIdea }: Props): ReactNode {
       />
       <GiftAudienceNote birthday={birthday} />
       {giftIdea && (
-        <Button label="Delete gift idea" variant="secondary" isDestructive onPress={handleDelete} />
+        <RowGroup>
+          <Row
+            aria-label="Delete gift idea"
+            title="Delete gift idea"
+            icon="trash-outline"
+            tone="error"
+            onPress={() => {
+              leaveEditor();
+              deleteGiftIdea(giftIdea);
+            }}
+          />
+        </RowGroup>
       )}
     </EditorScreen>
   );

@@ -17,7 +17,7 @@ export function GiftIdeaRow({ giftIdea }: { giftIdea: GiftIdea }): ReactNode {
   const { formatMoney } = useFormats();
   const deleteGiftIdea = useDeleteGiftIdea();
   const { id, birthdayId, text, priceEstimate } = giftIdea;
-  const handleDelete = (): Promise<boolean> => deleteGiftIdea(giftIdea);
+  const handleDelete = (): Promise<void> => deleteGiftIdea(giftIdea);
 
   return (
     <SwipeToDelete recordId={id} onDelete={handleDelete}>

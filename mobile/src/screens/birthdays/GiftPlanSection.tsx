@@ -31,7 +31,7 @@ export function GiftPlanSection({ birthday }: { birthday: Birthday }): ReactNode
           <Row
             leading={<IconTile icon="eye-off" size={36} />}
             title="No peeking"
-            subtitle="Gift ideas for your birthday are hidden from you."
+            subtitle="Gift ideas for you stay hidden."
           />
         </RowGroup>
       </>

@@ -58,15 +58,6 @@ export function ImportPicker({ source, deviceBirthdays }: Props): ReactNode {
 
   const header = (
     <>
-      <RowGroup style={styles.sharing}>
-        <SwitchRow
-          icon="people-outline"
-          title="Shared with family"
-          subtitle={isShared ? 'Everyone will see them.' : 'Only you will see them.'}
-          value={isShared}
-          onChange={setIsShared}
-        />
-      </RowGroup>
       <TextField
         label="Search by name"
         placeholder="Search by name"
@@ -79,6 +70,17 @@ export function ImportPicker({ source, deviceBirthdays }: Props): ReactNode {
         clearButtonMode="while-editing"
         returnKeyType="search"
       />
+      {query === '' && (
+        <RowGroup style={styles.sharing}>
+          <SwitchRow
+            icon="people-outline"
+            title="Shared with family"
+            subtitle={isShared ? 'Everyone will see them.' : 'Only you will see them.'}
+            value={isShared}
+            onChange={setIsShared}
+          />
+        </RowGroup>
+      )}
       {matches.length > 0 && (
         <View style={styles.summary}>
           <Text variant="sectionLabel" isTabular style={styles.count}>
@@ -131,7 +133,7 @@ export function ImportPicker({ source, deviceBirthdays }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  sharing: { marginBottom: spacing.md },
+  sharing: { marginTop: spacing.md },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ export const IMPORT_SOURCE_TEXTS = {
       icon: 'people',
       title: 'Find birthdays in your contacts',
       explanation:
-        'Next, your phone asks for access to your contacts. Only the names and dates you select leave your phone.',
+        'Next, your phone asks for access to your contacts. Kinweek keeps only names and dates.',
       deniedTitle: 'Contacts access is off',
       deniedExplanation:
         'Kinweek needs to read your contacts to find their birthdays. Allow it in Settings, then come back here.',
@@ -20,7 +20,7 @@ export const IMPORT_SOURCE_TEXTS = {
       icon: 'calendar',
       title: 'Find birthdays in your calendars',
       explanation:
-        'Next, your phone asks for access to your calendars. Only the names and dates you select leave your phone.',
+        'Next, your phone asks for access to your calendars. Kinweek keeps only names and dates.',
       deniedTitle: 'Calendar access is off',
       deniedExplanation:
         'Kinweek needs to read your calendars to find birthdays. Allow it in Settings, then come back here.',

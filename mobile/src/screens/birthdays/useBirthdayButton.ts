@@ -30,7 +30,7 @@ export function useBirthdayButton({ birthday, giftSummary }: BirthdayItemProps):
   const deleteBirthday = useDeleteBirthday();
   const upcoming = getUpcomingBirthday(birthday, useToday());
 
-  const requestDelete = (): Promise<boolean> => deleteBirthday(birthday);
+  const requestDelete = (): Promise<void> => deleteBirthday(birthday);
   const labelParts = [
     birthday.name,
     formatDayMonth(upcoming.date),

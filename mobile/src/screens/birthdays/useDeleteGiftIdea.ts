@@ -2,8 +2,8 @@ import type { GiftIdea } from '../../api/types';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
 import { useToast } from '../../hooks/useToast';
 
-/** Returns a function that deletes a gift idea, offers Undo, and resolves to whether it succeeded. */
-export function useDeleteGiftIdea(): (giftIdea: GiftIdea) => Promise<boolean> {
+/** Returns a function that deletes a gift idea and offers Undo. */
+export function useDeleteGiftIdea(): (giftIdea: GiftIdea) => Promise<void> {
   const saveEdits = useSaveEdits();
   const showToast = useToast();
 
@@ -19,6 +19,5 @@ export function useDeleteGiftIdea(): (giftIdea: GiftIdea) => Promise<boolean> {
         },
       });
     }
-    return isDeleted;
   };
 }

@@ -143,7 +143,7 @@ describe('Birthday Detail', () => {
     async (name) => {
       await renderDetail({ linkedUserId: USER_ID });
 
-      expect(screen.getByText('Gift ideas for your birthday are hidden from you.')).toBeVisible();
+      expect(screen.getByText('Gift ideas for you stay hidden.')).toBeVisible();
       expect(screen.queryByRole('button', { name })).toBeNull();
     },
   );

@@ -2,8 +2,8 @@ import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components/Text';
-import { radii, usePalette } from '../../theme';
+import { Text } from './Text';
+import { radii, usePalette } from '../theme';
 
 export function DateTile({ date }: { date: Date }): ReactNode {
   const palette = usePalette();
