@@ -44,6 +44,7 @@ test('file import', async ({ openApp }) => {
   await openSource(page, 'From a file');
   await chooseCalendarFile(page, SCHOOL_CALENDAR);
   await getVisibleText(page, 'Nothing new to import').waitFor();
+  await getVisibleText(page, 'Imported 2 events').waitFor({ state: 'hidden' });
   await captureScreen(page, 'import-preview-duplicate');
 
   await pressButton(page, 'Choose another');

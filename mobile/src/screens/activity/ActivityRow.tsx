@@ -85,7 +85,7 @@ export const ActivityRow = memo(function ActivityRow({ burst, context }: Props):
         </View>
       </View>
       <View style={styles.labels}>
-        <Text>
+        <Text numberOfLines={5}>
           {LEFT_TO_RIGHT_MARK}
           <Text weight="semibold">{getActorName(entry, context)}</Text> {describeBurst(burst)}
         </Text>

@@ -32,14 +32,14 @@ export function CalendarSourcesScreen({ navigation }: ScreenProps<'CalendarSourc
           <Row
             leading={<IconTile icon="phone-portrait" size={SOURCE_TILE_SIZE} />}
             title="From this phone"
-            subtitle="Any calendar in your calendar app"
+            subtitle="Your calendar app’s events"
             accessory="chevron"
             onPress={() => navigation.navigate('EventImport', { source: 'device' })}
           />
           <Row
             leading={<IconTile icon="document-text" size={SOURCE_TILE_SIZE} />}
             title="From a file"
-            subtitle="A Google, Apple or Outlook export"
+            subtitle="Google, Apple or Outlook"
             accessory="chevron"
             onPress={() => navigation.navigate('EventImport', { source: 'file' })}
           />
@@ -62,9 +62,7 @@ export function CalendarSourcesScreen({ navigation }: ScreenProps<'CalendarSourc
             <Row
               leading={<IconTile icon="add" size={SOURCE_TILE_SIZE} />}
               title="Subscribe to a calendar"
-              subtitle={
-                feeds.length === 0 ? 'School terms, match days, bin collections' : undefined
-              }
+              subtitle={feeds.length === 0 ? 'School terms, match days' : undefined}
               tone="accent"
               onPress={() => navigation.navigate('FeedEditor')}
             />

@@ -24,7 +24,7 @@ export function EventImportScreen({ route }: ScreenProps<'EventImport'>): ReactN
         service={deviceCalendar}
         icon="calendar"
         title="Bring your plans with you"
-        explanation="Kinweek reads the calendars you choose and never changes them. You’ll see what it found before anything is added."
+        explanation="Kinweek needs access to this phone’s calendars to copy their events."
         deniedTitle="Calendar access is off"
         deniedExplanation="Kinweek needs to read this phone’s calendars to copy their events. Allow access in Settings, then come back."
       >

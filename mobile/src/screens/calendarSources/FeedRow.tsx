@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { CalendarFeed } from '../../api/types';
 import { PendingBadge } from '../../components/PendingBadge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
 import { CalendarTile } from './CalendarTile';
 import { useFeedStatus } from './useFeedStatus';
 
@@ -19,13 +21,19 @@ export function FeedRow({ feed, onPress }: Props): ReactNode {
       leading={<CalendarTile icon="link" colour={feed.colour} />}
       title={feed.name}
       subtitle={
-        <Text variant="secondary" tone={failureCause ? 'warning' : 'secondary'}>
-          {summary}
-        </Text>
+        <View style={styles.status}>
+          <Text variant="secondary" tone={failureCause ? 'warning' : 'secondary'}>
+            {summary}
+          </Text>
+          <PendingBadge recordType="calendarFeeds" id={feed.id} />
+        </View>
       }
-      trailing={<PendingBadge recordType="calendarFeeds" id={feed.id} />}
       accessory="chevron"
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'flex-start', gap: spacing.xs },
+});

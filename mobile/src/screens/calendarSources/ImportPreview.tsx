@@ -42,7 +42,7 @@ const VISIBILITY_OPTIONS = [
     value: 'shared',
     icon: 'people-outline',
     title: 'Shared',
-    subtitle: 'Your whole family will see them',
+    subtitle: 'Your family will see them',
   },
 ] as const;
 
@@ -101,7 +101,7 @@ export function ImportPreview({ calendar, onChangeSource }: Props): ReactNode {
           icon="checkmark-done"
           tone="success"
           title="Nothing new to import"
-          message={`Everything from ${calendar.name} is already in Kinweek.`}
+          message={`Kinweek already has the events from ${calendar.name}.`}
           action={action}
         />
       );
