@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { enableScreens } from 'react-native-screens';
 
 import type { AppDependencies } from '../src/components/AppProviders';
 import { defineBackgroundTask } from '../src/services/backgroundTask';
@@ -8,6 +7,7 @@ import { createDeviceDependencies } from '../src/services/createDeviceDependenci
 import { createServerPush } from '../src/services/push';
 import { createSyncEngine } from '../src/sync/createSyncEngine';
 import { createStandInServices } from './createStandInServices';
+import { emulatePhoneRendering } from './emulatePhoneRendering';
 import { API_URL_STORAGE_KEY } from './previewControls';
 import { createFakeBilling } from './standIns/billing';
 import { browserNetwork } from './standIns/network';
@@ -21,14 +21,6 @@ export function createPhoneDependencies(): AppDependencies {
   const dependencies = createDeviceDependencies(apiUrl, createFakeBilling(apiUrl));
   defineBackgroundTask(dependencies.services, dependencies.engine);
   return dependencies;
-}
-
-/** Hides inactive tabs, input outlines and scrollbars, and lets text areas grow, as a phone does. */
-function emulatePhoneRendering(): void {
-  enableScreens();
-  const style = document.head.appendChild(document.createElement('style'));
-  style.textContent =
-    'input, textarea { outline: none } textarea { field-sizing: content } * { scrollbar-width: none }';
 }
 
 export function createPreviewDependencies(): AppDependencies {

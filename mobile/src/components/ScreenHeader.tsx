@@ -26,7 +26,7 @@ export function ScreenHeader({ title, subtitle, leaveButton = 'back', actions }:
 
   return (
     <View style={styles.header}>
-      <View style={[styles.side, { width: sideWidth }]}>
+      <View style={[styles.side, styles.leftSide, { width: sideWidth }]}>
         <RoundButton {...LEAVE_BUTTONS[leaveButton]} onPress={navigation.goBack} />
       </View>
       <View style={styles.titles}>
@@ -62,5 +62,7 @@ const styles = StyleSheet.create({
   },
   side: { minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   actions: { justifyContent: 'flex-end' },
-  titles: { flex: 1 },
+  // A long title takes the left side's spare width before it is clipped.
+  leftSide: { flexShrink: 1000 },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

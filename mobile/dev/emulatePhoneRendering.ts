@@ -1,0 +1,17 @@
+import { enableScreens } from 'react-native-screens';
+
+const PHONE_CSS = `
+  * { scrollbar-width: none }
+  #root { flex-direction: column }
+  input, textarea { outline: none }
+  textarea { field-sizing: content }
+  /* A covered screen keeps its layout. Without one, FlashList measures every row as 0 high. */
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden }
+`;
+
+/** Removes the browser's differences from a phone that would affect layout or screenshots. */
+export function emulatePhoneRendering(): void {
+  // Hides the inactive tabs.
+  enableScreens();
+  document.head.appendChild(document.createElement('style')).textContent = PHONE_CSS;
+}
