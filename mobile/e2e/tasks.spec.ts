@@ -94,3 +94,18 @@ test('two members who complete a repeating task offline create one successor', a
   const { tasks } = await callApi(maya, 'GET', '/sync');
   expect(tasks).toHaveLength(2);
 });
+
+test('the tab badge counts only the overdue tasks of the user', async ({ openApp }) => {
+  const { maya, tom } = await createCouple();
+  for (const assignee of [maya, tom, tom]) {
+    await createRecord(maya, 'tasks', {
+      title: 'Bins',
+      assigneeId: assignee.id,
+      ...buildDueYesterday(),
+    });
+  }
+
+  const page = await openApp(tom);
+
+  await expect(page.getByRole('tab', { name: 'Tasks' })).toContainText('2');
+});

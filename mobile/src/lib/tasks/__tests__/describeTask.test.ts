@@ -1,19 +1,13 @@
+import { formats } from '../../../../test/formats';
 import { buildMember, buildTask } from '../../../../test/records';
 import type { Task } from '../../../api/types';
-import { createFormats } from '../../format/createFormats';
 import { describeTask } from '../describeTask';
 import { isTaskOverdue } from '../taskStatus';
 
 const context = {
   members: [buildMember({ id: 'tom', displayName: 'Tom' })],
   today: new Date(2027, 0, 13),
-  formats: createFormats({
-    languageTag: 'en-GB',
-    timeZone: 'UTC',
-    uses24HourClock: true,
-    weekStartsOn: 1,
-    currencyCode: 'GBP',
-  }),
+  formats,
 };
 
 function getJanuaryInstant(day: number, hour: number) {

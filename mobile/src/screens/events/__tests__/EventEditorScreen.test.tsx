@@ -1,7 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createSyncedEngine } from '../../../../test/createSyncedEngine';
 import type { FamilyData } from '../../../../test/createTestEngine';
+import { enterText, pressControl } from '../../../../test/interactions';
 import { buildEvent, buildMember, buildUser, USER_ID } from '../../../../test/records';
 import { pickDateTime, renderApp } from '../../../../test/renderApp';
 import type { CalendarEvent } from '../../../api/types';
@@ -27,21 +28,13 @@ function renderExistingEvent(event: CalendarEvent) {
   return renderEditor({ mode: 'edit', eventId: event.id }, { events: [event] });
 }
 
-function pressControl(name: string | RegExp, role = 'button') {
-  return fireEventAsync.press(screen.getByRole(role, { name }));
-}
-
-function enterText(label: string, text: string) {
-  return fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
-
 describe('a new event', () => {
   it('takes the default visibility and reminder of the user', async () => {
     const user = buildUser({ defaultVisibility: 'personal', defaultReminderOffset: 15 });
     const { getEvents } = await renderNewEvent({ user });
     await enterText('Title', 'Yoga');
 
-    await pressControl('Save');
+    await pressControl('button', 'Save');
 
     expect(getEvents()).toMatchObject([
       { title: 'Yoga', start, visibility: 'personal', reminderOffsets: [15] },
@@ -55,7 +48,7 @@ describe('a new event', () => {
     await renderNewEvent();
     await enterText('Title', title);
 
-    await pressControl('Save');
+    await pressControl('button', 'Save');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveProp('value', title);
@@ -64,10 +57,10 @@ describe('a new event', () => {
   it('can belong to a child', async () => {
     const { getEvents } = await renderNewEvent();
     await enterText('Title', 'Swim');
-    await pressControl(/^Belongs to/);
-    await pressControl('Ivy', 'radio');
+    await pressControl('button', /^Belongs to/);
+    await pressControl('radio', 'Ivy');
 
-    await pressControl('Save');
+    await pressControl('button', 'Save');
 
     expect(getEvents()).toMatchObject([{ ownerId: ivy.id }]);
   });
@@ -75,7 +68,7 @@ describe('a new event', () => {
   it('warns, without blocking, when a participant is busy', async () => {
     await renderNewEvent({ events: [piano] });
 
-    await pressControl('Tom', 'checkbox');
+    await pressControl('checkbox', 'Tom');
 
     expect(screen.getByText('Tom is at Piano until 17:00')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
@@ -85,7 +78,7 @@ describe('a new event', () => {
     await renderNewEvent({ events: [piano] });
     await enterText('Title', 'pi');
 
-    await pressControl('Fill in from Piano');
+    await pressControl('button', 'Fill in from Piano');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Piano');
     expect(screen.getByLabelText('Location')).toHaveDisplayValue('Music school');
@@ -95,7 +88,7 @@ describe('a new event', () => {
     await renderNewEvent({ events: [piano] });
     await enterText('Title', 'pi');
 
-    await pressControl('Ivy', 'checkbox');
+    await pressControl('checkbox', 'Ivy');
 
     expect(screen.queryByRole('button', { name: 'Fill in from Piano' })).toBeNull();
   });
@@ -104,7 +97,7 @@ describe('a new event', () => {
     await renderNewEvent();
     await pickDateTime('Start time', new Date(2027, 0, 14, 18));
 
-    await pressControl('Close');
+    await pressControl('button', 'Close');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -127,7 +120,7 @@ describe('an existing event', () => {
     await enterText('Title', 'Violin');
     await receiveSyncPage({ events: [{ ...piano, location: 'Hall' }] });
 
-    await pressControl('Save');
+    await pressControl('button', 'Save');
 
     expect(getEvents()).toMatchObject([{ title: 'Violin', location: 'Hall' }]);
   });
@@ -137,7 +130,7 @@ describe('an existing event', () => {
     await enterText('Note', 'Bring the book');
     await receiveSyncPage({ removed: [{ recordType: 'events', id: piano.id }] });
 
-    await pressControl('Save');
+    await pressControl('button', 'Save');
 
     expect(getEvents()).toMatchObject([
       { title: 'Piano', note: 'Bring the book', ownerId: USER_ID },
@@ -154,16 +147,16 @@ describe('an existing event', () => {
   it('allows at most five reminders', async () => {
     await renderExistingEvent({ ...piano, reminderOffsets: [0, 5, 10, 15, 30] });
 
-    await pressControl(/^Remind/);
+    await pressControl('button', /^Remind/);
 
     expect(screen.getByRole('checkbox', { name: '1 day before' })).toBeDisabled();
   });
 
   it('is duplicated as an event of the user', async () => {
     const { getEvents } = await renderExistingEvent(piano);
-    await pressControl('Duplicate');
+    await pressControl('button', 'Duplicate');
 
-    await pressControl('Save');
+    await pressControl('button', 'Save');
 
     expect(getEvents().filter(({ id }) => id !== piano.id)).toMatchObject([
       { title: 'Piano', start, ownerId: USER_ID },
@@ -175,9 +168,9 @@ describe('an existing event', () => {
     ['Cancel', 1],
   ])('after "%s" in the delete confirmation, %i events remain', async (answer, expectedCount) => {
     const { getEvents } = await renderExistingEvent(piano);
-    await pressControl('Delete event');
+    await pressControl('button', 'Delete event');
 
-    await pressControl(answer);
+    await pressControl('button', answer);
 
     expect(getEvents()).toHaveLength(expectedCount);
   });

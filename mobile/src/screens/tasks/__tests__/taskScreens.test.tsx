@@ -1,9 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 
 import { createSyncedEngine } from '../../../../test/createSyncedEngine';
 import type { FamilyData } from '../../../../test/createTestEngine';
+import { enterText, pressControl } from '../../../../test/interactions';
 import { buildFamily, buildMember, buildTask, USER_ID } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
 import { TaskEditorScreen } from '../TaskEditorScreen';
@@ -34,10 +35,6 @@ async function renderTasks(data: FamilyData = { tasks: [bins] }) {
   return { engine, getOpenTasks, receiveSyncPage };
 }
 
-function pressControl(name: string | RegExp, role = 'button') {
-  return fireEventAsync.press(screen.getByRole(role, { name }));
-}
-
 describe('Tasks', () => {
   it('describes a row with its status, assignee and rotation', async () => {
     await renderTasks();
@@ -48,11 +45,11 @@ describe('Tasks', () => {
 
   it('creates one successor when a task is checked, unchecked and checked again', async () => {
     const { getOpenTasks } = await renderTasks();
-    await pressControl('Overdue · 1', 'radio');
-    await pressControl('Bins', 'checkbox');
-    await pressControl('Bins', 'checkbox');
+    await pressControl('radio', 'Overdue · 1');
+    await pressControl('checkbox', 'Bins');
+    await pressControl('checkbox', 'Bins');
 
-    await pressControl('Bins', 'checkbox');
+    await pressControl('checkbox', 'Bins');
 
     expect(getOpenTasks()).toMatchObject([{ assigneeId: ivy.id, dueAt: getEndOfDay(6) }]);
   });
@@ -60,25 +57,25 @@ describe('Tasks', () => {
   it('skips a missed task to its next date', async () => {
     const { getOpenTasks } = await renderTasks();
 
-    await pressControl('Skip Bins');
+    await pressControl('button', 'Skip Bins');
 
     expect(getOpenTasks()).toMatchObject([{ id: bins.id, dueAt: getEndOfDay(6) }]);
   });
 
   it('undoes a skip', async () => {
     const { getOpenTasks } = await renderTasks();
-    await pressControl('Skip Bins');
+    await pressControl('button', 'Skip Bins');
 
-    await pressControl('Undo');
+    await pressControl('button', 'Undo');
 
     expect(getOpenTasks()).toMatchObject([{ dueAt: bins.dueAt }]);
   });
 
   it('assigns an unassigned task', async () => {
     const { getOpenTasks } = await renderTasks({ tasks: [{ ...bins, assigneeId: null }] });
-    await pressControl('Assign Bins');
+    await pressControl('button', 'Assign Bins');
 
-    await pressControl('Ivy', 'radio');
+    await pressControl('radio', 'Ivy');
 
     expect(getOpenTasks()).toMatchObject([{ assigneeId: ivy.id }]);
   });
@@ -86,7 +83,7 @@ describe('Tasks', () => {
   it('explains an empty filter', async () => {
     await renderTasks();
 
-    await pressControl('Done', 'radio');
+    await pressControl('radio', 'Done');
 
     expect(screen.getByText('Nothing done yet')).toBeOnTheScreen();
   });
@@ -95,14 +92,14 @@ describe('Tasks', () => {
 describe('Task Editor', () => {
   it('starts a repeating task today and rotates it among the chosen members', async () => {
     const { getOpenTasks } = await renderTasks({});
-    await pressControl('New task');
-    await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Dishes');
-    await pressControl('Repeat, Never');
-    await pressControl('Every day', 'radio');
-    await pressControl('Take turns', 'switch');
-    await pressControl('Ivy', 'checkbox');
+    await pressControl('button', 'New task');
+    await enterText('Title', 'Dishes');
+    await pressControl('button', 'Repeat, Never');
+    await pressControl('radio', 'Every day');
+    await pressControl('switch', 'Take turns');
+    await pressControl('checkbox', 'Ivy');
 
-    await pressControl('Save');
+    await pressControl('button', 'Save');
 
     expect(getOpenTasks()).toMatchObject([
       { dueAt: getEndOfDay(0), repeat: 'daily', rotationIds: [USER_ID, ivy.id] },
@@ -111,10 +108,10 @@ describe('Task Editor', () => {
 
   it('stores the typed text before it completes the task', async () => {
     const { engine } = await renderTasks();
-    await pressControl(/^Bins,/);
-    await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Recycling');
+    await pressControl('button', /^Bins,/);
+    await enterText('Title', 'Recycling');
 
-    await pressControl('Mark as done');
+    await pressControl('button', 'Mark as done');
 
     expect(engine.getRecords('tasks').map(({ title }) => title)).toEqual([
       'Recycling',
@@ -124,11 +121,11 @@ describe('Task Editor', () => {
 
   it('saves the typed text as a new task after another member deleted it', async () => {
     const { getOpenTasks, receiveSyncPage } = await renderTasks();
-    await pressControl(/^Bins,/);
-    await fireEventAsync.changeText(screen.getByLabelText('Note'), 'Glass too');
+    await pressControl('button', /^Bins,/);
+    await enterText('Note', 'Glass too');
     await receiveSyncPage({ removed: [{ recordType: 'tasks', id: bins.id }] });
 
-    await pressControl('Save');
+    await pressControl('button', 'Save');
 
     expect(getOpenTasks()).toMatchObject([{ title: 'Bins', note: 'Glass too' }]);
   });
@@ -139,7 +136,7 @@ describe('Task Editor', () => {
       tasks: [{ ...bins, creatorId: tom.id }],
     });
 
-    await pressControl(/^Bins,/);
+    await pressControl('button', /^Bins,/);
 
     expect(screen.getByRole('button', { name: 'Remind Tom' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Delete task' })).toBeNull();
@@ -151,7 +148,7 @@ describe('Task Editor', () => {
   ])('offers no reminder to %s', async (_name, assigneeId) => {
     await renderTasks({ tasks: [{ ...bins, assigneeId }] });
 
-    await pressControl(/^Bins,/);
+    await pressControl('button', /^Bins,/);
 
     expect(screen.getByRole('button', { name: 'Delete task' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Remind / })).toBeNull();
