@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.demo_records import DemoMembers, DemoRecord, list_demo_records
 from kinweek.clock import get_current_time
 from kinweek.config import Settings
-from kinweek.database import Database
+from kinweek.database import open_database
 from kinweek.models import Activity, Family, User
 from kinweek.schemas.families import FamilyCreate
 from kinweek.schemas.users import MemberProfile
@@ -81,11 +81,9 @@ async def backdate_activity(session: AsyncSession, family: Family) -> None:
 
 async def seed_demo_family(settings: Settings) -> None:
     """Create the demo family if the database has no users."""
-    database = Database(settings)
-    async with database.open_write_session.begin() as session:
+    async with open_database(settings) as database, database.open_write_session.begin() as session:
         if not await session.scalar(select(exists(User.id))):
             family, members = await create_members(session)
             for record in list_demo_records(members):
                 await write_record(session, family, record)
             await backdate_activity(session, family)
-    await database.close_pools()

@@ -7,6 +7,7 @@ from starlette.middleware.gzip import GZipMiddleware
 from kinweek.config import Settings
 from kinweek.database import Database
 from kinweek.error_handlers import register_error_handlers
+from kinweek.logs import logger
 from kinweek.middleware import BodyLimitMiddleware, RequestContextMiddleware
 from kinweek.routes import activity, auth, families, health, invites, live, me, records, sync
 from kinweek.routes.dependencies import AppContext
@@ -23,8 +24,10 @@ MULTIPART_OVERHEAD_BYTES = 16 * 1024
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     async with context.live_hub.run_listener():
+        logger.info("server_started")
         yield
     await context.database.close_pools()
+    logger.info("server_stopped")
 
 
 def build_api() -> FastAPI:

@@ -1,3 +1,4 @@
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Literal, TypeVar
 
@@ -25,6 +26,7 @@ class Settings(DatabaseSettings):
     public_url: str = Field(pattern=r"^https?://")
     support_contact: str | None = None
     billing_public_key: str | None = None
+    trusted_proxies: str = "127.0.0.1"
     hourly_code_requests_per_email: int = 5
     hourly_code_requests_per_address: int = 30
     daily_failed_joins_per_account: int = 10
@@ -36,6 +38,18 @@ class Settings(DatabaseSettings):
         if pem and not isinstance(load_pem_public_key(pem.encode()), EllipticCurvePublicKey):
             raise ValueError("value must be an elliptic curve public key in PEM format")
         return pem
+
+    @field_validator("trusted_proxies")
+    @classmethod
+    def check_trusted_proxies(cls, proxies: str) -> str:
+        # Uvicorn would ignore a host name, and let any client choose its address with "*".
+        for proxy in proxies.split(","):
+            ip_network(proxy.strip())
+        return proxies
+
+
+class WorkerSettings(DatabaseSettings):
+    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
 
 
 class SmtpSettings(EnvironmentSettings):

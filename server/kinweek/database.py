@@ -1,4 +1,7 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from functools import cache
+from typing import Any
 
 from alembic.config import Config
 from alembic.script import ScriptDirectory
@@ -10,7 +13,18 @@ from kinweek.config import SERVER_DIRECTORY, DatabaseSettings
 
 CONNECTION_TIMEOUT_SECONDS = 5
 # Instants are formatted in SQL, so the zone is fixed. JIT costs more than it saves on a sync page.
-SESSION_OPTIONS = "-c timezone=UTC -c jit=off -c idle_in_transaction_session_timeout=30s"
+SESSION_OPTIONS = (
+    "-c timezone=UTC -c jit=off -c lock_timeout=8s -c idle_in_transaction_session_timeout=30s"
+)
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "options": SESSION_OPTIONS,
+    "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
+    # These detect, within 30 seconds, a host that disappears without closing its connections.
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -26,7 +40,7 @@ def create_engine(settings: DatabaseSettings, isolation_level: str) -> AsyncEngi
         max_overflow=0,
         pool_timeout=CONNECTION_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args={"options": SESSION_OPTIONS, "connect_timeout": CONNECTION_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_PARAMETERS,
     )
 
 
@@ -50,6 +64,16 @@ class Database:
     async def close_pools(self) -> None:
         await self.read_engine.dispose()
         await self.write_engine.dispose()
+
+
+@asynccontextmanager
+async def open_database(settings: DatabaseSettings) -> AsyncIterator[Database]:
+    """Provide pools for the duration of one command or job."""
+    database = Database(settings)
+    try:
+        yield database
+    finally:
+        await database.close_pools()
 
 
 def load_alembic_config(database_url: str | None = None) -> Config:

@@ -11,7 +11,7 @@ from kinweek.errors import (
     PayloadTooLargeError,
     ServiceUnavailableError,
 )
-from kinweek.logs import log_exception, logger
+from kinweek.logs import describe_exception, logger
 
 DATABASE_OUTAGE_ERRORS = (database_errors.OperationalError, database_errors.TimeoutError)
 
@@ -46,7 +46,7 @@ def convert_exception(error: Exception) -> ApiError:
     if isinstance(error, DATABASE_OUTAGE_ERRORS):
         logger.error("database_unavailable", error_type=type(error.__cause__ or error).__name__)
         return ServiceUnavailableError("Database is unavailable")
-    log_exception("unhandled_exception", error)
+    logger.error("unhandled_exception", **describe_exception(error))
     return ApiError("Internal server error")
 
 

@@ -6,7 +6,7 @@ from datetime import timedelta
 
 from kinweek.clock import format_instant
 from kinweek.config import DatabaseSettings, load_settings
-from kinweek.database import Database
+from kinweek.database import open_database
 from kinweek.errors import NotFoundError
 from kinweek.schemas.auth import normalise_email
 from kinweek.services import billing
@@ -15,14 +15,11 @@ MAX_DAY_COUNT = 3650
 
 
 async def run_grant(settings: DatabaseSettings, email: str, duration: timedelta) -> None:
-    database = Database(settings)
-    try:
-        async with database.open_write_session.begin() as session:
+    async with open_database(settings) as database, database.open_write_session.begin() as session:
+        try:
             premium_until = await billing.grant_premium(session, email, duration)
-    except NotFoundError as error:
-        raise SystemExit(str(error)) from None
-    finally:
-        await database.close_pools()
+        except NotFoundError as error:
+            raise SystemExit(str(error)) from None
     print(f"The family of {email} has premium until {format_instant(premium_until)}")
 
 

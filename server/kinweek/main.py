@@ -1,4 +1,4 @@
-"""Production entry point: `uvicorn kinweek.main:app`."""
+"""The production app, which `python -m kinweek` serves."""
 
 import logging
 

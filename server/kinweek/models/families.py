@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index, func
+from sqlalchemy.dialects.postgresql import TSTZMULTIRANGE, Range
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kinweek.models.base import Base
@@ -18,6 +19,8 @@ class Family(Base):
     premium_until: Mapped[datetime | None]
     # The sync cursor: no row of this family has a later value.
     server_updated_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    # The cursors between a restored backup and its restore. Devices can still hold them.
+    lost_cursor_ranges: Mapped[list[Range[datetime]]] = mapped_column(TSTZMULTIRANGE, default=list)
     # A statement that waited for this row's lock sees the latest version of this row only, so
     # membership is checked against these arrays and not against `users.family_id`.
     member_ids: Mapped[list[UUID]] = mapped_column(default=list)

@@ -13,12 +13,19 @@ def normalise_email(email: str) -> str:
     return email.strip().lower()
 
 
+def reject_encoded_word(email: str) -> str:
+    """Mail software decodes an RFC 2047 encoded word, which can spell a different recipient."""
+    if "=?" in email:
+        raise ValueError('address must not contain "=?"')
+    return email
+
+
 def normalise_code(code: str) -> str:
     """Return `code` in upper case, without spaces, hyphens and other separators."""
     return re.sub(r"\W", "", unicodedata.normalize("NFKC", code)).upper()
 
 
-Email = Annotated[EmailStr, AfterValidator(normalise_email)]
+Email = Annotated[EmailStr, AfterValidator(normalise_email), AfterValidator(reject_encoded_word)]
 TypedCode = Annotated[str, limit_text(40, min_length=0), NO_NUL, AfterValidator(normalise_code)]
 
 

@@ -48,7 +48,7 @@ class OwnerTransfer(Schema):
 
 
 class Purchase(Schema):
-    receipt: Annotated[str, limit_text(16_384)]
+    receipt: Annotated[str, limit_text(16_384), NO_NUL]
 
 
 class ReceiptClaims(Schema):

@@ -1,5 +1,6 @@
 """Field types that several schemas share."""
 
+import re
 import zoneinfo
 from datetime import UTC, date, datetime
 from typing import Annotated, Literal, TypeVar
@@ -8,6 +9,7 @@ from uuid import UUID
 from pydantic import (
     AfterValidator,
     AwareDatetime,
+    BeforeValidator,
     Field,
     PlainSerializer,
     StringConstraints,
@@ -21,6 +23,7 @@ MAX_YEAR = 2200
 MIN_INSTANT = datetime(MIN_YEAR, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(MAX_YEAR + 1, 1, 1, tzinfo=UTC)
 YEAR_RANGE_MESSAGE = f"year must be between {MIN_YEAR} and {MAX_YEAR}"
+ISO_DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d")
 TIME_ZONE_NAMES = zoneinfo.available_timezones() - {"Factory", "localtime"}
 
 ItemT = TypeVar("ItemT")
@@ -30,6 +33,13 @@ def reject_nul(text: str) -> str:
     if "\x00" in text:
         raise ValueError("text must not contain the NUL character")
     return text
+
+
+def require_iso_format(value: object) -> object:
+    """Refuse numbers such as 20270111, which Pydantic would read as seconds since 1970."""
+    if isinstance(value, date) or (isinstance(value, str) and ISO_DATE_PATTERN.match(value)):
+        return value
+    raise ValueError("value must be in ISO 8601 format, starting with YYYY-MM-DD")
 
 
 def convert_to_utc(instant: datetime) -> datetime:
@@ -59,11 +69,13 @@ def limit_text(max_length: int, *, min_length: int = 1) -> StringConstraints:
     return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
 
 
+ISO_FORMAT = BeforeValidator(require_iso_format)
 NO_NUL = AfterValidator(reject_nul)
 UNIQUE = AfterValidator(remove_duplicates)
 
 Instant = Annotated[
     AwareDatetime,
+    ISO_FORMAT,
     AfterValidator(convert_to_utc),
     AfterValidator(truncate_to_milliseconds),
     PlainSerializer(format_instant, when_used="json"),
@@ -71,11 +83,12 @@ Instant = Annotated[
 ]
 Cursor = Annotated[
     AwareDatetime,
+    ISO_FORMAT,
     AfterValidator(convert_to_utc),
     PlainSerializer(format_cursor, when_used="json"),
     WithJsonSchema({"type": "string"}),
 ]
-CalendarDate = Annotated[date, AfterValidator(check_date_range)]
+CalendarDate = Annotated[date, ISO_FORMAT, AfterValidator(check_date_range)]
 TimeZoneName = Annotated[str, AfterValidator(check_time_zone)]
 
 Name = Annotated[str, limit_text(40), NO_NUL]

@@ -13,10 +13,14 @@ INVITE_CODE_LENGTH = 6
 INVITE_LIFETIME = timedelta(days=7)
 
 
+def generate_invite_code() -> str:
+    return "".join(secrets.choice(INVITE_CODE_ALPHABET) for _ in range(INVITE_CODE_LENGTH))
+
+
 async def assign_invite_code(session: AsyncSession, family: Family) -> None:
     """Give `family` a new, unused invite code."""
     while True:
-        code = "".join(secrets.choice(INVITE_CODE_ALPHABET) for _ in range(INVITE_CODE_LENGTH))
+        code = generate_invite_code()
         if not await session.scalar(select(exists().where(Family.invite_code == code))):
             break
     family.invite_code = code

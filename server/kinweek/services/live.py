@@ -10,7 +10,7 @@ import psycopg
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kinweek.database import CONNECTION_TIMEOUT_SECONDS
+from kinweek.database import CONNECTION_PARAMETERS, CONNECTION_TIMEOUT_SECONDS
 from kinweek.logs import logger
 
 # Payloads are "<subject id> <cursor>" and "<subject id> <close code>".
@@ -101,12 +101,7 @@ class LiveHub:
 
     async def relay_notifications(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self.database_url,
-            autocommit=True,
-            connect_timeout=CONNECTION_TIMEOUT_SECONDS,
-            keepalives_idle=30,
-            keepalives_interval=10,
-            keepalives_count=3,
+            self.database_url, autocommit=True, **CONNECTION_PARAMETERS
         ) as connection:
             await connection.execute(f"LISTEN {CHANGE_CHANNEL}; LISTEN {ACCESS_CHANNEL}")
             self.is_listening.set()

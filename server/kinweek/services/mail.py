@@ -5,6 +5,7 @@ from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
 
 import aiosmtplib
+from email_validator import validate_email
 
 from kinweek.config import SmtpSettings
 from kinweek.errors import ServiceUnavailableError
@@ -51,7 +52,8 @@ class SmtpMailer:
         _, sender_address = parseaddr(self.settings.smtp_sender)
         message = EmailMessage()
         message["From"] = self.settings.smtp_sender
-        message["To"] = mail.to
+        # An international domain has an ASCII form, which needs no SMTPUTF8 support.
+        message["To"] = validate_email(mail.to, check_deliverability=False).ascii_email or mail.to
         message["Subject"] = mail.subject
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])

@@ -1,7 +1,7 @@
 import io
 from uuid import UUID
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,6 +15,7 @@ MAX_PHOTO_PIXELS = 50_000_000
 PIXEL_LIMIT_MESSAGE = f"Photo exceeds {MAX_PHOTO_PIXELS} pixels"
 PHOTO_SIZE = (256, 256)
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF")
+ORIENTATION_TAG = ExifTags.Base.Orientation
 
 
 def decode_thumbnail(content: bytes) -> Image.Image:
@@ -24,8 +25,11 @@ def decode_thumbnail(content: bytes) -> Image.Image:
             if image.width * image.height > MAX_PHOTO_PIXELS:
                 raise PayloadTooLargeError(PIXEL_LIMIT_MESSAGE)
             image.draft("RGB", PHOTO_SIZE)
-            ImageOps.exif_transpose(image, in_place=True)
-            return ImageOps.fit(image.convert("RGBA"), PHOTO_SIZE)
+            thumbnail = ImageOps.fit(image.convert("RGBA"), PHOTO_SIZE)
+            # exif_transpose fails on other tags with unusual types, so it gets only this one.
+            thumbnail.info.clear()
+            thumbnail.getexif()[ORIENTATION_TAG] = image.getexif().get(ORIENTATION_TAG)
+            return ImageOps.exif_transpose(thumbnail)
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(PIXEL_LIMIT_MESSAGE) from error
     except (OSError, SyntaxError, ValueError) as error:

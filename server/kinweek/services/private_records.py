@@ -1,16 +1,22 @@
 """Moves a user's personal events and unshared birthdays from one family to the next."""
 
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, func, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kinweek.models import Birthday, Event, GiftIdea, SyncedRecord
+from kinweek.models import Activity, Birthday, Event, GiftIdea, SyncedRecord
+from kinweek.services.erasure import erase_deleted_records
 from kinweek.services.family_write import FamilyWrite
+from kinweek.services.records.birthdays import BIRTHDAYS, GIFT_IDEAS
+from kinweek.services.records.events import EVENTS
 from kinweek.services.records.lookup import list_records
+from kinweek.services.records.record_type import RecordType
 
 # Parents come before their children.
-PRIVATE_MODELS: tuple[type[SyncedRecord], ...] = (Event, Birthday, GiftIdea)
+PRIVATE_TYPES: tuple[RecordType[Any], ...] = (EVENTS, BIRTHDAYS, GIFT_IDEAS)
+PRIVATE_MODELS: list[type[SyncedRecord]] = [record_type.model for record_type in PRIVATE_TYPES]
 
 
 def copy_record(original: SyncedRecord, user_id: UUID, copy_ids: dict[UUID, UUID]) -> SyncedRecord:
@@ -60,10 +66,17 @@ async def attach_private_records(write: FamilyWrite, user_id: UUID) -> None:
 
 
 async def purge_private_records(session: AsyncSession, user_id: UUID) -> None:
-    """Delete the private rows of `user_id`, except tombstones that other devices need."""
-    for model in PRIVATE_MODELS:
+    """Delete the private rows of `user_id`, and erase the tombstones that other devices need."""
+    for record_type in PRIVATE_TYPES:
+        model = record_type.model
+        is_private = model.private_owner_id == user_id
+        # Entries from the time when a record was shared hold its title.
         await session.execute(
-            delete(model).where(
-                model.private_owner_id == user_id, func.cardinality(model.former_viewer_ids) == 0
+            delete(Activity).where(
+                Activity.family_id == model.family_id, Activity.record_id == model.id, is_private
             )
         )
+        await session.execute(
+            delete(model).where(is_private, func.cardinality(model.former_viewer_ids) == 0)
+        )
+        await erase_deleted_records(session, record_type, is_private)

@@ -61,7 +61,11 @@ def create_session(session: AsyncSession, settings: Settings, user_id: UUID) -> 
     """Add a session for `user_id` and return its token."""
     session_id = uuid4()
     session.add(AuthSession(id=session_id, user_id=user_id, last_used_at=get_current_time()))
-    payload = {"sub": str(user_id), "sid": str(session_id)}
+    return encode_token(settings, TokenClaims(user_id, session_id))
+
+
+def encode_token(settings: Settings, claims: TokenClaims) -> str:
+    payload = {"sub": str(claims.user_id), "sid": str(claims.session_id)}
     return jwt.encode(payload, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 

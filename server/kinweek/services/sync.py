@@ -24,6 +24,7 @@ from kinweek.schemas import users as user_schemas
 from kinweek.schemas.families import FamilyCounts
 from kinweek.schemas.fields import MIN_INSTANT
 from kinweek.schemas.sync import SyncHeader
+from kinweek.services.backups import find_backup_cursor
 from kinweek.services.billing import get_subscription_status
 from kinweek.services.caps import BIRTHDAY_COUNT, LIST_COUNT
 from kinweek.services.families import serialize_family
@@ -112,10 +113,11 @@ SELECT_PAGE = (
 )
 
 
-def build_empty_page(membership: Membership) -> str:
+def build_empty_page(membership: Membership, cursor: datetime) -> str:
+    """A `cursor` before the request's `since` tells the device that later changes are lost."""
     header = SyncHeader(
-        cursor=membership.cursor,
-        has_more=False,
+        cursor=cursor,
+        has_more=cursor < membership.cursor,
         server_timestamp=get_current_time(),
         subscription_status=get_subscription_status(membership.premium_until),
         user=None,
@@ -128,7 +130,7 @@ async def read_sync_page(
     database: Database, settings: Settings, membership: Membership, since: datetime | None
 ) -> str:
     if since is not None and since >= membership.cursor:
-        return build_empty_page(membership)
+        return build_empty_page(membership, membership.cursor)
 
     parameters = {
         "user_id": membership.user_id,
@@ -142,6 +144,9 @@ async def read_sync_page(
         raise NotFamilyMemberError
 
     family: Family = row["Family"]
+    if since is not None and (backup_cursor := find_backup_cursor(family, since)):
+        return build_empty_page(membership, backup_cursor)
+
     usage = FamilyCounts(
         members=len(family.member_ids), lists=row["list_count"], birthdays=row["birthday_count"]
     )

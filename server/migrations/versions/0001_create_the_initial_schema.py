@@ -23,6 +23,7 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
+        sa.Column("lost_cursor_ranges", postgresql.TSTZMULTIRANGE(), nullable=False),
         sa.Column("member_ids", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
         sa.Column("child_ids", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
         sa.Column("former_member_ids", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),

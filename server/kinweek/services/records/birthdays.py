@@ -19,18 +19,35 @@ def get_private_owner(birthday: Birthday) -> UUID | None:
     return None if birthday.shared else birthday.owner_id
 
 
+def inherit_audience(write: FamilyWrite, gift_idea: GiftIdea, birthday: Birthday) -> None:
+    change_audience(
+        write,
+        gift_idea,
+        private_owner_id=birthday.private_owner_id,
+        hidden_from_id=birthday.linked_user_id,
+    )
+
+
+def restrict_to_deleter(write: FamilyWrite, gift_idea: GiftIdea, birthday: Birthday) -> None:
+    """Leave a deleted `gift_idea` visible at most to the member who may want to undo the delete.
+
+    A new viewer could otherwise read it, through a restore or its activity entries.
+    """
+    deleter_id = gift_idea.updated_by
+    has_access = birthday.is_visible_to(deleter_id) and birthday.linked_user_id != deleter_id
+    hidden_from_id = None if has_access else deleter_id
+    change_audience(write, gift_idea, private_owner_id=deleter_id, hidden_from_id=hidden_from_id)
+
+
 async def propagate_audience(write: FamilyWrite, birthday: Birthday) -> None:
-    # Includes deleted gift ideas: they can be restored, and activity entries name them.
     gift_ideas = await write.session.scalars(
         select(GiftIdea).where(GiftIdea.birthday_id == birthday.id)
     )
     for gift_idea in gift_ideas:
-        change_audience(
-            write,
-            gift_idea,
-            private_owner_id=birthday.private_owner_id,
-            hidden_from_id=birthday.linked_user_id,
-        )
+        if gift_idea.deleted_at:
+            restrict_to_deleter(write, gift_idea, birthday)
+        else:
+            inherit_audience(write, gift_idea, birthday)
 
 
 class BirthdayType(RecordType[Birthday]):
@@ -89,7 +106,8 @@ class GiftIdeaType(RecordType[GiftIdea]):
         record.hidden_from_id = birthday.linked_user_id
 
     async def prepare_restore(self, write: FamilyWrite, record: GiftIdea) -> None:
-        await get_undeleted_record(write, Birthday, record.birthday_id)
+        birthday = await get_undeleted_record(write, Birthday, record.birthday_id)
+        inherit_audience(write, record, birthday)
 
     def describe_record(self, record: GiftIdea) -> ActivitySubject:
         return ActivitySubject(record.text, self.name, record.id, parent_id=record.birthday_id)

@@ -33,6 +33,7 @@ async def import_events(write: FamilyWrite, bodies: list[EventCreate]) -> EventB
     ids_by_source_ref = {event.source_ref: event.id for event in related_events}
     # Maps an id that a body may name as its series to the id of the stored event.
     series_ids: dict[UUID | None, UUID] = {event.id: event.id for event in related_events}
+    unowned_ids = {event.id for event in related_events if event.owner_id != write.user_id}
 
     replayed_events: list[Event] = []
     new_events: list[Event] = []
@@ -45,6 +46,9 @@ async def import_events(write: FamilyWrite, bodies: list[EventCreate]) -> EventB
         else:
             # An occurrence whose series is missing becomes a single event.
             body.series_id = series_ids.get(body.series_id)
+            # So does a personal one, which cannot inherit another member as its owner.
+            if body.visibility == "personal" and body.series_id in unowned_ids:
+                body.series_id = None
             new_events.append(await add_record(write, EVENTS, body))
             used_ids.add(body.id)
             series_ids[body.id] = ids_by_source_ref[body.source_ref] = body.id

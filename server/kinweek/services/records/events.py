@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from kinweek.errors import ForbiddenError
@@ -8,6 +9,7 @@ from kinweek.schemas.activity import Action
 from kinweek.services.activity_log import ActivitySubject
 from kinweek.services.family_write import FamilyWrite
 from kinweek.services.records.access import change_audience, resolve_members
+from kinweek.services.records.conflicts import find_later_editor
 from kinweek.services.records.lookup import get_undeleted_record, list_records
 from kinweek.services.records.record_type import AppliedEdit, Changes, RecordType
 
@@ -27,6 +29,12 @@ def get_private_owner(write: FamilyWrite, event: Event) -> UUID | None:
     if event.owner_id != write.user_id:
         raise ForbiddenError("visibility can be personal only if the caller owns the event")
     return event.owner_id
+
+
+def is_personal_after(series: Event, edited_at: datetime) -> bool:
+    """Return whether `series` was made personal after an edit that was made at `edited_at`."""
+    is_later = find_later_editor(series, "visibility", edited_at) is not None
+    return series.visibility == "personal" and is_later
 
 
 async def list_edited_occurrences(write: FamilyWrite, series: Event) -> Sequence[Event]:
@@ -68,6 +76,9 @@ class EventType(RecordType[Event]):
             record.is_personal_override = (
                 record.visibility == "personal" and series.visibility == "shared"
             )
+            if record.repeat == "none" and is_personal_after(series, record.updated_at):
+                record.visibility = "personal"
+                record.owner_id = series.owner_id
         record.owner_id = resolve_owner(write, default_owner_id, record.owner_id)
         record.private_owner_id = get_private_owner(write, record)
         participant_ids = [] if record.private_owner_id else record.participant_ids

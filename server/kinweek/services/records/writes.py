@@ -1,6 +1,6 @@
 """The create, update, delete and restore operations of every record type."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import ValidationError
@@ -11,6 +11,7 @@ from kinweek.schemas.activity import Action
 from kinweek.schemas.records import Record, RecordCreate, RecordUpdate
 from kinweek.services.activity_log import log_activity, log_import
 from kinweek.services.caps import check_record_limit
+from kinweek.services.erasure import DELETED_CONTENT_RETENTION
 from kinweek.services.family_write import FamilyWrite
 from kinweek.services.records.conflicts import (
     apply_changes,
@@ -19,9 +20,6 @@ from kinweek.services.records.conflicts import (
 )
 from kinweek.services.records.lookup import ModelT, find_record, get_record, get_undeleted_record
 from kinweek.services.records.record_type import RecordType
-
-# The content of a deleted row is kept, and can be restored, for this long.
-DELETED_CONTENT_RETENTION = timedelta(days=90)
 
 
 def cap_edit_time(updated_at: datetime) -> datetime:
