@@ -1,20 +1,23 @@
 """HTTP helpers that act as one signed-in user."""
 
+import io
 import re
+import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import time_machine
+from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
+from PIL import Image
 
 from dev.fake_store import ReceiptRequest, sign_receipt
 from dev.mail_log import MailLog
 from kinweek.app import create_app
 from kinweek.clock import format_instant
-from kinweek.services.sessions import create_session
-from kinweek.services.sign_in import find_or_create_user
+from tests.account_factory import AccountFactory
 
 RECORD_PATHS = {
     "events": "/events",
@@ -39,14 +42,11 @@ REQUIRED_FIELDS = {
     "calendarFeeds": {"name": "School", "url": "https://example.com/a.ics", "colour": "#4CBF73"},
 }
 PARENTS = {"listItems": ("listId", "lists"), "giftIdeas": ("birthdayId", "birthdays")}
+POLL_INTERVAL_SECONDS = 0.02
 
 
 def create_id():
     return str(uuid4())
-
-
-def create_email():
-    return f"{uuid4().hex}@example.com"
 
 
 def get_timestamp(**offset):
@@ -57,6 +57,13 @@ def get_timestamp(**offset):
 def advance_clock(**offset):
     """Return a context in which the server's clock, but not PostgreSQL's, is moved by `offset`."""
     return time_machine.travel(datetime.now(UTC).timestamp() + timedelta(**offset).total_seconds())
+
+
+def wait_until(condition, timeout_seconds=60):
+    deadline = time.monotonic() + timeout_seconds
+    while not condition():
+        assert time.monotonic() < deadline, f"condition is false after {timeout_seconds} seconds"
+        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 def run_concurrently(function, arguments):
@@ -88,6 +95,32 @@ def create_receipt(days, **claims):
             product_id="kinweek_plus_yearly", expires_at=get_timestamp(days=days), **claims
         )
     )
+
+
+def encode_image(image, image_format="JPEG", **options):
+    output = io.BytesIO()
+    image.save(output, image_format, **options)
+    return output.getvalue()
+
+
+JPEG_CONTENT = encode_image(Image.new("RGB", (600, 400), "red"))
+
+
+@contextmanager
+def connect_live(client):
+    """Open an authenticated connection and consume its initial cursor."""
+    with client.http.websocket_connect("/live") as websocket:
+        websocket.send_json({"token": client.token})
+        websocket.receive_json()
+        yield websocket
+
+
+def receive_close_code(websocket):
+    try:
+        while True:
+            websocket.receive_json()
+    except WebSocketDisconnect as disconnect:
+        return disconnect.code
 
 
 class UserClient:
@@ -131,6 +164,9 @@ class UserClient:
     def fetch_activity(self, **parameters):
         return read_json(self.get("/activity", **parameters))["entries"]
 
+    def fetch_visible_text(self):
+        return str([read_json(self.get(path)) for path in ("/sync", "/activity", "/me/export")])
+
     def create_family(self, name="Home"):
         return self.post("/families", name=name, displayName="Maya", colour="#4F9DF5")
 
@@ -142,6 +178,9 @@ class UserClient:
 
     def remove_member(self, user_id):
         return self.delete(f"/family/members/{user_id}")
+
+    def upload_photo(self, content=JPEG_CONTENT):
+        return self.request("PUT", "/me/photo", files={"file": ("photo", content)})
 
     def submit_receipt(self, receipt):
         return self.post("/billing/purchases", receipt=receipt)
@@ -179,6 +218,7 @@ class UserClient:
 
 class Server:
     def __init__(self, http, mailer):
+        self.accounts = AccountFactory(http.app.state.context.settings)
         self.http = http
         self.mailer = mailer
 
@@ -197,23 +237,16 @@ class Server:
         return UserClient(self.http, result["token"], result["user"]["id"], email)
 
     def create_user(self):
-        """Return a new signed-in user. Skips the code exchange, which dominates setup time."""
-        context = self.http.app.state.context
-
-        async def insert_user():
-            async with context.database.open_write_session.begin() as session:
-                user = await find_or_create_user(session, create_email())
-                token = create_session(session, context.settings, user.id)
-            return UserClient(self.http, token, str(user.id), user.auth_id)
-
-        return self.http.portal.call(insert_user)
+        return UserClient(self.http, *self.accounts.insert_user())
 
     def create_owner(self):
-        owner = self.create_user()
-        read_json(owner.create_family())
-        return owner
+        return UserClient(self.http, *self.accounts.insert_owner())
 
     def create_member(self, owner):
+        return UserClient(self.http, *self.accounts.insert_member(owner.id))
+
+    def invite_member(self, owner):
+        """Like `create_member`, but through the join route, with all of its side effects."""
         member = self.create_user()
         read_json(member.join_family(owner.fetch_family()["inviteCode"]))
         return member
@@ -224,5 +257,7 @@ def run_server(settings, mailer=None, client_address="127.0.0.1", **overrides):
     """Run the production app in this process, with `overrides` applied to `settings`."""
     mailer = mailer or MailLog()
     app = create_app(settings.model_copy(update=overrides), mailer)
-    with TestClient(app, client=(client_address, 50_000)) as http:
+    with TestClient(
+        app, client=(client_address, 50_000), backend_options={"use_uvloop": True}
+    ) as http:
         yield Server(http, mailer)

@@ -145,3 +145,13 @@ def test_account_deletion_keeps_the_tombstone_of_an_event_made_personal(owner, m
     member.delete("/me")
 
     assert list_ids(owner.fetch_page(since=cursor)["removed"]) == [event["id"]]
+
+
+@pytest.mark.parametrize("table", ["events", "activities"])
+def test_account_deletion_erases_the_title_of_an_event_made_personal(member, connection, table):
+    event = member.create_record("events", title=member.id)
+    member.patch_record("events", event, visibility="personal")
+
+    member.delete("/me")
+
+    assert connection.execute(f"SELECT 1 FROM {table} WHERE title = %s", [member.id]).rowcount == 0

@@ -69,7 +69,7 @@ def test_disabled_setting_suppresses_change_notifications(owner, member, cursor,
 def test_new_member_is_not_notified_of_earlier_changes(server, owner):
     owner.create_record("events")
 
-    entries = server.create_member(owner).fetch_activity()
+    entries = server.invite_member(owner).fetch_activity()
 
     assert [entry["shouldNotify"] for entry in entries] == [False, False]
 
@@ -209,7 +209,9 @@ def test_imported_birthdays_make_one_entry(owner, member, cursor):
     assert (entry["action"], entry["recordType"], entry["count"]) == ("imported", "birthdays", 3)
 
 
-def test_join_notifies_the_other_members(owner, member):
+def test_join_notifies_the_other_members(server, owner):
+    member = server.invite_member(owner)
+
     [entry] = owner.fetch_activity()
 
     assert (entry["action"], entry["actorId"], entry["shouldNotify"]) == ("joined", member.id, True)
@@ -224,7 +226,7 @@ def test_removal_names_the_member_and_does_not_notify_its_author(owner, member):
 
 
 def test_reminder_reaches_only_its_recipients(server, owner, member):
-    third_member = server.create_member(owner)
+    third_member = server.invite_member(owner)
     task = owner.create_record("tasks", assigneeId=member.id)
     cursor = owner.fetch_cursor()
 

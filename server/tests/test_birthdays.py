@@ -1,5 +1,3 @@
-import json
-
 import pytest
 
 from tests.api_client import (
@@ -31,12 +29,6 @@ def hidden_gift_idea(owner, linked_birthday):
     return owner.create_record("giftIdeas", birthdayId=linked_birthday["id"])
 
 
-def fetch_all_text(client):
-    return "".join(
-        json.dumps(read_json(client.get(path))) for path in ("/sync", "/activity", "/me/export")
-    )
-
-
 @pytest.mark.parametrize("year", [None, 2016])
 def test_leap_day_is_stored_unchanged(owner, year):
     birthday = owner.create_record("birthdays", month=2, day=29, year=year)
@@ -62,8 +54,8 @@ def test_unshared_birthday_and_its_gift_ideas_reach_only_their_owner(owner, memb
     gift_idea = member.create_record("giftIdeas", birthdayId=birthday["id"])
 
     assert member.fetch_page()["giftIdeas"] == [gift_idea]
-    assert birthday["id"] not in fetch_all_text(owner)
-    assert gift_idea["id"] not in fetch_all_text(owner)
+    assert birthday["id"] not in owner.fetch_visible_text()
+    assert gift_idea["id"] not in owner.fetch_visible_text()
 
 
 def test_gift_idea_cannot_be_added_to_the_unshared_birthday_of_another_member(owner, member):
@@ -120,7 +112,7 @@ def test_linking_removes_gift_ideas_from_the_linked_member(owner, member, birthd
         [birthday["id"]],
         [gift_idea["id"]],
     )
-    assert gift_idea["text"] not in fetch_all_text(member)
+    assert gift_idea["text"] not in member.fetch_visible_text()
 
 
 def test_linking_hides_gift_ideas_that_were_deleted_before(owner, member, birthday, gift_idea):
@@ -129,7 +121,7 @@ def test_linking_hides_gift_ideas_that_were_deleted_before(owner, member, birthd
 
     read_json(owner.restore_record("giftIdeas", gift_idea))
 
-    assert gift_idea["text"] not in fetch_all_text(member)
+    assert gift_idea["text"] not in member.fetch_visible_text()
 
 
 def test_unlinking_sends_the_gift_ideas(owner, member, linked_birthday, hidden_gift_idea):
@@ -141,8 +133,8 @@ def test_unlinking_sends_the_gift_ideas(owner, member, linked_birthday, hidden_g
 
 
 def test_gift_idea_is_hidden_only_from_the_linked_member(server, owner, member, hidden_gift_idea):
-    assert server.create_member(owner).fetch_page()["giftIdeas"] == [hidden_gift_idea]
-    assert hidden_gift_idea["id"] not in fetch_all_text(member)
+    assert server.invite_member(owner).fetch_page()["giftIdeas"] == [hidden_gift_idea]
+    assert hidden_gift_idea["id"] not in member.fetch_visible_text()
 
 
 def test_unsharing_does_not_reveal_a_hidden_gift_idea(
@@ -166,7 +158,7 @@ def test_rejoining_does_not_reveal_a_hidden_gift_idea(owner, member, hidden_gift
 
     member.join_family(owner.fetch_family()["inviteCode"])
 
-    assert hidden_gift_idea["id"] not in fetch_all_text(member)
+    assert hidden_gift_idea["id"] not in member.fetch_visible_text()
 
 
 def test_leaving_with_an_own_birthday_does_not_reveal_its_hidden_gift_ideas(owner, member):
@@ -177,7 +169,7 @@ def test_leaving_with_an_own_birthday_does_not_reveal_its_hidden_gift_ideas(owne
 
     member.create_family()
 
-    assert gift_idea["text"] not in fetch_all_text(member)
+    assert gift_idea["text"] not in member.fetch_visible_text()
 
 
 def test_hidden_gift_idea_does_not_exist_for_the_linked_member(member, hidden_gift_idea):
@@ -215,3 +207,37 @@ def test_link_to_a_user_of_another_family_is_refused(owner, other_owner):
     response = owner.post_record("birthdays", linkedUserId=other_owner.id)
 
     assert read_invalid_field(response) == "linkedUserId"
+
+
+@pytest.mark.parametrize(
+    "changes", [{"shared": True}, {"linkedUserId": None}], ids=["sharing", "unlinking"]
+)
+def test_new_viewer_of_a_birthday_cannot_read_its_deleted_gift_idea(owner, member, changes):
+    fields = {"shared": False} if "shared" in changes else {"linkedUserId": member.id}
+    birthday = owner.create_record("birthdays", **fields)
+    gift_idea = owner.create_record("giftIdeas", birthdayId=birthday["id"])
+    owner.delete_record("giftIdeas", gift_idea)
+
+    owner.patch_record("birthdays", birthday, **changes)
+
+    assert gift_idea["id"] not in member.fetch_visible_text()
+    assert read_error(member.restore_record("giftIdeas", gift_idea)) == (404, "not_found")
+
+
+def test_gift_idea_restored_after_unlinking_is_shared(
+    owner, member, linked_birthday, hidden_gift_idea
+):
+    owner.delete_record("giftIdeas", hidden_gift_idea)
+    owner.patch_record("birthdays", linked_birthday, linkedUserId=None)
+
+    owner.restore_record("giftIdeas", hidden_gift_idea)
+
+    assert list_ids(member.fetch_page()["giftIdeas"]) == [hidden_gift_idea["id"]]
+
+
+def test_member_cannot_restore_their_gift_idea_after_unsharing(owner, member, birthday, gift_idea):
+    member.delete_record("giftIdeas", gift_idea)
+
+    owner.patch_record("birthdays", birthday, shared=False)
+
+    assert read_error(member.restore_record("giftIdeas", gift_idea)) == (404, "not_found")

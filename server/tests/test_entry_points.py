@@ -9,8 +9,8 @@ from dev.app import build_dev_settings, create_dev_app
 from dev.databases import create_database
 from dev.demo_family import seed_demo_family
 from kinweek.config import Settings, SmtpSettings
+from tests.account_factory import create_email
 from tests.api_client import (
-    create_email,
     get_timestamp,
     read_json,
     run_server,
@@ -33,6 +33,12 @@ def test_production_entry_names_missing_settings_without_echoing_values(monkeypa
         runpy.run_module("kinweek.main")
 
     assert "too-short" not in str(exit_info.value)
+
+
+@pytest.mark.parametrize("proxies", ["*", "proxy.example.com", "10.0.0.0/8,"])
+def test_trusted_proxies_must_be_addresses_or_networks(settings, proxies):
+    with pytest.raises(ValueError, match="trusted_proxies"):
+        Settings(_env_file=None, **dict(settings) | {"trusted_proxies": proxies})
 
 
 def test_unreachable_database_is_reported_in_one_line_without_the_password(tmp_path):

@@ -95,3 +95,13 @@ def test_occurrence_of_an_unknown_series_becomes_a_single_event(owner):
     [event] = read_json(owner.import_events(1, seriesId=create_id()))["events"]
 
     assert event["seriesId"] is None
+
+
+def test_personal_occurrence_of_a_series_that_another_member_imported_is_single(owner, member):
+    owner.create_record("events", repeat="weekly", sourceRef="uid-1")
+    series = member.build_body("events", repeat="weekly", sourceRef="uid-1", visibility="personal")
+    occurrence = member.build_body("events", seriesId=series["id"], visibility="personal")
+
+    [event] = read_json(member.post("/events/batch", events=[series, occurrence]))["events"]
+
+    assert (event["seriesId"], event["ownerId"]) == (None, member.id)

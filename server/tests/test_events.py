@@ -1,6 +1,7 @@
 import pytest
 
 from tests.api_client import (
+    get_timestamp,
     list_ids,
     read_error,
     read_invalid_field,
@@ -55,7 +56,7 @@ def test_later_member_learns_nothing_of_an_event_made_personal(server, owner):
     event = owner.create_record("events")
     owner.patch_record("events", event, visibility="personal")
 
-    member = server.create_member(owner)
+    member = server.invite_member(owner)
 
     assert event["id"] not in member.get("/sync").text
 
@@ -221,3 +222,19 @@ def test_occurrence_made_personal_by_itself_is_never_shared_with_its_series(owne
     owner.patch_record("events", series, visibility="shared")
 
     assert list_ids(member.fetch_page()["events"]) == [series["id"]]
+
+
+@pytest.mark.parametrize(("age_in_minutes", "expected"), [(10, "personal"), (1, "shared")])
+def test_queued_occurrence_is_personal_if_its_series_was_made_personal_later(
+    owner, series, age_in_minutes, expected
+):
+    owner.patch_record("events", series, visibility="personal", updatedAt=get_timestamp(minutes=-5))
+
+    occurrence = owner.create_record(
+        "events",
+        seriesId=series["id"],
+        visibility="shared",
+        updatedAt=get_timestamp(minutes=-age_in_minutes),
+    )
+
+    assert occurrence["visibility"] == expected

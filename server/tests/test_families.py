@@ -22,6 +22,19 @@ def invite_code(owner):
     return owner.fetch_family()["inviteCode"]
 
 
+@pytest.fixture
+def owner(server):
+    """Unlike the shared fixtures, this one and `member` go through the routes under test."""
+    owner = server.create_user()
+    read_json(owner.create_family())
+    return owner
+
+
+@pytest.fixture
+def member(server, owner):
+    return server.invite_member(owner)
+
+
 def test_new_family_has_its_creator_as_owner_and_only_member(user):
     family = read_json(user.create_family())
 

@@ -1,7 +1,10 @@
+import logging
+
 import pytest
 import structlog
 
 from dev.databases import get_database_url
+from kinweek.logs import LibraryLogHandler
 from kinweek.routes import sync
 from tests.api_client import (
     create_id,
@@ -108,3 +111,16 @@ def test_unexpected_exception_reveals_its_message_to_neither_client_nor_log(
     assert read_error(response) == (500, "internal_error")
     assert log_entries[0]["error_type"] == "RuntimeError"
     assert secret not in response.text + str(log_entries)
+
+
+def test_library_exception_is_logged_without_its_message(log_entries):
+    secret = create_id()
+    error = RuntimeError(secret)
+    library_logger = logging.Logger("library")
+    library_logger.addHandler(LibraryLogHandler())
+
+    library_logger.error("Task failed\n%r", error, exc_info=error)
+
+    [entry] = log_entries
+    assert (entry["event"], entry["error_type"]) == ("Task failed", "RuntimeError")
+    assert secret not in str(entry)

@@ -1,28 +1,10 @@
-from contextlib import contextmanager
-
 import pytest
-from fastapi import WebSocketDisconnect
 
 from tests.api_client import (
+    connect_live,
+    receive_close_code,
     run_server,
 )
-
-
-@contextmanager
-def connect_live(client):
-    """Open an authenticated connection and consume its initial cursor."""
-    with client.http.websocket_connect("/live") as websocket:
-        websocket.send_json({"token": client.token})
-        websocket.receive_json()
-        yield websocket
-
-
-def receive_close_code(websocket):
-    try:
-        while True:
-            websocket.receive_json()
-    except WebSocketDisconnect as disconnect:
-        return disconnect.code
 
 
 def test_first_message_is_the_current_cursor(server, owner):

@@ -10,16 +10,9 @@ from tests.api_client import (
     list_ids,
     read_error,
     read_json,
+    wait_until,
 )
-
-
-def wait_for_blocked_requests(connection, futures):
-    query = (
-        "SELECT 1 FROM pg_stat_activity"
-        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-    )
-    while connection.execute(query).rowcount < len(futures):
-        assert not any(future.done() for future in futures)
+from tests.databases import count_blocked_queries
 
 
 def test_removed_member_loses_access(owner, member):
@@ -35,10 +28,10 @@ def test_write_that_waits_for_the_lock_behind_the_removal_is_refused(
 ):
     with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as lock_holder:
         lock_holder.execute("SELECT 1 FROM families WHERE owner_id = %s FOR UPDATE", [owner.id])
-        removal = executor.submit(owner.remove_member, member.id)
-        wait_for_blocked_requests(connection, [removal])
+        executor.submit(owner.remove_member, member.id)
+        wait_until(lambda: count_blocked_queries(connection) == 1)
         write = executor.submit(member.post_record, "events")
-        wait_for_blocked_requests(connection, [removal, write])
+        wait_until(lambda: count_blocked_queries(connection) == 2)
 
     assert read_error(write.result()) == (403, "not_family_member")
 

@@ -6,6 +6,8 @@ import pytest
 from PIL import ExifTags, Image
 
 from tests.api_client import (
+    JPEG_CONTENT,
+    encode_image,
     read_error,
     read_invalid_field,
     read_json,
@@ -14,23 +16,10 @@ from tests.api_client import (
 ROTATE_90_CLOCKWISE = 6
 
 
-def encode_image(image, image_format="JPEG", **options):
-    output = io.BytesIO()
-    image.save(output, image_format, **options)
-    return output.getvalue()
-
-
 def create_png_with_declared_size(width, height):
     content = encode_image(Image.new("1", (1, 1)), "PNG")
     header_chunk = b"IHDR" + struct.pack(">II", width, height) + content[24:29]
     return content[:12] + header_chunk + struct.pack(">I", zlib.crc32(header_chunk)) + content[33:]
-
-
-JPEG_CONTENT = encode_image(Image.new("RGB", (600, 400), "red"))
-
-
-def upload_photo(client, content=JPEG_CONTENT):
-    return client.request("PUT", "/me/photo", files={"file": ("photo", content)})
 
 
 def fetch_photo(client, user_id):
@@ -53,7 +42,7 @@ def open_photo(client, user_id):
     ],
 )
 def test_photo_is_served_as_a_jpeg_of_256_pixels(owner, member, image_format, mode):
-    upload_photo(owner, encode_image(Image.new(mode, (900, 300)), image_format))
+    owner.upload_photo(encode_image(Image.new(mode, (900, 300)), image_format))
 
     photo = open_photo(member, owner.id)
 
@@ -66,10 +55,20 @@ def test_photo_is_rotated_upright(owner):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = ROTATE_90_CLOCKWISE
 
-    upload_photo(owner, encode_image(image, exif=exif))
+    owner.upload_photo(encode_image(image, exif=exif))
 
     photo = open_photo(owner, owner.id).convert("L")
     assert (photo.getpixel((240, 16)), photo.getpixel((16, 240))) == (255, 0)
+
+
+def test_rotated_photo_with_a_malformed_tag_is_accepted(owner):
+    orientation_tag = struct.pack("<HHII", ExifTags.Base.Orientation, 3, 1, ROTATE_90_CLOCKWISE)
+    text_resolution_tag = struct.pack("<HHI4s", ExifTags.Base.XResolution, 2, 4, b"abc")
+    exif = b"Exif\0\0II*\0\x08\0\0\0\x02\0" + orientation_tag + text_resolution_tag + bytes(4)
+
+    response = owner.upload_photo(encode_image(Image.new("RGB", (300, 300)), exif=exif))
+
+    assert response.status_code == 200
 
 
 def test_photo_loses_its_metadata(owner):
@@ -77,7 +76,7 @@ def test_photo_loses_its_metadata(owner):
     exif[ExifTags.Base.Artist] = "secret"
     metadata = {"exif": exif, "comment": b"secret", "xmp": b"secret", "icc_profile": b"secret"}
 
-    read_json(upload_photo(owner, encode_image(Image.new("RGB", (300, 300)), **metadata)))
+    read_json(owner.upload_photo(encode_image(Image.new("RGB", (300, 300)), **metadata)))
 
     assert b"secret" not in fetch_photo(owner, owner.id).content
 
@@ -85,36 +84,36 @@ def test_photo_loses_its_metadata(owner):
 def test_photo_version_reaches_the_other_members(owner, member):
     cursor = member.fetch_cursor()
 
-    version = read_json(upload_photo(owner))["photoVersion"]
+    version = read_json(owner.upload_photo())["photoVersion"]
 
     assert version is not None
     assert member.fetch_page(since=cursor)["members"][0]["photoVersion"] == version
 
 
 def test_photo_version_does_not_repeat_after_a_delete(owner):
-    first_version = read_json(upload_photo(owner))["photoVersion"]
+    first_version = read_json(owner.upload_photo())["photoVersion"]
     owner.delete("/me/photo")
 
-    assert read_json(upload_photo(owner))["photoVersion"] != first_version
+    assert read_json(owner.upload_photo())["photoVersion"] != first_version
 
 
 def test_second_upload_replaces_the_photo(owner):
-    upload_photo(owner)
+    owner.upload_photo()
 
-    upload_photo(owner, encode_image(Image.new("RGB", (10, 10), "black")))
+    owner.upload_photo(encode_image(Image.new("RGB", (10, 10), "black")))
 
     assert open_photo(owner, owner.id).getpixel((0, 0)) == (0, 0, 0)
 
 
 def test_deleted_photo_is_gone(owner):
-    upload_photo(owner)
+    owner.upload_photo()
 
     assert read_json(owner.delete("/me/photo"))["photoVersion"] is None
     assert fetch_photo(owner, owner.id).status_code == 404
 
 
 def test_photo_is_not_served_to_another_family(owner, other_owner):
-    upload_photo(owner)
+    owner.upload_photo()
 
     assert read_error(fetch_photo(other_owner, owner.id)) == (404, "not_found")
 
@@ -123,18 +122,18 @@ def test_photo_is_not_served_to_another_family(owner, other_owner):
     "content", [b"", b"<svg/>", JPEG_CONTENT[:700]], ids=["empty", "text", "truncated"]
 )
 def test_file_that_is_no_image_is_refused(owner, content):
-    assert read_invalid_field(upload_photo(owner, content)) == "file"
+    assert read_invalid_field(owner.upload_photo(content)) == "file"
 
 
 @pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413), (100_000, 413)])
 def test_photo_has_at_most_five_megabytes(owner, excess_bytes, expected_status):
     content = JPEG_CONTENT.ljust(5 * 1024 * 1024 + excess_bytes, b"\0")
 
-    assert upload_photo(owner, content).status_code == expected_status
+    assert owner.upload_photo(content).status_code == expected_status
 
 
 @pytest.mark.parametrize("side_length", [7100, 50_000])
 def test_photo_has_at_most_fifty_megapixels(owner, side_length):
-    response = upload_photo(owner, create_png_with_declared_size(side_length, side_length))
+    response = owner.upload_photo(create_png_with_declared_size(side_length, side_length))
 
     assert read_error(response) == (413, "payload_too_large")

@@ -3,9 +3,9 @@ import pytest
 from pydantic import SecretStr
 
 from kinweek.services import sign_in
+from tests.account_factory import create_email
 from tests.api_client import (
     advance_clock,
-    create_email,
     read_error,
     read_invalid_field,
     read_json,
@@ -57,7 +57,10 @@ def test_code_request_does_not_reveal_whether_account_exists(server, user, email
     assert [(response.status_code, response.text) for response in responses] == [(204, "")] * 2
 
 
-@pytest.mark.parametrize("address", ["", "noor", "noor@", "a@example.com\r\nBcc: b@example.com"])
+@pytest.mark.parametrize(
+    "address",
+    ["", "noor", "noor@", "a@example.com\r\nBcc: b@example.com", "=?utf-8?q?noor?=@example.com"],
+)
 def test_malformed_email_is_refused(server, address):
     assert read_invalid_field(server.post_code_request(address)) == "email"
 

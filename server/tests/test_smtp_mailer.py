@@ -1,67 +1,23 @@
-import email.policy
 import re
 import socket
-import ssl
-from contextlib import contextmanager
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 import trustme
-from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
 from kinweek.config import SmtpSettings
 from kinweek.services.mail import SmtpMailer
+from tests.account_factory import create_email
 from tests.api_client import (
-    create_email,
     read_error,
     run_server,
 )
-
-HOST = "127.0.0.1"
-
-
-class Inbox:
-    def __init__(self):
-        self.messages = []
-        self.handle_DATA = self.store_message
-
-    async def store_message(self, server, session, envelope):
-        self.messages.append(
-            email.message_from_bytes(envelope.content, policy=email.policy.default)
-        )
-        return "250 OK"
+from tests.smtp_server import HOST, create_tls_context, run_smtp_server
 
 
 def check_credentials(server, session, envelope, mechanism, credentials):
     return AuthResult(success=tuple(credentials) == (b"kinweek", b"password"), handled=False)
-
-
-def find_free_port():
-    with socket.create_server((HOST, 0)) as listener:
-        return listener.getsockname()[1]
-
-
-@contextmanager
-def run_smtp_server(**options):
-    controller = Controller(
-        Inbox(), hostname=HOST, port=find_free_port(), server_hostname="localhost", **options
-    )
-    controller.start()
-    try:
-        yield controller
-    finally:
-        controller.stop()
-
-
-@pytest.fixture(scope="module")
-def certificate_authority():
-    return trustme.CA()
-
-
-def create_tls_context(certificate_authority):
-    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    certificate_authority.issue_cert(HOST).configure_cert(context)
-    return context
 
 
 @pytest.fixture
@@ -70,20 +26,17 @@ def tls_context(certificate_authority):
 
 
 @pytest.fixture
-def run_api_server(settings, certificate_authority, tmp_path):
-    ca_file = tmp_path / "ca.pem"
-    certificate_authority.cert_pem.write_to_path(ca_file)
-
+def run_api_server(settings, ca_file):
     def run_with_mailer(port, **options):
         smtp_settings = SmtpSettings(
             _env_file=None,
             smtp_host=HOST,
             smtp_port=port,
             smtp_sender="Kinweek <codes@example.com>",
-            smtp_ca_file=str(ca_file),
+            smtp_ca_file=ca_file,
             **options,
         )
-        return run_server(settings, SmtpMailer(smtp_settings))
+        return run_server(settings, SmtpMailer(smtp_settings), database_pool_size=1)
 
     return run_with_mailer
 
@@ -149,3 +102,50 @@ def test_failed_deliveries_do_not_count_toward_the_email_limit(run_api_server):
         statuses = [server.post_code_request(address).status_code for _ in range(6)]
 
     assert statuses == [503] * 6
+
+
+def test_hanging_delivery_holds_no_database_connection(run_api_server):
+    with (
+        socket.create_server((HOST, 0)) as listener,
+        run_api_server(listener.getsockname()[1], smtp_timeout_seconds=60) as server,
+        ThreadPoolExecutor() as executor,
+    ):
+        executor.submit(server.post_code_request, create_email())
+        smtp_connection, _ = listener.accept()
+
+        with smtp_connection:
+            assert server.create_owner().post_record("events").status_code == 200
+
+
+def test_delivery_resumes_after_the_smtp_server_stops_hanging(run_api_server, tls_context):
+    address = create_email()
+    with (
+        run_smtp_server(tls_context=tls_context) as smtp,
+        run_api_server(smtp.port, smtp_timeout_seconds=0.5) as server,
+    ):
+        smtp.handler.is_hanging = True
+        assert server.post_code_request(address).status_code == 503
+
+        smtp.handler.is_hanging = False
+        server.mailer.settings.smtp_timeout_seconds = 60
+
+        assert server.post_code_request(address).status_code == 204
+
+
+@pytest.mark.parametrize(
+    ("address", "expected_recipient"),
+    [
+        ("o'neil+{x}%s@example.com", "o'neil+{x}%s@example.com"),
+        ("noor@müller.example.com", "noor@xn--mller-kva.example.com"),
+    ],
+)
+def test_address_reaches_a_server_without_smtputf8(
+    run_api_server, tls_context, address, expected_recipient
+):
+    with (
+        run_smtp_server(tls_context=tls_context, enable_SMTPUTF8=False) as smtp,
+        run_api_server(smtp.port) as server,
+    ):
+        server.post_code_request(address)
+
+    assert [message["To"] for message in smtp.handler.messages] == [expected_recipient]

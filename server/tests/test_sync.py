@@ -71,7 +71,13 @@ def test_cursor_advances_when_the_database_clock_is_behind_it(owner, connection)
     assert owner.fetch_page(since=cursor)["events"] == [event]
 
 
-@pytest.mark.parametrize("cursor", ["yesterday", "2027-01-01T00:00:00", "0001-01-01T00:00:00Z"])
+def test_cursor_ahead_of_the_family_is_answered_with_the_earlier_cursor(owner):
+    assert owner.fetch_page(since=get_timestamp(hours=1))["cursor"] == owner.fetch_cursor()
+
+
+@pytest.mark.parametrize(
+    "cursor", ["12345", "yesterday", "2027-01-01T00:00:00", "0001-01-01T00:00:00Z"]
+)
 def test_malformed_cursor_is_refused(owner, cursor):
     assert read_invalid_field(owner.get("/sync", since=cursor)) == "since"
 
