@@ -156,7 +156,9 @@ test('first load', async ({ openApp }) => {
       }),
   });
   await getDayButton(page, 'Today').waitFor();
-  await captureScreen(page, 'calendar-first-load');
+  await captureScreen(page, 'calendar-first-load-month');
+  await showView(page, 'Agenda');
+  await captureScreen(page, 'calendar-first-load-agenda');
 
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Retry' }).waitFor();

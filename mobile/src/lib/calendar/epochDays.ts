@@ -11,6 +11,10 @@ export interface DayRange {
 
 export const DAYS_PER_WEEK = 7;
 
+// The server accepts dates in these years.
+export const MIN_YEAR = 1900;
+export const MAX_YEAR = 2200;
+
 // Two zones show dates at most this many days apart.
 const MAX_ZONE_DAY_DIFFERENCE = 2;
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTransition, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Skeleton } from '../../components/Skeleton';
 import { useEngineValue } from '../../hooks/useEngineValue';
 import { useMembers } from '../../hooks/useFamily';
 import { useEngine } from '../../store/EngineProvider';
+import { useAccent } from '../../theme';
 import { NoticeCard } from './NoticeCard';
 
 interface Props {
@@ -26,12 +26,19 @@ export function CalendarNotice({
   onClearFilter,
 }: Props): ReactNode {
   const navigation = useNavigation();
+  const accent = useAccent();
   const engine = useEngine();
   const loadState = useEngineValue(() => engine.getSyncStatus().loadState);
   const isOnlyMember = useMembers().length === 1;
   const [isRetrying, startRetry] = useTransition();
 
-  if (loadState === 'loading') return <Skeleton />;
+  if (loadState === 'loading') {
+    return (
+      <NoticeCard icon="cloud-download" message="Loading your plans…">
+        <ActivityIndicator aria-label="Loading" color={accent} style={styles.control} />
+      </NoticeCard>
+    );
+  }
 
   if (loadState === 'failed') {
     return (
@@ -41,7 +48,7 @@ export function CalendarNotice({
           icon="refresh"
           isLoading={isRetrying}
           onPress={() => startRetry(() => engine.synchronize())}
-          style={styles.button}
+          style={styles.control}
         />
       </NoticeCard>
     );
@@ -55,10 +62,10 @@ export function CalendarNotice({
             label="Invite family"
             variant="secondary"
             onPress={() => navigation.navigate('Tabs', { screen: 'Family' })}
-            style={styles.button}
+            style={styles.control}
           />
         )}
-        <Button label="Add event" icon="add" onPress={onAddEvent} style={styles.button} />
+        <Button label="Add event" icon="add" onPress={onAddEvent} style={styles.control} />
       </NoticeCard>
     );
   }
@@ -66,12 +73,12 @@ export function CalendarNotice({
   return (
     isFilteredEmpty && (
       <NoticeCard icon="eye-off" message="Your filter hides every plan.">
-        <Button label="Show all plans" onPress={onClearFilter} style={styles.button} />
+        <Button label="Show all plans" onPress={onClearFilter} style={styles.control} />
       </NoticeCard>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  control: { flexGrow: 1 },
 });

@@ -8,12 +8,14 @@ import { Card } from '../../components/Card';
 import { RoundButton } from '../../components/RoundButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { getLocalDate, getLocalDay, type EpochDay } from '../../lib/calendar/epochDays';
+import {
+  getLocalDate,
+  getLocalDay,
+  MAX_YEAR,
+  MIN_YEAR,
+  type EpochDay,
+} from '../../lib/calendar/epochDays';
 import { radii, sizes, spacing, useAccent } from '../../theme';
-
-// The server accepts dates in these years.
-const MIN_YEAR = 1900;
-const MAX_YEAR = 2200;
 
 interface Props {
   selectedDay: EpochDay;

@@ -12,7 +12,7 @@ interface Props extends PropsWithChildren {
   message: string;
 }
 
-/** A card that floats above the calendar, with a row of buttons as its `children`. */
+/** A card that floats above the calendar, with a row of controls as its `children`. */
 export function NoticeCard({ icon, message, children }: Props): ReactNode {
   const { shadow } = usePalette();
   return (
@@ -21,12 +21,12 @@ export function NoticeCard({ icon, message, children }: Props): ReactNode {
       <Text variant="header" isCentred>
         {message}
       </Text>
-      <View style={styles.buttons}>{children}</View>
+      <View style={styles.controls}>{children}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  buttons: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  controls: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createTestEngine } from '../../../../test/createTestEngine';
 import { buildBirthday, buildEvent, buildTask, createId } from '../../../../test/records';
@@ -67,6 +68,18 @@ it('"+" starts an event on the day that was tapped', async () => {
   await fireEventAsync.press(getButton('New event'));
 
   expect(navigation.getCurrentRoute().params.start).toBe(new Date(2027, 0, 15, 9).toISOString());
+});
+
+it('Android back returns from the agenda of a tapped day', async () => {
+  await renderCalendar('month');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await fireEventAsync.press(screen.getByLabelText('Friday 15 January'));
+  const [, pressBack] = addListener.mock.lastCall;
+
+  await act(async () => pressBack());
+
+  expect(screen.getByLabelText('Month')).toBeChecked();
 });
 
 it('a long press on a day starts an event on that day', async () => {

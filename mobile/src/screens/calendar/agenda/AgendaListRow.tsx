@@ -1,33 +1,27 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CardSegment } from '../../../components/CardSegment';
-import { IconTile } from '../../../components/IconTile';
 import { useCalendarActions } from '../../../hooks/useCalendarActions';
 import type { AgendaRow } from '../../../lib/calendar/agendaRows';
 import { spacing } from '../../../theme';
 import { arePropsDeepEqual } from '../arePropsDeepEqual';
 import { AgendaBirthdayRow } from './AgendaBirthdayRow';
 import { AgendaDayHeader } from './AgendaDayHeader';
+import { AgendaEmptyDay } from './AgendaEmptyDay';
 import { AgendaEventRow } from './AgendaEventRow';
-import { AgendaRowLayout } from './AgendaRowLayout';
 import { AgendaTaskRow } from './AgendaTaskRow';
 
 export const AgendaListRow = memo(function AgendaListRow({ row }: { row: AgendaRow }): ReactNode {
-  const { openItem, openNewEvent } = useCalendarActions();
+  const { openItem } = useCalendarActions();
 
   if (row.type === 'header') return <AgendaDayHeader day={row.day} />;
 
   if (row.type === 'emptyDay') {
     return (
-      <CardSegment isFirst isLast style={[styles.segment, styles.lastSegment]}>
-        <AgendaRowLayout
-          title="Nothing planned"
-          subtitle="Plan something for this day"
-          leading={<IconTile icon="add" size={34} />}
-          onPress={() => openNewEvent(row.day)}
-        />
-      </CardSegment>
+      <View style={[styles.segment, styles.lastSegment]}>
+        <AgendaEmptyDay day={row.day} />
+      </View>
     );
   }
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
+import { useEngineValue } from '../../../hooks/useEngineValue';
 import { useFeedStore } from '../../../hooks/useFeedStore';
 import { useFormats } from '../../../hooks/useFormats';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
@@ -34,6 +35,7 @@ export const AgendaView = memo(function AgendaView({
 }: CalendarViewProps): ReactNode {
   const { formatFullDate } = useFormats();
   const refreshControl = useRefreshControl(useFeedStore().refreshAllFeeds);
+  const isLoaded = useEngineValue((engine) => engine.getSyncStatus().loadState === 'loaded');
   const [minRowCount, setMinRowCount] = useState(ROWS_PER_PAGE);
   const [yearCount, setYearCount] = useState(1);
 
@@ -76,7 +78,7 @@ export const AgendaView = memo(function AgendaView({
       onViewableItemsChanged={reportVisibleDays}
       onEndReached={() => setMinRowCount(rows.length + ROWS_PER_PAGE)}
       onEndReachedThreshold={1}
-      ListFooterComponent={isComplete && !isContentEmpty(content) ? footer : null}
+      ListFooterComponent={isLoaded && isComplete && !isContentEmpty(content) ? footer : null}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />

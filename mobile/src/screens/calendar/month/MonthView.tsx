@@ -1,4 +1,4 @@
-import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormats } from '../../../hooks/useFormats';
@@ -56,8 +56,6 @@ export const MonthView = memo(function MonthView({
   );
 
   function updateViewport(offset: number, height: number): void {
-    // A screen that is covered by another may report no height.
-    if (height === 0) return;
     const first = findWeekAtOffset(topWeek, offset + MIN_VISIBLE_HEIGHT, getHeight);
     const last = findWeekAtOffset(first, offset + height - MIN_VISIBLE_HEIGHT, getHeight);
     setTopWeek(first);
@@ -67,9 +65,11 @@ export const MonthView = memo(function MonthView({
     });
   }
 
+  // The first render leaves out the weeks beyond the screen.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const drawnOffsets = {
-    top: topWeek.top - DRAW_DISTANCE,
-    bottom: topWeek.top + screen.height + DRAW_DISTANCE,
+    top: topWeek.top - drawDistance,
+    bottom: topWeek.top + screen.height + drawDistance,
   };
 
   return (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/Touchable';
 import { useFormats } from '../../../hooks/useFormats';
 import { describeTimesOnDay } from '../../../lib/calendar/describeItems';
-import { getLocalDate, type EpochDay } from '../../../lib/calendar/epochDays';
+import type { EpochDay } from '../../../lib/calendar/epochDays';
 import type { TimeBlock } from '../../../lib/calendar/timeGridLayout';
 import { wrapTitle } from '../../../lib/calendar/wrapTitle';
 import { radii, textStyles, usePalette } from '../../../theme';
@@ -16,16 +16,18 @@ import { getBlockFrame, HOUR_HEIGHT } from './weekMetrics';
 
 const STRIPE_WIDTH = 2;
 const TEXT_INSET = 4;
+const MIN_WIDTH_FOR_ICON = 18;
 const ICON_AND_PADDING_HEIGHT = 16;
 
 interface Props {
   block: TimeBlock;
   day: EpochDay;
+  dateLabel: string;
   dayWidth: number;
   onPress: () => void;
 }
 
-export function EventBlock({ block, day, dayWidth, onPress }: Props): ReactNode {
+export function EventBlock({ block, day, dateLabel, dayWidth, onPress }: Props): ReactNode {
   const { item } = block;
   const palette = usePalette();
   const tint = useItemTint(item);
@@ -34,18 +36,17 @@ export function EventBlock({ block, day, dayWidth, onPress }: Props): ReactNode 
   const { fontSize, lineHeight } = textStyles.chip;
   const maxLineCount = Math.floor((frame.height - ICON_AND_PADDING_HEIGHT) / lineHeight);
   const lines = wrapTitle(item.record.title, (frame.width - TEXT_INSET) / fontSize, maxLineCount);
-  const date = formats.formatLongDate(getLocalDate(day));
   const spareHeight = frame.height - ICON_AND_PADDING_HEIGHT - lines.length * lineHeight;
   const label = (
     <>
       <ClippedTitle lines={lines} colour={tint.text} />
-      <ItemIcon item={item} colour={tint.text} />
+      {frame.width >= MIN_WIDTH_FOR_ICON && <ItemIcon item={item} colour={tint.text} />}
     </>
   );
 
   return (
     <Touchable
-      aria-label={`${item.record.title}, ${date}, ${describeTimesOnDay(item, day, formats)}`}
+      aria-label={`${item.record.title}, ${dateLabel}, ${describeTimesOnDay(item, day, formats)}`}
       onPress={onPress}
       style={[
         styles.block,

@@ -1,12 +1,14 @@
 import { selectionAsync } from 'expo-haptics';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useCalendarActions } from '../../../hooks/useCalendarActions';
+import { useFormats } from '../../../hooks/useFormats';
 import { getItemKey } from '../../../lib/calendar/calendarItems';
-import type { EpochDay } from '../../../lib/calendar/epochDays';
+import { getLocalDate, type EpochDay } from '../../../lib/calendar/epochDays';
+import type { TimeGridLayout } from '../../../lib/calendar/timeGridLayout';
 import type { WeekColumn } from '../../../lib/calendar/weekLayout';
 import { formatCount } from '../../../lib/text/formatCount';
 import { radii, usePalette } from '../../../theme';
@@ -15,19 +17,24 @@ import { EventBlock } from './EventBlock';
 import { DAY_HEIGHT, getBlockFrame, MINUTE_HEIGHT } from './weekMetrics';
 
 const SLOT_MINUTES = 30;
+const EMPTY_LAYOUT: TimeGridLayout = { blocks: [], overflowBlocks: [] };
 
 interface Props {
   column: WeekColumn;
   width: number;
-  onPressOverflow: (day: EpochDay) => void;
+  onPressDay: (day: EpochDay) => void;
 }
 
 export const WeekDayColumn = memo(function WeekDayColumn({
-  column: { day, blocks, overflowBlocks },
+  column,
   width,
-  onPressOverflow,
+  onPressDay,
 }: Props): ReactNode {
+  const { day } = column;
+  // A page mounts during a swipe, so its blocks are rendered at a lower priority.
+  const { blocks, overflowBlocks } = useDeferredValue<TimeGridLayout>(column, EMPTY_LAYOUT);
   const palette = usePalette();
+  const dateLabel = useFormats().formatLongDate(getLocalDate(day));
   const { openItem, openNewEvent } = useCalendarActions();
 
   function addEventAtSlot({ nativeEvent }: GestureResponderEvent): void {
@@ -39,9 +46,9 @@ export const WeekDayColumn = memo(function WeekDayColumn({
   return (
     <View style={{ width, height: DAY_HEIGHT }}>
       <Pressable
-        testID="time-slots"
-        accessible={false}
-        tabIndex={-1}
+        role="button"
+        aria-label={`Hours of ${dateLabel}`}
+        onPress={() => onPressDay(day)}
         onLongPress={addEventAtSlot}
         style={[styles.slots, { borderColor: palette.border }]}
       />
@@ -50,6 +57,7 @@ export const WeekDayColumn = memo(function WeekDayColumn({
           key={getItemKey(block.item)}
           block={block}
           day={day}
+          dateLabel={dateLabel}
           dayWidth={width}
           onPress={() => openItem(block.item)}
         />
@@ -58,7 +66,7 @@ export const WeekDayColumn = memo(function WeekDayColumn({
         <Touchable
           key={block.startMinute}
           aria-label={formatCount(block.count, 'more event')}
-          onPress={() => onPressOverflow(day)}
+          onPress={() => onPressDay(day)}
           style={[
             styles.overflow,
             getBlockFrame(block, width),

@@ -22,6 +22,7 @@ export const DAY_HEADER_HEIGHT = 61;
 interface Props {
   weekStart: EpochDay;
   layout: WeekLayout;
+  isInView: boolean;
   pageIndex: number;
   /** The scroll position of the week pages, as a fractional page index. */
   pagePosition: SharedValue<number>;
@@ -33,6 +34,7 @@ interface Props {
 export function WeekHeaderPage({
   weekStart,
   layout,
+  isInView,
   pageIndex,
   pagePosition,
   columnWidth,
@@ -47,7 +49,11 @@ export function WeekHeaderPage({
   }));
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, position]}>
+    <Animated.View
+      accessibilityElementsHidden={!isInView}
+      importantForAccessibility={isInView ? 'auto' : 'no-hide-descendants'}
+      style={[StyleSheet.absoluteFill, position]}
+    >
       <View style={styles.days}>
         {layout.columns.map(({ day }) => (
           <Touchable

@@ -55,8 +55,7 @@ export function WeekTimeGrid({ columns, columnWidth, children }: Props): ReactNo
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (height === 0) scrollToMinute(getMinuteOfDay(new Date()), layout.height, false);
-    // A screen that is covered by another may report no height.
-    if (layout.height > 0) setHeight(layout.height);
+    setHeight(layout.height);
   }
 
   const bottomMinute = topMinute + height / MINUTE_HEIGHT - SCROLL_STEP_MINUTES;

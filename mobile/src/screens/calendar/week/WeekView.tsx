@@ -1,5 +1,5 @@
 import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -28,7 +28,8 @@ export const WeekView = memo(function WeekView({
     () => memoizeByDay((weekStart) => layOutWeek(content, weekStart)),
     [content],
   );
-  const pageWidth = useWindowDimensions().width - HOUR_AXIS_WIDTH;
+  // Android pages by whole pixels, so a fractional width would add up to a visible offset.
+  const pageWidth = PixelRatio.roundToNearestPixel(useWindowDimensions().width - HOUR_AXIS_WIDTH);
   const columnWidth = pageWidth / DAYS_PER_WEEK;
 
   const pagePosition = useSharedValue(SCROLLABLE_WEEK_COUNT);
@@ -57,6 +58,7 @@ export const WeekView = memo(function WeekView({
                 key={weekStart}
                 weekStart={weekStart}
                 layout={getWeekLayout(weekStart)}
+                isInView={index === pageIndex}
                 pageIndex={index}
                 pagePosition={pagePosition}
                 columnWidth={columnWidth}
@@ -68,6 +70,7 @@ export const WeekView = memo(function WeekView({
       <WeekTimeGrid columns={columns} columnWidth={columnWidth}>
         <Animated.FlatList
           testID="week-pages"
+          style={{ width: pageWidth }}
           horizontal
           pagingEnabled
           data={weeks}
@@ -87,7 +90,7 @@ export const WeekView = memo(function WeekView({
                   key={column.day}
                   column={column}
                   width={columnWidth}
-                  onPressOverflow={onPressDay}
+                  onPressDay={onPressDay}
                 />
               ))}
               <NowLine weekStart={weekStart} columnWidth={columnWidth} />
