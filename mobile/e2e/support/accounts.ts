@@ -34,7 +34,7 @@ export async function callApi(
 }
 
 export function createEmail() {
-  return `${randomUUID()}@example.com`;
+  return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
 
 export async function createAccount(email = createEmail()): Promise<Account> {

@@ -47,6 +47,7 @@ export function TabNavigator(): ReactNode {
         fontWeight: 'normal',
       },
       tabBarBadgeStyle: {
+        end: -9,
         fontFamily: fontFamilies.semibold,
         fontSize: textStyles.chip.fontSize,
         color: palette.onAccent,
