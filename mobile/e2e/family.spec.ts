@@ -1,5 +1,12 @@
 import { fetchLatestCode } from '../dev/devMail';
-import { callApi, createEmail, createFamily, createRecord, joinFamily } from './support/accounts';
+import {
+  addChild,
+  callApi,
+  createEmail,
+  createFamily,
+  createRecord,
+  joinFamily,
+} from './support/accounts';
 import { API_URL } from './support/addresses';
 import { answerDialog, openFamilyRow, pressRow } from './support/familyPages';
 import { expect, getVisibleText, openTab, pressButton, test } from './support/fixtures';
@@ -35,6 +42,21 @@ test('a removed member’s device clears the family’s data and says why', asyn
   await expect(ownerPage.getByTestId('member-row')).toHaveCount(1);
   await expect(memberPage.getByText('You’re no longer a member of Home')).toBeVisible();
   expect(await readMemberStorage()).not.toContain('Camping gear');
+});
+
+test('a removed member’s open tasks are shown to the owner as unassigned', async ({ openApp }) => {
+  const { family, owner } = await createFamily();
+  const member = await joinFamily(family);
+  await createRecord(member, 'tasks', { title: 'Fix the bike light', assigneeId: member.id });
+  const page = await openApp(owner);
+  await openFamilyRow(page, 'Tom');
+
+  await pressRow(page, 'Remove from family');
+  await answerDialog(page, 'Remove');
+  await pressButton(page, 'View tasks');
+
+  await expect(page.getByRole('heading', { name: 'Unassigned' })).toBeVisible();
+  await expect(getVisibleText(page, 'Fix the bike light')).toBeVisible();
 });
 
 test('the owner transfers ownership', async ({ openApp }) => {
@@ -107,4 +129,17 @@ test('a child with no e-mail becomes a member', async ({ openApp }) => {
   await pressButton(page, 'Save');
 
   await expect(page.getByTestId('member-row').filter({ hasText: 'Ivy' })).toBeVisible();
+});
+
+test('a member renames a child', async ({ openApp }) => {
+  const { family, owner } = await createFamily();
+  await addChild(owner, 'Leo', '#4CBF73');
+  const page = await openApp(await joinFamily(family));
+  await openFamilyRow(page, 'Leo');
+
+  await pressButton(page, 'Edit');
+  await page.getByLabel('Child’s name').fill('Leonard');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('heading', { name: 'Leonard' })).toBeVisible();
 });

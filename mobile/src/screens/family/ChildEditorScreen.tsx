@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { MEMBER_COLOURS } from '../../theme';
 import { MemberProfileEditor, type MemberProfile } from './MemberProfileEditor';
 
-const HINT = 'No e-mail or phone needed. Children get their own colour, events and tasks.';
+const HINT = 'No e-mail needed. Children get their own colour, events and tasks.';
 
 function buildNewChild(members: readonly Member[]): Member {
   const colours = MEMBER_COLOURS.map(({ value }) => value);

@@ -37,7 +37,7 @@ export function FamilyDeletionScreen(): ReactNode {
       <ScrollContent contentContainerStyle={styles.content}>
         <PageHero
           title="Delete this family?"
-          subtitle="Everyone loses all events, tasks, lists and birthdays for good, personal ones too."
+          subtitle="Everyone’s events, tasks, lists and birthdays are deleted for good, including their personal ones."
         >
           <IconTile icon="trash" size={76} tone="error" />
         </PageHero>

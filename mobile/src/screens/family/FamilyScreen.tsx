@@ -10,12 +10,15 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TabHeader } from '../../components/TabHeader';
+import { Text } from '../../components/Text';
 import { useFamily, useSubscriptionStatus } from '../../hooks/useFamily';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { countCodePoints } from '../../lib/text/textLimits';
 import { spacing } from '../../theme';
 import { InviteCard } from './InviteCard';
 import { MemberList } from './MemberList';
 
+const MAX_LARGE_TITLE_LENGTH = 16;
 const PLAN_LABELS = { none: 'Free', active: 'Plus', grace: 'Renewal due', expired: 'Expired' };
 
 export function FamilyScreen(): ReactNode {
@@ -27,7 +30,15 @@ export function FamilyScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader
-        title={family.name}
+        title={
+          countCodePoints(family.name) > MAX_LARGE_TITLE_LENGTH ? (
+            <Text role="heading" variant="heading" numberOfLines={2}>
+              {family.name}
+            </Text>
+          ) : (
+            family.name
+          )
+        }
         actions={
           <RoundButton
             icon="settings-outline"

@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   cell: { alignItems: 'center', justifyContent: 'center' },
-  freeCell: { width: '19%' },
+  freeCell: { width: '16%' },
   plusCell: { width: 92 },
 });

@@ -32,7 +32,7 @@ export function PlanStatus(): ReactNode {
         icon: 'alert-circle',
         tone: 'error',
         title: 'Plus has expired',
-        subtitle: `It ended on ${date}. You can still see and edit everything, but not add past the free limits.`,
+        subtitle: `It ended on ${date}. You keep everything, but can’t add past the free limits.`,
       },
     } as const
   )[status];

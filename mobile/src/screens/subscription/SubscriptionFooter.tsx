@@ -24,7 +24,7 @@ export function SubscriptionFooter(): ReactNode {
     return (
       <Row
         title={status === 'active' ? `Managed by ${owner.displayName}` : request}
-        subtitle="Only the family’s owner can change the plan."
+        subtitle="Only the owner can change the plan."
         leading={<Avatar member={owner} size={40} />}
         style={styles.ownerRow}
       />

@@ -19,7 +19,7 @@ import { PlanComparison } from './PlanComparison';
 import { PlanStatus } from './PlanStatus';
 import { SubscriptionFooter } from './SubscriptionFooter';
 
-const TAGLINE = 'One subscription covers the whole family.';
+const TAGLINE = 'One plan covers the whole family.';
 // On a shorter screen, the mark would push the comparison out of view.
 const MIN_HEIGHT_FOR_MARK = 700;
 
@@ -48,7 +48,7 @@ export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscript
   return (
     <Screen>
       <ScreenHeader leaveButton="close" />
-      <ScrollContent contentContainerStyle={styles.content}>
+      <ScrollContent tabIndex={0} contentContainerStyle={styles.content}>
         <PageHero title="Kinweek Plus" subtitle={reason ? `${reason}\n${TAGLINE}` : TAGLINE}>
           {height >= MIN_HEIGHT_FOR_MARK && <Mark size={72} />}
         </PageHero>

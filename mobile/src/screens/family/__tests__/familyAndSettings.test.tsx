@@ -1,8 +1,9 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { fakeNotifications } from '../../../../dev/standIns/notifications';
 import { createTestEngine } from '../../../../test/createTestEngine';
+import { enterText, pressControl } from '../../../../test/interactions';
 import { buildFamily, buildMember, createId, USER_ID } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
 import { SettingsScreen } from '../../settings/SettingsScreen';
@@ -26,15 +27,11 @@ async function renderScreens(screens, { family, members = [USER, ADULT], ...opti
   return renderApp({ screens, engine, ...options });
 }
 
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
 describe('invite', () => {
   test('Copy puts the code on the clipboard', async () => {
     await renderScreens({ Tabs: FamilyScreen }, { family: { inviteCode: 'K7M4QX' } });
 
-    await pressButton('Copy');
+    await pressControl('button', 'Copy');
 
     expect(setStringAsync).toHaveBeenCalledWith('K7M4QX');
   });
@@ -43,7 +40,7 @@ describe('invite', () => {
     const sharing = { shareText: jest.fn(async () => {}) };
     await renderScreens({ Tabs: FamilyScreen }, { services: { sharing } });
 
-    await pressButton('Invite');
+    await pressControl('button', 'Invite');
 
     expect(sharing.shareText).toHaveBeenCalledWith(
       expect.stringContaining(buildFamily().inviteUrl),
@@ -91,7 +88,7 @@ describe('membership', () => {
   test('the owner must transfer ownership before leaving', async () => {
     await renderScreens({ FamilySettings: FamilySettingsScreen });
 
-    await pressButton('Leave family');
+    await pressControl('button', 'Leave family');
 
     expect(screen.getByText('Transfer ownership first')).toBeOnTheScreen();
   });
@@ -107,7 +104,7 @@ describe('membership', () => {
       { family: { name: 'The O’Neills' } },
     );
 
-    await fireEventAsync.changeText(screen.getByLabelText(/to confirm/), typedName);
+    await enterText('Type “The O’Neills” to confirm', typedName);
 
     expect(screen.getByRole('button', { name: 'Delete everything', disabled })).toBeOnTheScreen();
   });
@@ -127,9 +124,9 @@ describe('adding a child', () => {
     ['an unreachable server', 'Ivy', /Can’t reach Kinweek/],
   ])('with %s names the cause and keeps the text', async (_, name, expectedMessage) => {
     await renderScreens({ ChildEditor: ChildEditorScreen });
-    await fireEventAsync.changeText(screen.getByLabelText('Child’s name'), name);
+    await enterText('Child’s name', name);
 
-    await pressButton('Save');
+    await pressControl('button', 'Save');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText('Child’s name')).toHaveProp('value', name);
@@ -140,7 +137,7 @@ describe('settings', () => {
   test('a switch reverts if its change cannot be saved', async () => {
     await renderScreens({ Settings: SettingsScreen });
 
-    await fireEventAsync.press(screen.getByRole('switch', { name: 'Notifications' }));
+    await pressControl('switch', 'Notifications');
 
     expect(await screen.findByText(/Can’t reach Kinweek/)).toBeOnTheScreen();
     await waitFor(() =>
@@ -151,7 +148,7 @@ describe('settings', () => {
   test('the appearance is stored on the device', async () => {
     const { engine } = await renderScreens({ Settings: SettingsScreen });
 
-    await fireEventAsync.press(screen.getByRole('radio', { name: 'Dark' }));
+    await pressControl('radio', 'Dark');
 
     expect(engine.deviceValues.get('appearance')).toBe('dark');
   });
@@ -160,7 +157,7 @@ describe('settings', () => {
     const notifications = { ...fakeNotifications, openExactAlarmSettings: jest.fn() };
     await renderScreens({ Settings: SettingsScreen }, { services: { notifications } });
 
-    await pressButton(/On-time reminders/);
+    await pressControl('button', /On-time reminders/);
 
     expect(notifications.openExactAlarmSettings).toHaveBeenCalled();
   });
@@ -169,7 +166,7 @@ describe('settings', () => {
     const photoPicker = { pickPhoto: async () => ({ size: 6_000_000 }) };
     await renderScreens({ Settings: SettingsScreen }, { services: { photoPicker } });
 
-    await pressButton('Add photo');
+    await pressControl('button', 'Add photo');
 
     expect(await screen.findByText(/Choose one under 5 MB/)).toBeOnTheScreen();
   });
@@ -181,7 +178,7 @@ describe('settings', () => {
     ]);
     await renderApp({ screens: { Settings: SettingsScreen }, engine });
 
-    await pressButton('Sign out');
+    await pressControl('button', 'Sign out');
 
     expect(screen.getByText('1 change not sent yet')).toBeOnTheScreen();
   });
@@ -189,7 +186,7 @@ describe('settings', () => {
   test('the owner must transfer or delete the family before deleting the account', async () => {
     await renderScreens({ Settings: SettingsScreen });
 
-    await pressButton('Delete my account');
+    await pressControl('button', 'Delete my account');
 
     expect(screen.getByText(/Transfer ownership or delete the family first/)).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildFirstSyncPage,
@@ -6,6 +6,7 @@ import {
   createTestEngine,
   rejectRequest,
 } from '../../../../test/createTestEngine';
+import { pressControl } from '../../../../test/interactions';
 import { buildFamily, buildList, buildMember, createId, USER_ID } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
 import { Button } from '../../../components/Button';
@@ -64,10 +65,6 @@ async function renderSubscription({ billing, engine, ...serverOptions } = {}) {
   });
 }
 
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
 describe('offers', () => {
   test('cannot be bought while they load', async () => {
     await renderSubscription({ billing: { getOffers: neverResolve } });
@@ -79,7 +76,7 @@ describe('offers', () => {
     const getOffers = jest.fn(async () => [OFFER]).mockImplementationOnce(rejectStoreRequest);
     await renderSubscription({ billing: { getOffers } });
 
-    await pressButton('Retry');
+    await pressControl('button', 'Retry');
 
     expect(await screen.findByText(BUY_LABEL)).toBeOnTheScreen();
   });
@@ -126,7 +123,7 @@ test.each([
 ])('the screen says so when a purchase %s', async (_, options, expectedText) => {
   await renderSubscription(options);
 
-  await pressButton(BUY_LABEL);
+  await pressControl('button', BUY_LABEL);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
@@ -150,7 +147,7 @@ test.each([
   async (_, { restore = async () => ENTITLEMENT, answerPurchase }, expectedText) => {
     await renderSubscription({ billing: { restore }, answerPurchase });
 
-    await pressButton('Restore purchase');
+    await pressControl('button', 'Restore purchase');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
@@ -191,7 +188,7 @@ describe('useRequireCapacity', () => {
       engine,
       services: { billing: buildBilling() },
     });
-    await pressButton('Add');
+    await pressControl('button', 'Add');
     return onResult;
   }
 
@@ -207,7 +204,7 @@ describe('useRequireCapacity', () => {
   test('continues after a purchase', async () => {
     const onResult = await requestCapacity(await createOnlineEngine(TWO_LISTS), 'lists');
 
-    await pressButton(BUY_LABEL);
+    await pressControl('button', BUY_LABEL);
 
     await waitFor(() => expect(onResult).toHaveBeenCalledWith(true));
   });
@@ -215,7 +212,7 @@ describe('useRequireCapacity', () => {
   test('stops if Subscription closes without a purchase', async () => {
     const onResult = await requestCapacity(await createOnlineEngine(TWO_LISTS), 'lists');
 
-    await pressButton('Close');
+    await pressControl('button', 'Close');
 
     await waitFor(() => expect(onResult).toHaveBeenCalledWith(false));
   });
