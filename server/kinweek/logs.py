@@ -35,5 +35,6 @@ def configure_logging(level: int) -> None:
         cache_logger_on_first_use=True,
     )
     logging.basicConfig(handlers=[LibraryLogHandler(logging.WARNING)])
+    logging.captureWarnings(True)
     # Uvicorn's access log prints full URLs, which can hold an invite code or a family name.
     logging.getLogger("uvicorn.access").disabled = True

@@ -37,6 +37,7 @@ def start_process(settings, smtp, ca_file, tmp_path_factory):
         "SMTP_PORT": str(smtp.port),
         "SMTP_SENDER": "codes@example.com",
         "SMTP_CA_FILE": ca_file,
+        "HOURLY_CODE_REQUESTS_PER_ADDRESS": str(settings.hourly_code_requests_per_address),
     }
 
     def start(**overrides):
