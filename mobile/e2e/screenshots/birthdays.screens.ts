@@ -185,9 +185,9 @@ test('import of 5,000 contacts', async ({ openApp }) => {
   await getVisibleText(page, 'Continue').waitFor();
   await page.clock.pauseAt('2027-01-13T10:00:00+01:00');
   await pressButton(page, 'Continue');
-  await getVisibleText(page, /^Looking through/).waitFor();
+  await getVisibleText(page, /^Reading your/).waitFor();
   await page.clock.runFor(600);
-  await captureWithText(page, /so far$/, 'import-progress');
+  await captureWithText(page, /birthdays in .* contacts$/, 'import-progress');
   await page.clock.resume();
   await captureWithText(page, /^Import 1,?000 birthdays/, 'import-over-cap');
 });

@@ -60,10 +60,7 @@ export function PermissionGate({
           <EmptyState icon={icon} title={title} message={explanation} />
           <RowGroup>
             <Row leading={<IconTile icon="checkmark-done" />} title="You choose what to import" />
-            <Row
-              leading={<IconTile icon="phone-portrait" />}
-              title="The rest stays on your phone"
-            />
+            <Row leading={<IconTile icon="phone-portrait" />} title="Nothing else is uploaded" />
             <Row
               leading={<IconTile icon="shield-checkmark" />}
               title="The originals never change"

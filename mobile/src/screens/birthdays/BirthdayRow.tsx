@@ -23,11 +23,7 @@ export const BirthdayRow = memo(function BirthdayRow(props: BirthdayItemProps): 
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_COUNTDOWN;
   const isSoon = daysUntil <= DAYS_PER_WEEK;
   const countdown = describeCountdown(daysUntil);
-  const details = [
-    describeAge(age) ?? format(date, 'EEEE'),
-    isNarrow ? countdown : undefined,
-    props.giftSummary,
-  ];
+  const details = [describeAge(age) ?? format(date, 'EEEE'), isNarrow ? countdown : undefined];
 
   return (
     <SwipeToDelete recordId={birthday.id} onDelete={requestDelete}>
@@ -38,8 +34,14 @@ export const BirthdayRow = memo(function BirthdayRow(props: BirthdayItemProps): 
         subtitle={
           <View style={styles.details}>
             <Text variant="secondary">{joinDetails(details)}</Text>
+            {props.giftSummary && (
+              <View style={styles.iconLabel}>
+                <Icon name="gift" size={12} />
+                <Text variant="secondary">{props.giftSummary}</Text>
+              </View>
+            )}
             {!birthday.shared && (
-              <View style={styles.visibility}>
+              <View style={styles.iconLabel}>
                 <Icon name="lock-closed" size={12} />
                 <Text variant="secondary">Only you</Text>
               </View>
@@ -64,5 +66,5 @@ export const BirthdayRow = memo(function BirthdayRow(props: BirthdayItemProps): 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm + 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  visibility: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  iconLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -65,19 +65,19 @@ export function BirthdaysScreen(): ReactNode {
         actions={[
           {
             label: 'Add manually',
-            subtitle: 'A name and a date. The year is optional.',
+            subtitle: 'Just a name and a date',
             icon: 'create',
             onPress: openEditor,
           },
           {
             label: 'Import from Contacts',
-            subtitle: 'Choose from the people in your phone.',
+            subtitle: 'Pick from people you know',
             icon: 'people',
             onPress: () => openImport('contacts'),
           },
           {
             label: 'Import from Calendar',
-            subtitle: 'Find birthdays in your phone’s calendars.',
+            subtitle: 'Find the ones on your phone',
             icon: 'calendar',
             onPress: () => openImport('calendar'),
           },

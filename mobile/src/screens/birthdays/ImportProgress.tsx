@@ -17,7 +17,7 @@ interface Props {
 export function ImportProgress({ title, progress }: Props): ReactNode {
   const accent = useAccent();
   const subtitle = progress
-    ? `${formatCount(progress.birthdayCount, 'birthday')} in ${formatCount(progress.contactCount, 'contact')} so far`
+    ? `${formatCount(progress.birthdayCount, 'birthday')} in ${formatCount(progress.contactCount, 'contact')}`
     : 'This happens on your phone.';
 
   return (

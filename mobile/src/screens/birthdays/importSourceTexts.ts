@@ -10,7 +10,7 @@ export const IMPORT_SOURCE_TEXTS = {
       deniedExplanation:
         'Kinweek needs to read your contacts to find their birthdays. Allow it in Settings, then come back here.',
     },
-    readingTitle: 'Looking through your contacts…',
+    readingTitle: 'Reading your contacts…',
     emptyMessage: 'None of the contacts that Kinweek can see has a birthday saved.',
     failureTitle: 'Couldn’t read your contacts',
   },
@@ -25,7 +25,7 @@ export const IMPORT_SOURCE_TEXTS = {
       deniedExplanation:
         'Kinweek needs to read your calendars to find birthdays. Allow it in Settings, then come back here.',
     },
-    readingTitle: 'Looking through your calendars…',
+    readingTitle: 'Reading your calendars…',
     emptyMessage: 'Kinweek looks for yearly all-day events with titles like “Sam’s birthday”.',
     failureTitle: 'Couldn’t read your calendars',
   },

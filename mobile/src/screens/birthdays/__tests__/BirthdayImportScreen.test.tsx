@@ -102,7 +102,7 @@ describe('reading', () => {
 
     await renderImport({ contacts: { ...fakeContacts, readContactPage } });
 
-    expect(await screen.findByText('2 birthdays in 3 contacts so far')).toBeVisible();
+    expect(await screen.findByText('2 birthdays in 3 contacts')).toBeVisible();
   });
 
   test('says when no contact has a birthday', async () => {

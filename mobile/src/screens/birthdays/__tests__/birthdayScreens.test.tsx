@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestEngine, type FamilyData } from '../../../../test/createTestEngine';
 import { enterText, pressControl } from '../../../../test/interactions';
@@ -46,6 +46,11 @@ async function enterBirthday(month: string, day: string, year: string) {
   await pressControl('radio', month);
   await enterText('Day', day);
   await enterText('Year of birth', year);
+}
+
+async function chooseInSheet(role: string, name: string) {
+  await pressControl(role, name);
+  await waitFor(() => expect(screen.queryAllByRole(role, { name, hidden: true }).length).toBe(0));
 }
 
 describe('editor', () => {
@@ -116,7 +121,7 @@ describe('Birthday Detail', () => {
     const { engine } = await renderDetail();
     await pressControl('button', /^Remind/);
 
-    await pressControl('radio', '2 weeks before');
+    await chooseInSheet('radio', '2 weeks before');
 
     expect(engine.getRecords('birthdays')).toMatchObject([{ remindDaysBefore: 14 }]);
   });
@@ -165,7 +170,7 @@ describe('gift ideas', () => {
     const { engine } = await renderDetail();
     await pressControl('button', 'Status of Scarf: Idea');
 
-    await pressControl('button', 'Mark as bought');
+    await chooseInSheet('button', 'Mark as bought');
 
     expect(engine.getRecords('giftIdeas')).toMatchObject([{ status: 'bought' }]);
   });
