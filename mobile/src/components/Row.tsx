@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   },
   labels: { flex: 1 },
   labelsBesideValue: { maxWidth: '62%' },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
   accessory: { marginLeft: -spacing.sm, marginRight: -2 },
 });
