@@ -15,14 +15,18 @@ interface Props {
 export function ClippedTitle({ lines, colour }: Props): ReactNode {
   return (
     <View style={styles.clip}>
-      <Text variant="chip" colour={colour} isInGrid style={styles.text}>
-        {lines.join('\n')}
-      </Text>
+      <View style={styles.textBox}>
+        <Text variant="chip" colour={colour} isInGrid style={styles.text}>
+          {lines.join('\n')}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
-  text: { width: TEXT_BOX_WIDTH, letterSpacing: -0.2 },
+  // iOS allocates a bitmap for a Text's whole frame, so the Text does not fill the box.
+  textBox: { width: TEXT_BOX_WIDTH, alignItems: 'flex-start' },
+  text: { letterSpacing: -0.2 },
 });
