@@ -1,7 +1,7 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 
 import type { CalendarEvent } from '../../api/types';
-import { formatIsoDate, parseIsoDate } from '../calendar/epochDays';
+import { formatIsoDate, MAX_YEAR, MIN_YEAR, parseIsoDate } from '../calendar/epochDays';
 import type { EpochDay } from '../calendar/epochDays';
 import type { EventSchedule } from '../calendar/expandOccurrences';
 import { MAX_LENGTHS } from '../text/textLimits';
@@ -35,8 +35,6 @@ export interface ConvertedSeries {
 }
 
 export const EXPANSION_YEAR_COUNT = 2;
-const MIN_YEAR = 1900;
-const MAX_YEAR = 2200;
 export const LAST_SUPPORTED_DAY = parseIsoDate(`${MAX_YEAR}-12-31`);
 
 const MAX_VERBATIM_ID_LENGTH = 150;

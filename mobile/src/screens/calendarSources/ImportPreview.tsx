@@ -128,6 +128,7 @@ export function ImportPreview({ calendar, onChangeSource }: Props): ReactNode {
   return (
     <>
       <FlashList
+        tabIndex={0}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
