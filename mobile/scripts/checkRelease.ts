@@ -56,6 +56,8 @@ function checkPermissions(): void {
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
 
   assert.deepEqual(iosPermissions.sort(), EXPECTED_IOS_PERMISSIONS);
+  assert.deepEqual(ios.entitlements, {});
+  assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['processing']);
   assert.deepEqual(androidPermissions.sort(), EXPECTED_ANDROID_PERMISSIONS);
   console.log('The app configuration declares only the expected permissions');
 }
