@@ -30,9 +30,14 @@ export async function downloadPhoto(
     signal,
   });
   const buffer = await unwrapResponse(request);
-  const contentType = (await request).response.headers.get('Content-Type');
+  const { headers } = (await request).response;
+  const contentType = headers.get('Content-Type');
   if (!contentType?.startsWith('image/')) {
     throw new NetworkError(`The photo of userId ${userId} has Content-Type ${contentType}`);
+  }
+  // On Android, Expo's fetch resolves with a partial body if the connection is lost.
+  if (buffer.byteLength < Number(headers.get('Content-Length'))) {
+    throw new NetworkError(`The photo of userId ${userId} is shorter than its Content-Length`);
   }
   const characters = Array.from(new Uint8Array(buffer), (byte) => String.fromCharCode(byte));
   return `data:${contentType};base64,${btoa(characters.join(''))}`;

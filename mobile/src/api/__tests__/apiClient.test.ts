@@ -2,6 +2,7 @@ import { buildJsonResponse, TEST_API_URL } from '../../../test/createTestEngine'
 import { createApiClient } from '../createApiClient';
 import { ApiError, NetworkError, StorageError } from '../errors';
 import { getErrorMessage } from '../getErrorMessage';
+import { downloadPhoto } from '../photos';
 import { unwrapResponse } from '../unwrapResponse';
 
 beforeEach(() => jest.useFakeTimers());
@@ -39,6 +40,15 @@ test('an image keeps its bytes', async () => {
   );
 
   expect([...new Uint8Array(buffer)]).toEqual([...bytes]);
+});
+
+test('a photo that is shorter than its Content-Length is rejected', async () => {
+  const headers = { 'Content-Type': 'image/jpeg', 'Content-Length': '9000' };
+  const api = createClient(async () => new Response(new Uint8Array(4000), { headers }));
+
+  const result = downloadPhoto(api, 'id', 1, new AbortController().signal);
+
+  await expect(result).rejects.toBeInstanceOf(NetworkError);
 });
 
 test.each([
