@@ -77,6 +77,11 @@ const styles = StyleSheet.create({
   compactButton: { borderRadius: sizes.touchTarget / 2, minWidth: sizes.touchTarget },
   content: { minHeight: sizes.button },
   compactContent: { minHeight: sizes.touchTarget },
-  label: { ...textStyles.row, fontFamily: fontFamilies.semibold, marginVertical: spacing.xs },
+  label: {
+    ...textStyles.row,
+    fontFamily: fontFamilies.semibold,
+    marginVertical: spacing.xs,
+    flexShrink: 1,
+  },
   narrowMargins: { marginHorizontal: spacing.lg },
 });

@@ -32,9 +32,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.row,
   },
   label: { minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // With `flexShrink` instead of `maxWidth`, Yoga would never wrap the parent row.
   controls: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

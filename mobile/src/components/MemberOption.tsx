@@ -9,6 +9,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const AVATAR_SIZE = 38;
+// At 100, a rounding error wraps the last column on some screen widths.
+const ROW_WIDTH_PERCENT = 99.9;
 
 interface Props {
   member?: Member;
@@ -35,7 +37,7 @@ export function MemberOption({
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.option, { width: `${100 / columnCount}%` }]}
+      style={[styles.option, { width: `${ROW_WIDTH_PERCENT / columnCount}%` }]}
     >
       <View style={[styles.ring, { borderColor: ringColour }]}>
         <Avatar member={member} size={AVATAR_SIZE} />

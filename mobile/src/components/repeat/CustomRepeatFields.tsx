@@ -73,13 +73,13 @@ export function CustomRepeatFields({ rule, startDay, onChange }: RepeatFieldProp
             </View>
           }
         />
-        {rule.repeat === 'weekly' && (
-          <WeekdayPicker
-            selectedWeekdays={getRepeatWeekdays(rule, startWeekday)}
-            onToggle={(weekday) => onChange(toggleRepeatWeekday(rule, weekday, startWeekday))}
-          />
-        )}
       </RowGroup>
+      {rule.repeat === 'weekly' && (
+        <WeekdayPicker
+          selectedWeekdays={getRepeatWeekdays(rule, startWeekday)}
+          onToggle={(weekday) => onChange(toggleRepeatWeekday(rule, weekday, startWeekday))}
+        />
+      )}
       <Text variant="secondary" isCentred>{`${previewDates.join(' · ')} …`}</Text>
     </View>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
 import { getWeekdayName } from '../../lib/calendar/describeRepeat';
 import { DAYS_PER_WEEK } from '../../lib/calendar/epochDays';
-import { spacing, useAccent, usePalette } from '../../theme';
+import { sizes, useAccent, usePalette } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -54,8 +54,14 @@ export function WeekdayPicker({ selectedWeekdays, onToggle }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: spacing.xs },
-  target: { flex: 1, alignItems: 'center', paddingVertical: spacing.md },
+  // Seven touch targets need part of the sheet's padding on a 320-point screen.
+  row: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * sizes.touchTarget,
+    flexDirection: 'row',
+  },
+  target: { flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -23,8 +23,7 @@ import { radii, spacing, usePalette } from '../../theme';
 import { ItemChips } from './ItemChips';
 
 const NOTICE_DURATION_MS = 7000;
-const MAX_VISIBLE_LINE_COUNT = 4;
-const CHARACTERS_PER_LINE = 28;
+const MAX_INPUT_HEIGHT = 112;
 
 interface Notice {
   message: string;
@@ -37,11 +36,6 @@ interface Props {
   onAdded: (itemId: string | undefined) => void;
   /** Adds a button that closes the bar while the field is empty. */
   onClose?: () => void;
-}
-
-function countVisibleLines(text: string): number {
-  const lineCount = Math.max(text.split('\n').length, Math.ceil(text.length / CHARACTERS_PER_LINE));
-  return Math.min(lineCount, MAX_VISIBLE_LINE_COUNT);
 }
 
 export function AddItemBar({ listId, autoFocus, onAdded, onClose }: Props): ReactNode {
@@ -122,7 +116,6 @@ export function AddItemBar({ listId, autoFocus, onAdded, onClose }: Props): Reac
           label="New item"
           placeholder="Add an item, like “Eggs 6”"
           multiline
-          numberOfLines={countVisibleLines(text)}
           autoFocus={autoFocus}
           autoCapitalize="sentences"
           returnKeyType="done"
@@ -154,6 +147,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    maxHeight: MAX_INPUT_HEIGHT,
     padding: spacing.row,
     borderRadius: radii.control,
     borderWidth: 1,

@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginLeft: spacing.xs,
   },
-  labels: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink` instead of `maxWidth`, Yoga would never wrap the parent row.
+  labels: { flexGrow: 1, maxWidth: '100%' },
   preview: { marginTop: -2 },
 });
