@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { fetchLatestCode } from './devMail';
@@ -26,6 +27,7 @@ interface Props {
 export function DevToolbar({ apiUrl, isPreview, onSignIn }: Props): ReactNode {
   const [output, setOutput] = useState('');
   const [standInState, setShownStandInState] = useState(getStandInState);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   function renderCommand(label: string, runCommand: () => Promise<string | void>): ReactNode {
     const showResult = () =>
@@ -49,6 +51,8 @@ export function DevToolbar({ apiUrl, isPreview, onSignIn }: Props): ReactNode {
     if (isPreview) document.dispatchEvent(new Event('visibilitychange'));
   }
 
+  // Keyboard avoidance assumes that the app reaches the bottom of the window.
+  if (isKeyboardVisible) return null;
   return (
     <View style={styles.toolbar}>
       <ScrollView horizontal keyboardShouldPersistTaps="always">

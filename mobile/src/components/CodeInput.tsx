@@ -44,7 +44,8 @@ export function CodeInput({ error, ...inputProps }: Props): ReactNode {
         <TextInput
           {...inputProps}
           autoCorrect={false}
-          caretHidden
+          // `caretHidden` would also disable the Paste menu.
+          selectionHandleColor="transparent"
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={styles.input}

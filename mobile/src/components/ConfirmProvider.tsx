@@ -1,11 +1,14 @@
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { ConfirmContext, type ConfirmOptions } from '../hooks/useConfirm';
+import { useOverlay } from '../hooks/useOverlay';
 import { radii, spacing } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
+
+const MAX_DIALOG_WIDTH = 340;
 
 interface ConfirmRequest extends ConfirmOptions {
   resolve: (isConfirmed: boolean) => void;
@@ -13,6 +16,10 @@ interface ConfirmRequest extends ConfirmOptions {
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
+  const { width, height } = useWindowDimensions();
+  // On iOS, Paper splits a style between two nested views, so a percentage would clip the content.
+  const dialogSize = { width: Math.min(0.86 * width, MAX_DIALOG_WIDTH), maxHeight: 0.85 * height };
+  useOverlay(request !== null);
 
   const requestConfirmation = useCallback((options: ConfirmOptions) => {
     Keyboard.dismiss();
@@ -29,7 +36,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
       {children}
       {request && (
         <Portal>
-          <Dialog visible onDismiss={() => closeDialog(false)} style={styles.dialog}>
+          <Dialog visible onDismiss={() => closeDialog(false)} style={[styles.dialog, dialogSize]}>
             <ScrollView
               role="alertdialog"
               aria-label={request.title}
@@ -66,13 +73,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: '86%',
-    maxWidth: 340,
-    maxHeight: '90%',
-    borderRadius: radii.sheet,
-  },
+  dialog: { alignSelf: 'center', borderRadius: radii.sheet },
   // Paper's Dialog gives its first child a top margin.
   body: { marginTop: 0 },
   content: { gap: spacing.sm, padding: spacing.xl },

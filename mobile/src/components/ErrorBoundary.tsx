@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
 import { EmptyState } from './EmptyState';
@@ -12,6 +13,11 @@ export class ErrorBoundary extends Component<PropsWithChildren, State> {
 
   static getDerivedStateFromError(): State {
     return { hasError: true };
+  }
+
+  // After an error in the first render, the splash screen would cover the message.
+  componentDidCatch(): void {
+    hideSplashScreen();
   }
 
   render(): ReactNode {

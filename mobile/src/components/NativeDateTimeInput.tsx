@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { useServices } from '../hooks/useServices';
+import { MAX_YEAR, MIN_YEAR } from '../lib/calendar/epochDays';
 import { useAccent, usePalette } from '../theme';
 import type { DateTimeInputProps } from './DateTimeField';
 import { Sheet } from './Sheet';
@@ -24,6 +25,8 @@ export function NativeDateTimeInput({
   const pickerProps = {
     mode,
     value,
+    minimumDate: new Date(MIN_YEAR, 0, 1),
+    maximumDate: new Date(MAX_YEAR, 11, 31, 23, 59),
     onValueChange: (_event: unknown, date: Date) => onChange(date),
   };
 

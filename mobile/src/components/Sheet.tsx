@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useOverlay } from '../hooks/useOverlay';
 import { AreaContext } from '../theme';
 import { SHEET_ANIMATION_MS, SheetPanel, type SheetProps } from './SheetPanel';
 
@@ -13,6 +14,7 @@ export function Sheet(props: SheetProps): ReactNode {
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
 
+  useOverlay(isOpen);
   useAndroidBack(isOpen, onClose);
   useEffect(() => {
     if (isOpen) {

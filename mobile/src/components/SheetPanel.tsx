@@ -47,6 +47,8 @@ export function SheetPanel({
       aria-label={title}
       aria-modal={isOpen}
       aria-hidden={!isOpen}
+      // A native View ignores `aria-modal`.
+      accessibilityViewIsModal={isOpen}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -27,6 +28,8 @@ export function TextInput({
       autoComplete="off"
       cursorColor={accent}
       selectionHandleColor={accent}
+      // This colours the caret on iOS, but would be an opaque highlight on Android.
+      selectionColor={Platform.select({ ios: accent })}
       placeholderTextColor={palette.secondary}
       maxFontSizeMultiplier={maxFontScales.reflowing}
       {...inputProps}

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 
 import { ConfirmProvider } from '../components/ConfirmProvider';
+import { OverlayHost } from '../components/OverlayHost';
 import { ToastHost } from '../components/ToastHost';
 import { AreaContext } from '../theme';
 import { AREA_BY_ROUTE } from './routeAreas';
@@ -17,9 +17,9 @@ export function ScreenLayout({ route, children }: Props): ReactNode {
   return (
     <AreaContext value={AREA_BY_ROUTE[route.name]}>
       <GestureHandlerRootView>
-        <Portal.Host>
+        <OverlayHost>
           <ConfirmProvider>{children}</ConfirmProvider>
-        </Portal.Host>
+        </OverlayHost>
         <ToastHost />
       </GestureHandlerRootView>
     </AreaContext>

@@ -1,7 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Keyboard, Platform } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { renderApp } from '../../../test/renderApp';
@@ -12,18 +14,23 @@ import { useToday } from '../../hooks/useToday';
 import { ScreenLayout } from '../../navigation/ScreenLayout';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
+import { CodeInput } from '../CodeInput';
 import { DateTimeField } from '../DateTimeField';
 import { EditorScreen } from '../EditorScreen';
+import { KeyboardSpacer } from '../KeyboardSpacer';
 import { NativeDateTimeInput } from '../NativeDateTimeInput';
 import { Screen } from '../Screen';
+import { ScrollContent } from '../ScrollContent';
 import { SelectRow } from '../SelectRow';
 import { Text } from '../Text';
+import { TextField } from '../TextField';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -67,6 +74,51 @@ describe('safe areas', () => {
   });
 });
 
+describe('keyboard avoidance', () => {
+  beforeEach(() => useSafeAreaInsets.mockReturnValue({ top: 47, bottom: 34, left: 0, right: 0 }));
+
+  test.each([
+    [0, 0],
+    [336, 336 - 34],
+  ])('a keyboard of height %i shortens a list by %i', async (keyboardHeight, expectedHeight) => {
+    useReanimatedKeyboardAnimation.mockReturnValue({ height: { value: -keyboardHeight } });
+
+    await renderScreen(KeyboardSpacer);
+
+    expect(getHostView(KeyboardSpacer)).toHaveStyle({ height: expectedHeight });
+  });
+
+  test('a form keeps its focused field above a bottom bar on the keyboard', async () => {
+    const bottomBarHeight = 73;
+
+    await renderScreen(() => <ScrollContent testID="form" />);
+
+    expect(screen.getByTestId('form').props.bottomOffset).toBeGreaterThan(bottomBarHeight);
+  });
+
+  test('a form passes the first tap to its controls while the keyboard is open', async () => {
+    await renderScreen(() => <ScrollContent testID="form" />);
+
+    expect(screen.getByTestId('form')).toHaveProp('keyboardShouldPersistTaps', 'handled');
+  });
+});
+
+describe('fields', () => {
+  test('a code field keeps its caret, which the Paste menu needs', async () => {
+    await renderScreen(() => <CodeInput label="Code" value="" />);
+
+    expect(screen.getByLabelText('Code')).not.toHaveProp('caretHidden', true);
+  });
+
+  test('an error is announced where the platform has no live regions', async () => {
+    await renderScreen(() => <TextField label="Name" error="Enter a name." />);
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
+      Platform.select({ ios: [['Enter a name.']], android: [] }),
+    );
+  });
+});
+
 describe('toasts', () => {
   function ToastScreen() {
     const showToast = useToast();
@@ -107,6 +159,32 @@ describe('sheets', () => {
     ).toBeVisible();
   });
 
+  test('opening a sheet closes the keyboard', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await renderScreen(SheetScreen);
+
+    await pressButton('Remind, Never');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('an open sheet hides its screen from screen readers', async () => {
+    await renderScreen(SheetScreen);
+
+    await pressButton('Remind, Never');
+
+    expect(screen.queryByRole('button', { name: 'Remind, Never' })).toBeNull();
+  });
+
+  test('a closed sheet returns its screen to screen readers', async () => {
+    await renderScreen(SheetScreen);
+    await pressButton('Remind, Never');
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('button', { name: 'Remind, Never' })).toBeVisible();
+  });
+
   if (Platform.OS === 'android') {
     test('the back button closes an open sheet and keeps its screen', async () => {
       const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -141,6 +219,22 @@ describe('editors', () => {
     expect(navigation.getCurrentRoute().name).toBe(expectedRoute);
   });
 
+  test('the discard dialog hides the editor from screen readers', async () => {
+    await renderScreen(DirtyEditor);
+
+    await pressButton('Close');
+
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
+  test('the discard dialog’s height limit is in points, because a percentage clips on iOS', async () => {
+    await renderScreen(DirtyEditor);
+
+    await pressButton('Close');
+
+    expect(screen.getByTestId('modal-surface').props.style.maxHeight).toEqual(expect.any(Number));
+  });
+
   test('a double tap on Save saves once', async () => {
     await renderScreen(DirtyEditor);
 
@@ -151,26 +245,38 @@ describe('editors', () => {
   });
 });
 
-test('a date field reports the date from the platform’s picker', async () => {
+describe('date fields', () => {
   const onChange = jest.fn();
-  const pickedDate = new Date(2027, 0, 20);
   const picker = Platform.select({ ios: DateTimePicker, android: DateTimePickerAndroid.open });
-  await renderScreen(
-    () => (
-      <DateTimeField
-        label="Start date"
-        mode="date"
-        value={new Date(2027, 0, 14)}
-        onChange={onChange}
-      />
-    ),
-    { DateTimeInput: NativeDateTimeInput },
-  );
-  await pressButton('Start date, Thu 14 Jan');
 
-  picker.mock.lastCall[0].onValueChange({}, pickedDate);
+  beforeEach(async () => {
+    await renderScreen(
+      () => (
+        <DateTimeField
+          label="Start date"
+          mode="date"
+          value={new Date(2027, 0, 14)}
+          onChange={onChange}
+        />
+      ),
+      { DateTimeInput: NativeDateTimeInput },
+    );
+    await pressButton('Start date, Thu 14 Jan');
+  });
 
-  expect(onChange).toHaveBeenCalledWith(pickedDate);
+  test('a date field reports the date from the platform’s picker', () => {
+    const pickedDate = new Date(2027, 0, 20);
+
+    picker.mock.lastCall[0].onValueChange({}, pickedDate);
+
+    expect(onChange).toHaveBeenCalledWith(pickedDate);
+  });
+
+  test('the picker offers the years that the server accepts', () => {
+    const { minimumDate, maximumDate } = picker.mock.lastCall[0];
+
+    expect([minimumDate.getFullYear(), maximumDate.getFullYear()]).toEqual([1900, 2200]);
+  });
 });
 
 test.each([
@@ -208,13 +314,20 @@ test('resuming in another time zone updates the zone', async () => {
   expect(screen.getByText('Pacific/Auckland')).toBeVisible();
 });
 
-test('a screen that throws is replaced by a message with "Try again"', async () => {
-  const logError = jest.spyOn(console, 'error').mockImplementation();
-
-  await renderScreen(() => {
-    throw new Error('Render failed');
+describe('a screen that throws', () => {
+  beforeEach(async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation();
+    await renderScreen(() => {
+      throw new Error('Render failed');
+    });
+    logError.mockRestore();
   });
 
-  expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
-  logError.mockRestore();
+  test('is replaced by a message with "Try again"', () => {
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
+  });
+
+  test('hides the splash screen', () => {
+    expect(hideSplashScreen).toHaveBeenCalled();
+  });
 });

@@ -141,6 +141,7 @@ export function FamilySetupScreen(): ReactNode {
                   error={fieldState.error?.message}
                   autoCapitalize="characters"
                   returnKeyType="next"
+                  submitBehavior="submit"
                   onChangeText={(text) => field.onChange(parseInviteCode(text))}
                   onSubmitEditing={() => setFocus('displayName')}
                 />

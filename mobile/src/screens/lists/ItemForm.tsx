@@ -78,6 +78,7 @@ export function ItemForm({ item }: { item: ListItem }): ReactNode {
         isBoxed
         autoCapitalize="sentences"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('quantity')}
       />
       <View style={styles.amount}>
