@@ -1,8 +1,7 @@
-import gc
-
 import hypothesis
 import psycopg
 import pytest
+import structlog
 import trustme
 from psycopg import sql
 
@@ -26,6 +25,7 @@ hypothesis.settings.register_profile(
 )
 hypothesis.settings.load_profile("quick")
 hypothesis.settings.register_profile("thorough", max_examples=100)
+structlog.configure([structlog.processors.JSONRenderer()], cache_logger_on_first_use=True)
 
 
 def pytest_sessionstart():
@@ -33,12 +33,6 @@ def pytest_sessionstart():
         execute_on_server(get_database_url(), sql.SQL("SELECT 1"))
     except SystemExit as error:
         pytest.exit(str(error), returncode=1)
-
-
-def pytest_collection_finish():
-    # With its defaults, the garbage collector takes about 7% of the suite's CPU time.
-    gc.freeze()
-    gc.set_threshold(20_000)
 
 
 def provide_database():

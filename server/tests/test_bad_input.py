@@ -1,6 +1,7 @@
 """Sends invalid and extreme values to every input that the OpenAPI document declares."""
 
 import math
+from functools import cache
 
 import pytest
 from hypothesis import given
@@ -67,6 +68,16 @@ def build_value_strategy(schema):
     raise ValueError(f"No strategy for schema {schema}")
 
 
+@cache
+def build_input_strategy(operation):
+    """Return values, valid or not, for one to three inputs of `operation`, by location."""
+    entries = st.one_of(
+        st.tuples(st.just(location), build_value_strategy(schema) | ARBITRARY_VALUES)
+        for location, schema in get_input_schemas(operation).items()
+    )
+    return st.lists(entries, min_size=1, max_size=3).map(dict)
+
+
 def list_invalid_values(schema):
     if "items" in schema:
         return [[value] for value in list_invalid_values(schema["items"])]
@@ -81,6 +92,13 @@ def owner(server):
     owner = server.create_owner()
     read_json(owner.submit_receipt(create_receipt(days=30)))
     return owner
+
+
+def choose_client(server, owner, operation):
+    """Return `owner`, or a new user for an operation that changes the caller's membership."""
+    if operation.startswith("POST /families"):
+        return server.create_user()
+    return server.create_owner() if operation == "DELETE /family" else owner
 
 
 # The invite page answers any malformed code with 404.
@@ -98,16 +116,10 @@ def test_invalid_value_in_any_input_is_refused_by_name(owner, operation):
 @pytest.mark.parametrize("operation", OPERATIONS_WITH_INPUT)
 @given(data=st.data())
 def test_generated_input_causes_no_server_error(server, owner, operation, data):
-    # Only a user without a family can create or join one.
-    client = server.create_user() if operation.startswith("POST /families") else owner
-    schemas = get_input_schemas(operation)
-    locations = data.draw(st.lists(st.sampled_from(list(schemas)), min_size=1, max_size=3))
-    values = {
-        location: data.draw(build_value_strategy(schemas[location]) | ARBITRARY_VALUES)
-        for location in locations
-    }
+    client = choose_client(server, owner, operation)
+    values_by_location = data.draw(build_input_strategy(operation))
 
-    response = build_request(operation, owner).replace_inputs(values).send_as(client)
+    response = build_request(operation, owner).replace_inputs(values_by_location).send_as(client)
 
     assert response.status_code < 500
 
