@@ -56,8 +56,15 @@ function getSampleContacts(): DeviceContact[] {
   }
 }
 
-// A phone needs time for a full page, which makes the progress state visible.
-const FULL_PAGE_LATENCY_MS = 250;
+/** Overrides the latency of each page after the first, to keep the progress state visible. */
+export const PAGE_LATENCY_STORAGE_KEY = 'dev.contactPageLatencyMs';
+const DEFAULT_PAGE_LATENCY_MS = 250;
+
+function getPageLatencyMs(): number {
+  return Number(
+    globalThis.localStorage?.getItem(PAGE_LATENCY_STORAGE_KEY) ?? DEFAULT_PAGE_LATENCY_MS,
+  );
+}
 
 export const fakeContacts: ContactsService = {
   ...createFakePermission('contactsPermission'),
@@ -65,8 +72,8 @@ export const fakeContacts: ContactsService = {
   async readContactPage(offset, pageSize) {
     const contacts = getSampleContacts();
     const hasNextPage = offset + pageSize < contacts.length;
-    if (hasNextPage) {
-      await new Promise((resolve) => setTimeout(resolve, FULL_PAGE_LATENCY_MS));
+    if (offset > 0) {
+      await new Promise((resolve) => setTimeout(resolve, getPageLatencyMs()));
     }
     return { contacts: contacts.slice(offset, offset + pageSize), hasNextPage };
   },

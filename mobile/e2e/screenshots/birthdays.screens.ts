@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { PAGE_LATENCY_STORAGE_KEY } from '../../dev/standIns/contacts';
 import { createFamily, createRecord, joinFamily } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { getVisibleText, openTab, pressButton, test, updateStandIns } from '../support/fixtures';
@@ -177,17 +178,21 @@ test('import picker', async ({ openApp }) => {
   await captureWithText(page, 'Imported 4 birthdays', 'import-done');
 });
 
-test('import of 5,000 contacts', async ({ openApp }) => {
+const LARGE_ADDRESS_BOOK = { contactsPermission: 'granted', contactsSample: 'large' } as const;
+
+test('import progress', async ({ openApp }) => {
   const { owner } = await createFamily();
-  const page = await openApp(owner, { now, standIns: { contactsSample: 'large' } });
+  const page = await openApp(owner, { now, standIns: LARGE_ADDRESS_BOOK });
+  await page.evaluate((key) => localStorage.setItem(key, '600000'), PAGE_LATENCY_STORAGE_KEY);
   await openTab(page, 'Birthdays');
   await pressButton(page, 'Import from Contacts');
-  await getVisibleText(page, 'Continue').waitFor();
-  await page.clock.pauseAt('2027-01-13T10:00:00+01:00');
-  await pressButton(page, 'Continue');
-  await getVisibleText(page, /^Reading your/).waitFor();
-  await page.clock.runFor(600);
   await captureWithText(page, /birthdays in .* contacts$/, 'import-progress');
-  await page.clock.resume();
+});
+
+test('import over the cap', async ({ openApp }) => {
+  const { owner } = await createFamily();
+  const page = await openApp(owner, { now, standIns: LARGE_ADDRESS_BOOK });
+  await openTab(page, 'Birthdays');
+  await pressButton(page, 'Import from Contacts');
   await captureWithText(page, /^Import 1,?000 birthdays/, 'import-over-cap');
 });

@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
-import { radii, usePalette } from '../theme';
+import { getBadgeTint, radii, useAccent, usePalette } from '../theme';
 
 export function DateTile({ date }: { date: Date }): ReactNode {
   const palette = usePalette();
+  // The plain accent has a contrast below 4.5 on the light control fill.
+  const monthColour = getBadgeTint(useAccent(), palette.control).text;
   return (
     <View style={[styles.tile, { backgroundColor: palette.control }]}>
-      <Text variant="chipDetail" weight="bold" tone="accent" isInGrid style={styles.month}>
+      <Text variant="chipDetail" weight="bold" colour={monthColour} isInGrid style={styles.month}>
         {format(date, 'MMM')}
       </Text>
       <Text variant="header" weight="bold" isInGrid isTabular style={styles.day}>

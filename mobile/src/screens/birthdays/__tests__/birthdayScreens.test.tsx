@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestEngine, type FamilyData } from '../../../../test/createTestEngine';
 import { enterText, pressControl } from '../../../../test/interactions';
@@ -48,10 +48,10 @@ async function enterBirthday(month: string, day: string, year: string) {
   await enterText('Year of birth', year);
 }
 
-async function chooseInSheet(role: string, name: string) {
-  await pressControl(role, name);
-  await waitFor(() => expect(screen.queryAllByRole(role, { name, hidden: true }).length).toBe(0));
-}
+// A closed sheet unmounts on a timer, which would otherwise fire outside `act`.
+beforeEach(() => {
+  jest.useFakeTimers({ advanceTimers: false, doNotFake: ['nextTick', 'queueMicrotask'] });
+});
 
 describe('editor', () => {
   test('saves 29 February with no year', async () => {
@@ -121,7 +121,7 @@ describe('Birthday Detail', () => {
     const { engine } = await renderDetail();
     await pressControl('button', /^Remind/);
 
-    await chooseInSheet('radio', '2 weeks before');
+    await pressControl('radio', '2 weeks before');
 
     expect(engine.getRecords('birthdays')).toMatchObject([{ remindDaysBefore: 14 }]);
   });
@@ -170,7 +170,7 @@ describe('gift ideas', () => {
     const { engine } = await renderDetail();
     await pressControl('button', 'Status of Scarf: Idea');
 
-    await chooseInSheet('button', 'Mark as bought');
+    await pressControl('button', 'Mark as bought');
 
     expect(engine.getRecords('giftIdeas')).toMatchObject([{ status: 'bought' }]);
   });
