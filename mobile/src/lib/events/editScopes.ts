@@ -1,8 +1,10 @@
 import type { CalendarEvent } from '../../api/types';
 import type { EpochDay } from '../calendar/epochDays';
+import { findNextRepeatDay } from '../calendar/recurrence';
+import { hasChangedFields } from '../records/pickChangedFields';
 import { getStartDay } from './eventDraft';
 import type { EventDraft } from './eventDraft';
-import { getFirstRepeatDay } from './repeatRule';
+import { getFirstRepeatDay, pickRepeatRule } from './repeatRule';
 
 export type EditScope = 'single' | 'following' | 'all';
 
@@ -30,12 +32,16 @@ export function coversWholeEvent({ event, occurrenceDay, scope }: EditTarget): b
   return scope === 'following' && occurrenceDay <= getFirstRepeatDay(event, getStartDay(event));
 }
 
+export function followsOccurrence(linked: CalendarEvent, target: EditTarget): boolean {
+  return linked.id !== target.event.seriesId && getStartDay(linked) >= target.occurrenceDay;
+}
+
 /**
  * Returns the other records within the scope: occurrences that were edited alone and parts that
  * were split off.
  */
 export function listLinkedEvents(target: EditTarget): CalendarEvent[] {
-  const { event, occurrenceDay, scope, events } = target;
+  const { event, scope, events } = target;
   if (event.repeat === 'none' || scope === 'single') return [];
 
   function findRoot(child: CalendarEvent): CalendarEvent {
@@ -49,8 +55,14 @@ export function listLinkedEvents(target: EditTarget): CalendarEvent[] {
   }
 
   return listWithDescendants(findRoot(event)).filter(
-    (linked) =>
-      linked.id !== event.id &&
-      (scope === 'all' || (linked.id !== event.seriesId && getStartDay(linked) >= occurrenceDay)),
+    (linked) => linked.id !== event.id && (scope === 'all' || followsOccurrence(linked, target)),
   );
+}
+
+/** Returns whether two parts of a series have one rule, and the later continues the earlier's days. */
+export function haveSameRepeatDays(first: CalendarEvent, second: CalendarEvent): boolean {
+  if (hasChangedFields(pickRepeatRule(first), pickRepeatRule(second))) return false;
+  const firstDays = [first, second].map((part) => getFirstRepeatDay(part, getStartDay(part)));
+  const laterDay = Math.max(...firstDays);
+  return findNextRepeatDay(first, Math.min(...firstDays), laterDay - 1) === laterDay;
 }

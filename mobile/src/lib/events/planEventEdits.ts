@@ -1,13 +1,27 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+
 import type { CalendarEvent, UpdateFields } from '../../api/types';
-import { formatIsoDate } from '../calendar/epochDays';
+import { formatIsoDate, getIsoWeekday } from '../calendar/epochDays';
 import type { EventSchedule } from '../calendar/expandOccurrences';
 import { pickChangedFields } from '../records/pickChangedFields';
 import type { RecordEdit } from '../records/recordEdit';
-import { coversWholeEvent, listLinkedEvents } from './editScopes';
+import {
+  coversWholeEvent,
+  followsOccurrence,
+  haveSameRepeatDays,
+  listLinkedEvents,
+} from './editScopes';
 import type { EditTarget } from './editScopes';
-import { createOccurrenceDraft, toStoredDetails } from './eventDraft';
+import {
+  createOccurrenceDraft,
+  getStartDay,
+  getTimesOnDay,
+  toStoredDetails,
+  toStoredTimes,
+} from './eventDraft';
 import type { EventDetails, EventDraft } from './eventDraft';
-import { NO_REPEAT } from './repeatRule';
+import { NO_REPEAT, pickRepeatRule } from './repeatRule';
+import { movesToSkippedWeek } from './seriesMove';
 import { getDraftSchedule, getSeriesSchedule } from './seriesSchedule';
 
 export interface EventUpdateRequest extends EditTarget {
@@ -19,8 +33,12 @@ export interface EventUpdateRequest extends EditTarget {
 }
 
 function planUpdate(event: CalendarEvent, fields: UpdateFields<'events'>): RecordEdit[] {
-  const isEmpty = Object.keys(fields).length === 0;
-  return isEmpty ? [] : [{ action: 'update', recordType: 'events', id: event.id, fields }];
+  const { visibility, ...otherFields } = fields;
+  // A conflict on one field refuses the whole write, which must not leave the event shared.
+  const writes = visibility === 'personal' ? [{ visibility }, otherFields] : [fields];
+  return writes
+    .filter((write) => Object.keys(write).length > 0)
+    .map((write) => ({ action: 'update', recordType: 'events', id: event.id, fields: write }));
 }
 
 function planDelete({ id }: CalendarEvent): RecordEdit {
@@ -43,17 +61,6 @@ function getDetailChanges(
   return pickChangedFields(toStoredDetails(event), toStoredDetails({ ...event, ...changes }));
 }
 
-function planLinkedUpdate(linked: CalendarEvent, request: EventUpdateRequest): RecordEdit[] {
-  const { event, changes } = request;
-  const { ownerId, visibility } = linked;
-  // An occurrence that was given its own owner or visibility keeps them.
-  const isInherited = ownerId === event.ownerId && visibility === event.visibility;
-  return planUpdate(
-    linked,
-    getDetailChanges(linked, isInherited ? changes : { ...changes, ownerId, visibility }),
-  );
-}
-
 function getEditedSchedule(request: EventUpdateRequest): EventSchedule {
   const { event, occurrenceDay, scope, changes, deviceTimeZone } = request;
   const draft = { ...createOccurrenceDraft(event, occurrenceDay), ...changes };
@@ -72,8 +79,8 @@ function planWholeUpdate(request: EventUpdateRequest): RecordEdit[] {
   });
 }
 
-function planSplit(request: EventUpdateRequest): RecordEdit[] {
-  const { event, changes, newEventId } = request;
+function planLinkedCreate(id: string, request: EventUpdateRequest): RecordEdit {
+  const { event, changes } = request;
   const fields = {
     ...toStoredDetails({ ...event, ...changes }),
     ...getEditedSchedule(request),
@@ -81,11 +88,65 @@ function planSplit(request: EventUpdateRequest): RecordEdit[] {
     // Without `ownerId`, the new record inherits the owner of `seriesId`.
     ownerId: changes.ownerId,
   };
+  return { action: 'create', recordType: 'events', id, fields };
+}
+
+function planScopedUpdate(request: EventUpdateRequest): RecordEdit[] {
+  if (coversWholeEvent(request)) return planWholeUpdate(request);
   // The create is first, so that a refused or interrupted edit never loses an occurrence.
   return [
-    { action: 'create', recordType: 'events', id: newEventId, fields },
-    { ...planOccurrenceRemoval(request), dependsOnId: newEventId },
+    planLinkedCreate(request.newEventId, request),
+    { ...planOccurrenceRemoval(request), dependsOnId: request.newEventId },
   ];
+}
+
+/** One rule cannot put weekdays in different weeks, so such a weekday gets a series of its own. */
+function planRecordUpdate(request: EventUpdateRequest): RecordEdit[] {
+  const { event, occurrenceDay, scope, changes, newEventId } = request;
+  if (scope === 'single' || !changes.times || changes.rule) return planScopedUpdate(request);
+  const movedTimes = toStoredTimes(changes.times, event.timeZone);
+  if (!movesToSkippedWeek(event, occurrenceDay, getStartDay(movedTimes))) {
+    return planScopedUpdate(request);
+  }
+
+  const weekday = getIsoWeekday(occurrenceDay);
+  const repeatWeekdays = event.repeatWeekdays.filter((other) => other !== weekday);
+  const otherWeekdayChanges = {
+    ...changes,
+    times: getTimesOnDay(movedTimes, occurrenceDay),
+    rule: { ...pickRepeatRule(event), repeatWeekdays },
+  };
+  const id = createNameBasedUuid(`${newEventId}/${event.id}`, createNameBasedUuid.URL);
+  return [
+    planLinkedCreate(id, { ...request, event: { ...event, repeatWeekdays: [weekday] } }),
+    ...planScopedUpdate({ ...request, changes: otherWeekdayChanges }).map((edit) => ({
+      dependsOnId: id,
+      ...edit,
+    })),
+  ];
+}
+
+/**
+ * `linked` takes the changed details, and the times and rule if it repeats on the same days.
+ * If it stays shared, it takes nothing from a personal event.
+ */
+function planLinkedUpdate(linked: CalendarEvent, request: EventUpdateRequest): RecordEdit[] {
+  const { event } = request;
+  const { times, rule, repeatUntil, ...detailChanges } = request.changes;
+  const { ownerId, visibility } = linked;
+  // An occurrence that was given its own owner or visibility keeps them.
+  const isInherited = ownerId === event.ownerId && visibility === event.visibility;
+  const details = isInherited ? detailChanges : { ...detailChanges, ownerId, visibility };
+  const isPersonalEdit = (detailChanges.visibility ?? event.visibility) === 'personal';
+  if (isPersonalEdit && !isInherited && visibility === 'shared') return [];
+
+  const detailEdits = planUpdate(linked, getDetailChanges(linked, details));
+  if (!haveSameRepeatDays(event, linked)) return detailEdits;
+  if (rule?.repeat === 'none') {
+    return followsOccurrence(linked, request) ? [planDelete(linked)] : detailEdits;
+  }
+  const changes = { ...details, ...(times && { times }), ...(rule && { rule }) };
+  return planRecordUpdate({ ...request, event: linked, scope: 'all', changes });
 }
 
 export function planEventCreation(id: string, draft: EventDraft, timeZone: string): RecordEdit[] {
@@ -95,7 +156,7 @@ export function planEventCreation(id: string, draft: EventDraft, timeZone: strin
 
 export function planEventUpdate(request: EventUpdateRequest): RecordEdit[] {
   return [
-    ...(coversWholeEvent(request) ? planWholeUpdate(request) : planSplit(request)),
+    ...planRecordUpdate(request),
     ...listLinkedEvents(request).flatMap((linked) => planLinkedUpdate(linked, request)),
   ];
 }

@@ -55,3 +55,16 @@ export function listFirstRepeatDays(
 export function getFirstRepeatDay(rule: RepeatRule, startDay: EpochDay): EpochDay {
   return findNextRepeatDay(rule, startDay, startDay - 1) ?? startDay;
 }
+
+/** Returns the first start day from `earliestDay` that is in phase with a start on `anchorDay`. */
+export function alignStartDay(
+  rule: RepeatRule,
+  earliestDay: EpochDay,
+  anchorDay: EpochDay,
+): EpochDay {
+  const repeatDay = getFirstRepeatDay(rule, anchorDay);
+  for (let day = earliestDay; day <= anchorDay; day += 1) {
+    if (findNextRepeatDay(rule, day, repeatDay - 1) === repeatDay) return day;
+  }
+  return findNextRepeatDay(rule, anchorDay, earliestDay - 1) ?? earliestDay;
+}

@@ -1,12 +1,14 @@
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { setDate } from 'date-fns/setDate';
 
-import { DAYS_PER_WEEK, getIsoWeekday, getLocalDate, getLocalDay } from '../calendar/epochDays';
+import { getIsoWeekday, getLocalDate, getLocalDay } from '../calendar/epochDays';
 import type { EpochDay } from '../calendar/epochDays';
 import { listRepeatDays } from '../calendar/recurrence';
 import type { RepeatRule } from '../calendar/recurrence';
+import { listFirstRepeatDays } from './repeatRule';
 
 export interface SeriesMoveRequest {
   rule: RepeatRule;
@@ -47,11 +49,15 @@ function moveOneWeekday(request: SeriesMoveRequest): SeriesMove {
   const { rule, moveDay: shiftDay } = moveByDays(request);
   const moveDay = (day: EpochDay): EpochDay =>
     getIsoWeekday(day) === getIsoWeekday(sourceDay) ? shiftDay(day) : day;
-  const startDay = Math.min(firstDay, moveDay(firstDay));
+  const weekdayCount = request.rule.repeatWeekdays.length;
+  const firstDays = listFirstRepeatDays(request.rule, firstDay, weekdayCount).map(moveDay);
+  const startDay = Math.min(...firstDays);
   const leadingDays = listRepeatDays(rule, startDay, {
-    firstDay: startDay + 1,
-    lastDay: firstDay - 1,
-  });
+    firstDay: startDay,
+    lastDay: Math.max(...firstDays),
+  }).filter((day) =>
+    firstDays.every((first) => first > day || getIsoWeekday(first) !== getIsoWeekday(day)),
+  );
   return { rule, startDay, leadingDays, moveDay };
 }
 
@@ -77,12 +83,26 @@ function moveByMonths(request: SeriesMoveRequest): SeriesMove {
   return { rule, startDay, leadingDays, moveDay: (day) => shiftMonths(day, monthShift) };
 }
 
+function movesOneWeekday(rule: RepeatRule, sourceDay: EpochDay, targetDay: EpochDay): boolean {
+  const hasSeveralWeekdays = rule.repeat === 'weekly' && rule.repeatWeekdays.length > 1;
+  return hasSeveralWeekdays && getIsoWeekday(sourceDay) !== getIsoWeekday(targetDay);
+}
+
+/** Returns whether one of several weekdays moves to a week that `rule` skips. */
+export function movesToSkippedWeek(
+  rule: RepeatRule,
+  sourceDay: EpochDay,
+  targetDay: EpochDay,
+): boolean {
+  const weekShift = differenceInCalendarISOWeeks(getLocalDate(targetDay), getLocalDate(sourceDay));
+  return movesOneWeekday(rule, sourceDay, targetDay) && weekShift % rule.repeatInterval !== 0;
+}
+
 /** Describes how a series changes when its occurrences follow the opened one to `targetDay`. */
 export function computeSeriesMove(request: SeriesMoveRequest): SeriesMove {
   const { rule, sourceDay, targetDay } = request;
   if (rule.repeat === 'monthly' || rule.repeat === 'yearly') return moveByMonths(request);
-  const changesWeekday = (targetDay - sourceDay) % DAYS_PER_WEEK !== 0;
-  return rule.repeatWeekdays.length > 1 && changesWeekday
+  return movesOneWeekday(rule, sourceDay, targetDay)
     ? moveOneWeekday(request)
     : moveByDays(request);
 }

@@ -3,11 +3,11 @@ import { formatIsoDate, parseIsoDate } from '../calendar/epochDays';
 import type { EpochDay } from '../calendar/epochDays';
 import { getSeriesDay } from '../calendar/expandOccurrences';
 import type { EventSchedule } from '../calendar/expandOccurrences';
-import { listRepeatDays } from '../calendar/recurrence';
+import { findNextRepeatDay, listRepeatDays } from '../calendar/recurrence';
 import { hasChangedFields } from '../records/pickChangedFields';
 import { getStartDay, getTimesOnDay, toStoredTimes } from './eventDraft';
 import type { EventDraft } from './eventDraft';
-import { pickRepeatRule } from './repeatRule';
+import { alignStartDay, getFirstRepeatDay, pickRepeatRule } from './repeatRule';
 import { computeSeriesMove } from './seriesMove';
 import type { SeriesMove } from './seriesMove';
 
@@ -30,15 +30,21 @@ export function getDraftSchedule(draft: EventDraft, timeZone: string): EventSche
   };
 }
 
+function changesRule({ event, draft }: SeriesScheduleRequest): boolean {
+  return hasChangedFields(pickRepeatRule(event), draft.rule);
+}
+
 function getSeriesMove(request: SeriesScheduleRequest, targetDay: EpochDay): SeriesMove {
   const { event, occurrenceDay: sourceDay, draft, isSplit } = request;
   const { rule } = draft;
   const seriesStartDay = getStartDay(event);
-  const firstDay = isSplit ? sourceDay : seriesStartDay;
+  const firstDay = isSplit ? sourceDay : getFirstRepeatDay(event, seriesStartDay);
+  if (!changesRule(request)) {
+    return computeSeriesMove({ rule, seriesStartDay, firstDay, sourceDay, targetDay });
+  }
+  const startDay = alignStartDay(rule, firstDay + targetDay - sourceDay, targetDay);
   // The occurrences of a different rule have no counterparts, so excluded dates stay as they are.
-  return hasChangedFields(pickRepeatRule(event), rule)
-    ? { rule, startDay: firstDay + targetDay - sourceDay, leadingDays: [], moveDay: (day) => day }
-    : computeSeriesMove({ rule, seriesStartDay, firstDay, sourceDay, targetDay });
+  return { rule, startDay, leadingDays: [], moveDay: (day) => day };
 }
 
 function getExcludedDays(request: SeriesScheduleRequest, move: SeriesMove): EpochDay[] {
@@ -54,6 +60,31 @@ function getExcludedDays(request: SeriesScheduleRequest, move: SeriesMove): Epoc
   return [...excludedDays, ...ineffectiveDays.map(move.moveDay)];
 }
 
+/** Adjusts `untilDay` as little as possible, so that a move neither adds nor drops an occurrence. */
+function moveUntilDay(event: CalendarEvent, untilDay: EpochDay, move: SeriesMove): EpochDay {
+  const firstDay = getStartDay(event);
+  const lastDay = listRepeatDays(event, firstDay, { firstDay, lastDay: untilDay }).reduce(
+    (latestDay, day) => Math.max(latestDay, move.moveDay(day)),
+    move.startDay,
+  );
+  const nextDay = findNextRepeatDay(move.rule, move.startDay, lastDay) ?? Infinity;
+  return Math.min(Math.max(untilDay, lastDay), nextDay - 1);
+}
+
+function getRepeatUntil(
+  request: SeriesScheduleRequest,
+  move: SeriesMove,
+  targetDay: EpochDay,
+): string | null {
+  const { event, occurrenceDay, draft } = request;
+  if (draft.repeatUntil === null) return null;
+  const untilDay = parseIsoDate(draft.repeatUntil);
+  const isOnlyMoved = draft.repeatUntil === event.repeatUntil && !changesRule(request);
+  if (isOnlyMoved) return formatIsoDate(moveUntilDay(event, untilDay, move));
+  // An earlier part of a split series ends before the opened occurrence.
+  return formatIsoDate(untilDay < occurrenceDay ? untilDay : Math.max(untilDay, targetDay));
+}
+
 /** Returns the schedule of a series whose occurrences take the times and rule of `draft`. */
 export function getSeriesSchedule(request: SeriesScheduleRequest): EventSchedule {
   const { event, draft, deviceTimeZone } = request;
@@ -64,11 +95,10 @@ export function getSeriesSchedule(request: SeriesScheduleRequest): EventSchedule
   const targetDay = getSeriesDay(schedule, draft.times.start);
   const move = getSeriesMove(request, targetDay);
   const excludedDays = new Set([...getExcludedDays(request, move), ...move.leadingDays]);
-  const { repeatUntil } = schedule;
   return {
     ...toStoredTimes(getTimesOnDay(schedule, move.startDay), timeZone),
     ...move.rule,
-    repeatUntil: repeatUntil && formatIsoDate(Math.max(parseIsoDate(repeatUntil), targetDay)),
+    repeatUntil: getRepeatUntil(request, move, targetDay),
     excludedDates: [...excludedDays].map(formatIsoDate),
   };
 }

@@ -1,86 +1,23 @@
 import fc from 'fast-check';
 
 import { buildEvent } from '../../../../test/records';
-import type { CalendarEvent } from '../../../api/types';
-import { formatIsoDate, getLocalDate, parseIsoDate } from '../../calendar/epochDays';
-import { expandOccurrences, getAllDayRange } from '../../calendar/expandOccurrences';
-import { toTimestamp, toWallClockTime } from '../../calendar/timeZones';
-import type { RecordEdit } from '../../records/recordEdit';
+import { getLocalDate, parseIsoDate } from '../../calendar/epochDays';
+import { getAllDayRange } from '../../calendar/expandOccurrences';
 import { listEditScopes } from '../editScopes';
 import type { EditScope } from '../editScopes';
 import { createOccurrenceDraft } from '../eventDraft';
 import type { EventDraft } from '../eventDraft';
-import { planEventDeletion, planEventUpdate } from '../planEventEdits';
 import { NO_REPEAT } from '../repeatRule';
-
-const BERLIN = 'Europe/Berlin';
-const HOUR = 3_600_000;
-const deviceTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-function buildTimes(date: string, hour: number) {
-  const start = toTimestamp(parseIsoDate(date), hour * HOUR, BERLIN);
-  return { allDay: false, start: new Date(start), end: new Date(start + HOUR) };
-}
-
-function buildSeries(date: string, overrides: Partial<CalendarEvent> = {}) {
-  const { start, end } = buildTimes(date, 16);
-  return buildEvent({
-    id: 'series',
-    title: 'Piano',
-    start: start.toISOString(),
-    end: end.toISOString(),
-    timeZone: BERLIN,
-    repeat: 'weekly',
-    ...overrides,
-  });
-}
-
-function planUpdate(
-  event: CalendarEvent,
-  date: string,
-  scope: EditScope,
-  changes: Partial<EventDraft>,
-  events = [event],
-) {
-  const occurrenceDay = parseIsoDate(date);
-  return planEventUpdate({
-    event,
-    events,
-    occurrenceDay,
-    scope,
-    changes,
-    deviceTimeZone,
-    newEventId: 'new',
-  });
-}
-
-function planDeletion(event: CalendarEvent, date: string, scope: EditScope, events = [event]) {
-  return planEventDeletion({ event, events, occurrenceDay: parseIsoDate(date), scope });
-}
-
-function applyEdit(events: CalendarEvent[], edit: RecordEdit): CalendarEvent[] {
-  if (edit.recordType !== 'events') throw new Error(`Unexpected recordType ${edit.recordType}`);
-  if (edit.action === 'delete') return events.filter(({ id }) => id !== edit.id);
-  if (edit.action === 'create') return [...events, Object.assign(buildEvent(), edit.fields)];
-  return events.map((event) =>
-    event.id === edit.id ? Object.assign({ ...event }, edit.fields) : event,
-  );
-}
-
-/** Lists the occurrences from December 2026 to `lastDate` as "MM-DD hour title", in Berlin time. */
-function listOccurrences(events: CalendarEvent[], edits: RecordEdit[], lastDate = '2027-01-31') {
-  const range = { start: new Date('2026-12-01'), end: buildTimes(lastDate, 23).end };
-  return expandOccurrences(edits.reduce(applyEdit, events), range)
-    .sort((first, second) => first.start.getTime() - second.start.getTime())
-    .map(({ event, start }) => {
-      const { day, timeOfDay } = toWallClockTime(start.getTime(), BERLIN);
-      return `${formatIsoDate(day).slice(5)} ${timeOfDay / HOUR}h ${event.title}`;
-    });
-}
-
-function listDates(events: CalendarEvent[], edits: RecordEdit[], lastDate?: string) {
-  return listOccurrences(events, edits, lastDate).map((line) => line.slice(0, 5));
-}
+import {
+  applyEdit,
+  BERLIN,
+  buildSeries,
+  buildTimes,
+  listDates,
+  listOccurrences,
+  planDeletion,
+  planUpdate,
+} from './seriesEdits';
 
 const weekly = buildSeries('2027-01-04');
 const withException = buildSeries('2027-01-04', { excludedDates: ['2027-01-25'] });
@@ -227,6 +164,17 @@ describe('editing all events', () => {
     expect(listDates([weekly], edits)).toEqual(['01-18']);
   });
 
+  it('does not copy the note of a personal series to its shared occurrence', () => {
+    const personal = { ...withException, visibility: 'personal' as const };
+
+    const edits = planUpdate(personal, '2027-01-18', 'all', { note: 'Secret' }, [
+      personal,
+      exception,
+    ]);
+
+    expect(edits.map(({ id }) => id)).toEqual(['series']);
+  });
+
   it('sends repeatUntil without the times and the rule', () => {
     const edits = planUpdate(weekly, '2027-01-18', 'all', { repeatUntil: '2027-03-01' });
 
@@ -284,7 +232,20 @@ describe('editing an event that does not repeat', () => {
 
     const edits = planUpdate(event, '2027-06-12', 'single', { visibility: 'personal' });
 
-    expect(edits).toMatchObject([{ fields: { visibility: 'personal', participantIds: [] } }]);
+    expect(edits.reduce(applyEdit, [event])).toMatchObject([
+      { visibility: 'personal', participantIds: [] },
+    ]);
+  });
+
+  it('makes an event personal in a separate edit, which a conflict on its title cannot refuse', () => {
+    const changes = { visibility: 'personal' as const, title: 'Interview' };
+
+    const edits = planUpdate(buildEvent({ visibility: 'shared' }), '2027-06-12', 'single', changes);
+
+    expect(edits.map(({ fields }) => fields)).toEqual([
+      { visibility: 'personal' },
+      { title: 'Interview' },
+    ]);
   });
 
   it('opens an all-day event on its own date in the zone of the device', () => {
