@@ -1,4 +1,5 @@
 import type { ApiClient } from '../api/createApiClient';
+import { NetworkError } from '../api/errors';
 import type { paths } from '../api/schema';
 import type { Family, User } from '../api/types';
 import { unwrapResponse } from '../api/unwrapResponse';
@@ -67,6 +68,9 @@ export function createAccountActions(
     async leaveFamily() {
       // The queue cannot be sent after the membership has ended.
       await synchronize();
+      if (sessions.getActive()?.replica?.queue.getUnsent().length) {
+        throw new NetworkError('Cannot leave the family while the queue has unsent mutations');
+      }
       await exitFamily(({ id: userId }) =>
         unwrapResponse(api.DELETE('/family/members/{userId}', { params: { path: { userId } } })),
       );

@@ -86,7 +86,7 @@ export function planMutation(
   };
 }
 
-/** Returns those of `laterMutations` that need one of the `refused` creates, directly or not. */
+/** Returns those of `laterMutations` that need one of `refused`, directly or not. */
 export function listDependentMutations(
   refused: readonly Mutation[],
   laterMutations: readonly Mutation[],
@@ -98,7 +98,8 @@ export function listDependentMutations(
   for (const mutation of laterMutations) {
     const { action, recordType, id, fields, dependsOnId } = mutation;
     const requiredIds = [id, dependsOnId, getParentId(recordType, fields)];
-    if (requiredIds.some((requiredId) => missingIds.has(requiredId))) {
+    const isPaired = mutation === laterMutations[0] && dependsOnId === refused.at(-1)?.id;
+    if (isPaired || requiredIds.some((requiredId) => missingIds.has(requiredId))) {
       dependents.push(mutation);
       if (action === 'create') missingIds.add(id);
     }

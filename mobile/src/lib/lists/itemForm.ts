@@ -4,7 +4,7 @@ import { normalizeText } from '../text/normalizeText';
 import { getItemAisle } from './aisles';
 import type { AisleId } from './aisles';
 import { getNameKey } from './getNameKey';
-import { getNextPosition, planItemUpdate } from './itemEdits';
+import { findItemByName, getNextPosition, planItemDeletion, planItemUpdate } from './itemEdits';
 import { createLiteralItem } from './parseItemText';
 import { getQuantityError, parseQuantity } from './quantity';
 import { normalizeUnit } from './units';
@@ -34,9 +34,34 @@ export function getQuantityTextError(text: string, unitText: string): string | u
   return quantity === null ? 'Enter a number such as 2, 1.5 or 1/2.' : getQuantityError(quantity);
 }
 
+function getMergedFields(
+  item: ListItem,
+  duplicate: ListItem,
+): Pick<ListItem, 'quantity' | 'unit' | 'bought'> {
+  const { quantity, unit } = item.quantity === null ? duplicate : item;
+  return { quantity, unit, bought: item.bought && duplicate.bought };
+}
+
+/** Puts `item` after `listItems`, and merges it with the one among them that has its name. */
+function planItemMove(
+  item: ListItem,
+  changes: UpdateFields<'listItems'>,
+  listItems: readonly ListItem[],
+): RecordEdit[] {
+  const fields = { ...changes, position: getNextPosition(listItems) };
+  const movedItem = { ...item, ...fields };
+  const duplicate = findItemByName(listItems, getNameKey(movedItem));
+  if (!duplicate) return [planItemUpdate(item.id, fields)];
+  // The moved item is the one kept, because another member may be clearing `duplicate`.
+  return [
+    planItemUpdate(item.id, { ...fields, ...getMergedFields(movedItem, duplicate) }),
+    { ...planItemDeletion(duplicate.id), dependsOnId: item.id },
+  ];
+}
+
 /**
- * Plans the edits for the fields in which `values` differs from `initialValues`. A moved item goes
- * to the end of its new list. A changed aisle applies to each of `familyItems` with that name.
+ * Plans the edits for the fields in which `values` differs from `initialValues`. A changed aisle
+ * applies to each of `familyItems` with that name.
  */
 export function planItemFormEdits(
   itemId: string,
@@ -54,18 +79,19 @@ export function planItemFormEdits(
     fields.unit = normalizeUnit(values.unit);
     fields.quantity = parseQuantity(values.quantity, fields.unit);
   }
-  if (hasChanged('listId')) {
-    fields.listId = values.listId;
-    fields.position = getNextPosition(familyItems.filter((item) => item.listId === values.listId));
-  }
-  if (!hasChanged('aisleId')) {
-    return [planItemUpdate(itemId, fields)];
+  if (hasChanged('aisleId')) {
+    fields.category = values.aisleId;
   }
 
-  const category = values.aisleId;
+  const otherItems = familyItems.filter(({ id }) => id !== itemId);
   const nameKey = normalizeText(values.name);
-  const sameNameEdits = familyItems
-    .filter((item) => item.id !== itemId && getNameKey(item) === nameKey)
-    .map((item) => planItemUpdate(item.id, { category }));
-  return [planItemUpdate(itemId, { ...fields, category }), ...sameNameEdits];
+  const aisleEdits = otherItems
+    .filter((other) => hasChanged('aisleId') && getNameKey(other) === nameKey)
+    .map((other) => planItemUpdate(other.id, { category: values.aisleId }));
+  const item = familyItems.find(({ id }) => id === itemId);
+  if (!item || !hasChanged('listId')) return [planItemUpdate(itemId, fields), ...aisleEdits];
+
+  const { listId } = values;
+  const listItems = otherItems.filter((other) => other.listId === listId);
+  return [...aisleEdits, ...planItemMove(item, { ...fields, listId }, listItems)];
 }

@@ -20,6 +20,6 @@ export type RecordEdit = (
   | RestoreOf<'listItems'>
   | RestoreOf<'giftIdeas'>
 ) & {
-  /** The id of a queued create. If the server refuses that create, this edit is dropped too. */
+  /** The id of a queued create or of the preceding edit, whose refusal drops this edit too. */
   dependsOnId?: string;
 };

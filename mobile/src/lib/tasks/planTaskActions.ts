@@ -64,7 +64,8 @@ function planSuccessor(task: Task, now: Date): RecordEdit[] {
     repeatWeekdays: task.repeatWeekdays,
     rotationIds: task.rotationIds,
   };
-  return [{ action: 'create', recordType: 'tasks', id: getSuccessorId(task.id), fields }];
+  const id = getSuccessorId(task.id);
+  return [{ action: 'create', recordType: 'tasks', id, fields, dependsOnId: task.id }];
 }
 
 /**

@@ -7,7 +7,8 @@ import {
   runPendingWork,
 } from '../../../test/createTestDevice';
 import { buildJsonResponse } from '../../../test/createTestEngine';
-import { buildEvent, buildListItem, buildSyncPage } from '../../../test/records';
+import { buildEvent, buildListItem, buildSyncPage, buildTask } from '../../../test/records';
+import { planTaskToggle } from '../../lib/tasks/planTaskActions';
 import { buildCreate, buildDelete, buildItemCreate, buildUpdate, getItemNames } from './edits';
 
 beforeEach(() => jest.useFakeTimers());
@@ -208,6 +209,17 @@ describe('a refusal', () => {
 
     expect(device.getWrites()).toHaveLength(1);
     expect(device.engine.getRecords('events')).toEqual([series]);
+  });
+
+  test('to complete a deleted task drops its successor', async () => {
+    const task = buildTask({ repeat: 'weekly', dueAt: '2027-01-11T17:00:00.000Z' });
+    const device = await createTestDevice({ tasks: [task] });
+    device.respondToNextWrite(() => buildErrorResponse(409, { code: 'record_deleted' }));
+
+    await device.engine.saveEdits(planTaskToggle(task, new Date()));
+    await runPendingWork();
+
+    expect(device.getWrites()).toMatchObject([{ route: `PATCH /tasks/${task.id}` }]);
   });
 
   test('that happens in the background is still reported after a restart', async () => {

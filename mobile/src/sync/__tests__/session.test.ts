@@ -215,6 +215,17 @@ describe('a removal from the family', () => {
   });
 });
 
+test('leaving the family fails while an edit cannot be sent', async () => {
+  const device = await createTestDevice();
+  device.responder = (request) =>
+    request.route === 'POST /list-items' ? failRequest(request) : undefined;
+  await device.engine.saveEdits([buildItemCreate('Rice')]);
+
+  await expect(device.engine.leaveFamily()).rejects.toThrow('unsent');
+
+  expect(getItemNames(device)).toEqual(['Rice']);
+});
+
 describe('creating a family', () => {
   const body = { name: 'Home', displayName: 'Noor', colour: '#4F9DF5' };
 

@@ -4,13 +4,13 @@ import { getItemFormValues, getQuantityTextError, planItemFormEdits } from '../i
 const TOFU = buildListItem({ name: 'Tofu', listId: 'weekly', position: 0 });
 const PARTY_TOFU = buildListItem({ name: 'tofu', listId: 'party', position: 5 });
 
-function planChanges(changes) {
+function planChanges(changes, otherItem = PARTY_TOFU) {
   const initialValues = getItemFormValues(TOFU);
   const edits = planItemFormEdits(TOFU.id, initialValues, { ...initialValues, ...changes }, [
     TOFU,
-    PARTY_TOFU,
+    otherItem,
   ]);
-  return edits.map((edit) => [edit.id, edit.fields]);
+  return edits.map((edit) => [edit.id, edit.fields ?? edit.action]);
 }
 
 describe('planItemFormEdits', () => {
@@ -27,8 +27,31 @@ describe('planItemFormEdits', () => {
   });
 
   it('moves an item to the end of another list', () => {
-    expect(planChanges({ listId: 'party' })).toEqual([[TOFU.id, { listId: 'party', position: 6 }]]);
+    const edits = planChanges({ listId: 'party' }, { ...PARTY_TOFU, name: 'Crisps' });
+
+    expect(edits).toEqual([[TOFU.id, { listId: 'party', position: 6 }]]);
   });
+
+  it('replaces the item with the same name on the new list', () => {
+    expect(planChanges({ listId: 'party' })).toEqual([
+      [TOFU.id, expect.objectContaining({ listId: 'party' })],
+      [PARTY_TOFU.id, 'delete'],
+    ]);
+  });
+
+  it.each([
+    ['', { quantity: 400, unit: 'g', bought: false }],
+    ['2', { quantity: 2, unit: null, bought: false }],
+  ])(
+    'gives a moved item with the quantity %j that replaces 400 g the fields %j',
+    (quantity, expected) => {
+      const duplicate = { ...PARTY_TOFU, quantity: 400, unit: 'g' };
+
+      const [[, fields]] = planChanges({ listId: 'party', quantity }, duplicate);
+
+      expect(fields).toMatchObject(expected);
+    },
+  );
 
   it('applies an aisle correction to every item with that name', () => {
     expect(planChanges({ aisleId: 'produce' })).toEqual([
