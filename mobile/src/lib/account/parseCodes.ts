@@ -13,9 +13,10 @@ export function parseInviteLink(text: string): string | null {
 
 /** Returns the code characters in `text`, which may be a typed code or a pasted invitation. */
 export function parseInviteCode(text: string): string {
-  const characters = text
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[^A-Z\d]/g, '');
-  return parseInviteLink(text) ?? characters.slice(0, CODE_LENGTH);
+  const upperCaseText = text.normalize('NFKC').toUpperCase();
+  return (
+    parseInviteLink(text) ??
+    upperCaseText.match(/\bCODE(?: IS)?:? ([A-Z\d]{6})\b/)?.[1] ??
+    upperCaseText.replace(/[^A-Z\d]/g, '').slice(0, CODE_LENGTH)
+  );
 }

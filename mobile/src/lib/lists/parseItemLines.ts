@@ -14,12 +14,16 @@ export interface ParsedLines {
 const MAX_LINE_COUNT = 200;
 
 /** Bullets, check boxes and numbering that notes and recipes put before a line. */
-const LIST_MARKER_PATTERN = /^(?:\s*(?:[-–*•◦▪·☐☑▢✓✔]|\[[ x]?\]|\d+[.)](?=\s)))+/i;
+const LIST_MARKER_PATTERN = /^(?:\s*(?:[-–*•◦▪·☐☑▢✓✔✅]\ufe0f?|\[[ x]?\]|\d+[.)](?=\s)))+/i;
+
+const TRAILING_SEPARATOR_PATTERN = /[,;]\s*$/;
 
 function splitLines(text: string): string[] {
   return text
     .split(/[\r\n\u2028\u2029]/)
-    .map((line) => line.replace(LIST_MARKER_PATTERN, '').trim())
+    .map((line) =>
+      line.replace(LIST_MARKER_PATTERN, '').replace(TRAILING_SEPARATOR_PATTERN, '').trim(),
+    )
     .filter(Boolean);
 }
 

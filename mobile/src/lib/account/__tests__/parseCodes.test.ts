@@ -10,12 +10,15 @@ test.each([
   expect(parseSignInCode(text)).toBe('004217');
 });
 
-test.each(['k7m4qx', ' K7M-4QX ', 'Join Home on Kinweek: https://kinweek.example/invite/K7M4QX'])(
-  'parseInviteCode reads K7M4QX from %j',
-  (text) => {
-    expect(parseInviteCode(text)).toBe('K7M4QX');
-  },
-);
+test.each([
+  'k7m4qx',
+  ' K7M-4QX ',
+  'Or enter the code K7M4QX in the app.',
+  'Code: k7m4qx',
+  'Join Home on Kinweek: https://kinweek.example/invite/K7M4QX',
+])('parseInviteCode reads K7M4QX from %j', (text) => {
+  expect(parseInviteCode(text)).toBe('K7M4QX');
+});
 
 test.each([
   ['kinweek://join/k7m4qx', 'K7M4QX'],

@@ -10,6 +10,8 @@ describe('parseItemLines', () => {
     '- Milk 2\n• Eggs',
     '1. Milk 2\n2) Eggs',
     '- [ ] Milk 2\n☐ Eggs\n---',
+    '☑️ Milk 2\n✅ Eggs',
+    'Milk 2,\nEggs;',
   ])('returns one item per line of %j', (text) => {
     expect(parseItemLines(text, EMPTY_HISTORY).items).toEqual([
       { name: 'Milk', quantity: 2, unit: null },
