@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { parseInviteLink } from '../lib/account/parseCodes';
 import { useEngine } from '../store/EngineProvider';
+import { useEngineValue } from './useEngineValue';
 import { useDeviceValue } from './useStoredValue';
 import { useToast } from './useToast';
 
@@ -14,7 +15,13 @@ export function useLinkedInviteCode(): ReturnType<typeof useDeviceValue<string |
 export function useInviteLinks(): void {
   const engine = useEngine();
   const showToast = useToast();
-  const [, setLinkedCode] = useLinkedInviteCode();
+  const [linkedCode, setLinkedCode] = useLinkedInviteCode();
+  const hasFamily = useEngineValue(() => engine.getFamily() !== null);
+
+  // A member skips Family Setup, which would offer the unused code to the device's next user.
+  useEffect(() => {
+    if (hasFamily && linkedCode !== null) setLinkedCode(null);
+  }, [hasFamily, linkedCode, setLinkedCode]);
 
   useEffect(() => {
     function handleUrl(url: string | null): void {

@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import {
   buildErrorResponse,
@@ -12,6 +12,7 @@ import {
 import { buildEvent, buildListItem, buildMember, createId } from '../../../test/records';
 import { EngineProvider } from '../../store/EngineProvider';
 import { useCurrentUser, useFamily, useMembers } from '../useFamily';
+import { useInviteLinks, useLinkedInviteCode } from '../useInviteLinks';
 import { useIsPending, useRecord, useRecords } from '../useRecords';
 import { useSaveEdits } from '../useSaveEdits';
 import { useSession } from '../useSession';
@@ -196,4 +197,17 @@ describe('useSyncNotices', () => {
     expect(showToast).toHaveBeenCalledTimes(4);
     expect(showToast.mock.lastCall[0].message).toBe('7 more changes couldn’t be saved.');
   });
+});
+
+test('the linked invite code of a member is not kept for the next user of the phone', async () => {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
+  const { result } = await renderEngineHook(() => {
+    useInviteLinks();
+    return useLinkedInviteCode();
+  });
+  const [, setLinkedCode] = result.current;
+
+  await runAction(() => setLinkedCode('K7M4QX'));
+
+  expect(result.current[0]).toBeNull();
 });

@@ -37,7 +37,7 @@ export function FamilyDeletionScreen(): ReactNode {
       <ScrollContent contentContainerStyle={styles.content}>
         <PageHero
           title="Delete this family?"
-          subtitle="Everyone’s events, tasks, lists and birthdays are deleted for good, including their personal ones."
+          subtitle="Everything shared is deleted for good, and so are your personal events and birthdays. Others keep theirs."
         >
           <IconTile icon="trash" size={76} tone="error" />
         </PageHero>
