@@ -1,50 +1,77 @@
 import asyncio
+import json
 from types import SimpleNamespace
 
 import pytest
 from psycopg import sql
 from sqlalchemy import make_url
+from structlog.testing import capture_logs
 
 from dev.databases import drop_database, execute_on_server, migrate_database
-from kinweek.finish_restore import prepare_database
-from tests.account_factory import create_email
-from tests.api_client import UserClient, read_error, read_json, run_server
-from tests.databases import create_temporary_database
+from kinweek.finish_restore import parse_removals, prepare_database
+from tests.api_client import create_receipt, read_error, read_json, run_server
+from tests.databases import create_temporary_database, get_engine
+
+USER_NAMES = ("first_owner", "owner", "removed", "rejoined")
 
 
 def copy_database(source_url, target_url):
     source_name = sql.Identifier(make_url(source_url).database).as_string()
+    get_engine(source_url).dispose()
     drop_database(target_url)
     execute_on_server(target_url, sql.SQL(f"CREATE DATABASE {{}} TEMPLATE {source_name}"))
 
 
+def create_backed_up_state(server):
+    clients = {name: server.create_user() for name in USER_NAMES}
+    first_owner = clients["first_owner"]
+    read_json(first_owner.create_family())
+    read_json(first_owner.submit_receipt(create_receipt(days=30)))
+    read_json(clients["rejoined"].join_family(first_owner.fetch_family()["inviteCode"]))
+    first_owner.remove_member(clients["rejoined"].id)
+    invite_code = first_owner.fetch_family()["inviteCode"]
+    for name in ("rejoined", "removed", "owner"):
+        read_json(clients[name].join_family(invite_code))
+    first_owner.create_record("events", title="Before the backup")
+    return SimpleNamespace(
+        **clients, old_invite_code=invite_code, backup_cursor=first_owner.fetch_cursor()
+    )
+
+
+def make_lost_changes(state):
+    state.first_owner.remove_member(state.removed.id)
+    read_json(state.first_owner.put("/family/owner", userId=state.owner.id))
+    state.first_owner.remove_member(state.first_owner.id)
+    state.owner.create_record("events", title="Lost")
+    state.lost_cursor = state.owner.fetch_cursor()
+
+
+def sign_in_again(state, server):
+    for name in USER_NAMES:
+        setattr(state, name, server.sign_in(getattr(state, name).email))
+
+
 @pytest.fixture(scope="module")
 def restore(settings):
-    """A family that added one event before a backup, one after it, and one after its restore."""
+    """A family that changed before a backup, after it, and after its restore."""
     with create_temporary_database() as original_url, create_temporary_database() as backup_url:
         migrate_database(original_url)
-        with run_server(settings, database_url=original_url) as server:
-            old_client = server.sign_in(create_email())
-            invite_code = read_json(old_client.create_family())["inviteCode"]
-            old_client.create_record("events", title="Before the backup")
-            backup_cursor = old_client.fetch_cursor()
-        copy_database(original_url, backup_url)
-        with run_server(settings, database_url=original_url) as server:
-            owner = server.sign_in(old_client.email)
-            owner.create_record("events", title="Lost")
-            lost_cursor = owner.fetch_cursor()
+        with capture_logs() as log_entries:
+            with run_server(settings, database_url=original_url) as server:
+                state = create_backed_up_state(server)
+                state.old_token = state.owner.token
+            copy_database(original_url, backup_url)
+            with run_server(settings, database_url=original_url) as server:
+                sign_in_again(state, server)
+                make_lost_changes(state)
 
-        asyncio.run(prepare_database(settings.model_copy(update={"database_url": backup_url})))
-        with run_server(settings, database_url=backup_url) as server:
-            owner = server.sign_in(old_client.email)
-            owner.create_record("events", title="After the restore")
-            yield SimpleNamespace(
-                owner=owner,
-                old_client=UserClient(server.http, old_client.token, owner.id, owner.email),
-                old_invite_code=invite_code,
-                backup_cursor=backup_cursor,
-                lost_cursor=lost_cursor,
-            )
+        backup_settings = settings.model_copy(update={"database_url": backup_url})
+        log_lines = [f"kinweek[7]: {json.dumps(entry)}\n" for entry in log_entries]
+        asyncio.run(prepare_database(backup_settings, parse_removals(log_lines)))
+        with run_server(backup_settings) as server:
+            sign_in_again(state, server)
+            state.owner.create_record("events", title="After the restore")
+            yield state
 
 
 def list_titles(page):
@@ -69,8 +96,23 @@ def test_full_sync_holds_the_backup_and_later_changes(restore):
 
 
 def test_session_in_the_backup_is_revoked(restore):
-    assert read_error(restore.old_client.get("/sync")) == (401, "unauthorized")
+    headers = {"Authorization": f"Bearer {restore.old_token}"}
+
+    assert read_error(restore.owner.request("GET", "/sync", headers)) == (401, "unauthorized")
 
 
 def test_invite_code_in_the_backup_is_replaced(restore):
     assert restore.owner.fetch_family()["inviteCode"] != restore.old_invite_code
+
+
+@pytest.mark.parametrize("name", ["removed", "first_owner"])
+def test_member_who_departed_after_the_backup_has_no_access(restore, name):
+    assert read_error(getattr(restore, name).get("/sync")) == (403, "not_family_member")
+
+
+def test_successor_of_a_departed_owner_owns_the_family(restore):
+    assert restore.owner.fetch_family()["ownerId"] == restore.owner.id
+
+
+def test_removal_before_the_backup_is_not_repeated(restore):
+    assert restore.rejoined.get("/sync").status_code == 200

@@ -1,6 +1,8 @@
 from uuid import UUID, uuid4
 
+from kinweek.clock import format_cursor
 from kinweek.errors import ForbiddenError, NotFoundError
+from kinweek.logs import logger
 from kinweek.models import Event, Task, User
 from kinweek.schemas.activity import Action
 from kinweek.schemas.users import MemberProfile
@@ -11,6 +13,8 @@ from kinweek.services.invites import assign_invite_code
 from kinweek.services.live import CloseCode, notify_access_ended
 from kinweek.services.private_records import attach_private_records, detach_private_records
 from kinweek.services.records.lookup import list_records
+
+REMOVAL_LOG_EVENT = "member_removed"
 
 
 def omit_id(ids: list[UUID], omitted_id: UUID) -> list[UUID]:
@@ -79,6 +83,14 @@ async def remove_member(write: FamilyWrite, user_id: UUID) -> None:
         await write.session.delete(member)
     else:
         member.family_id = None
+    # `finish_restore` reads this entry to repeat a removal that a backup lacks.
+    logger.info(
+        REMOVAL_LOG_EVENT,
+        family_id=str(family.id),
+        user_id=str(user_id),
+        owner_id=str(family.owner_id),
+        cursor=format_cursor(write.cursor),
+    )
 
 
 async def remove_assignments(write: FamilyWrite, user_id: UUID) -> None:
