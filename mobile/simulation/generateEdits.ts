@@ -1,10 +1,12 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import type { CreateFields, RecordOf, RecordType, UpdateFields } from '../src/api/types';
 import type { RecordEdit } from '../src/lib/records/recordEdit';
+import { compareStrings } from '../src/lib/text/compareStrings';
 import type { SyncEngine } from '../src/sync/createSyncEngine';
 import { RECORD_TYPES } from '../src/sync/recordTypes';
 import type { Random } from './random';
 
-const HOUR_MS = 3_600_000;
 // Most edits go to a few records, so that devices often edit the same one.
 const CONTESTED_RECORD_COUNT = 3;
 
@@ -18,7 +20,7 @@ interface FieldGenerator<Type extends RecordType> {
 function pickRecord<Type extends RecordType>(random: Random, engine: SyncEngine, recordType: Type) {
   const records = engine
     .getRecords(recordType)
-    .toSorted((left, right) => (left.id < right.id ? -1 : 1));
+    .toSorted((first, second) => compareStrings(first.id, second.id));
   if (records.length === 0) return undefined;
   return random.pickItem(
     random.getBoolean(0.7) ? records.slice(0, CONTESTED_RECORD_COUNT) : records,
@@ -30,7 +32,7 @@ export function generateEventFields(random: Random): CreateFields<'events'> {
   return {
     title: random.createId(),
     start: new Date(start).toISOString(),
-    end: new Date(start + HOUR_MS).toISOString(),
+    end: new Date(start + millisecondsInHour).toISOString(),
   };
 }
 

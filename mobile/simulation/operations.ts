@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { setImmediate } from 'node:timers/promises';
 
 import type { Device } from './device';
@@ -5,7 +6,6 @@ import { generateEdits, generateEventFields } from './generateEdits';
 import { type Counts, incrementCount } from './history';
 import type { Random } from './random';
 
-const HOUR_MS = 3_600_000;
 const MAX_CLOCK_ERROR_HOURS = 12;
 const IMPORTED_EVENT_COUNT = 3;
 
@@ -58,7 +58,7 @@ const OPERATIONS: Operation[] = [
     weight: 5,
     run(device, random) {
       const hours = random.getInteger(2 * MAX_CLOCK_ERROR_HOURS + 1) - MAX_CLOCK_ERROR_HOURS;
-      device.setClockError(hours * HOUR_MS);
+      device.setClockError(hours * millisecondsInHour);
     },
   },
   { name: 'deliverDuplicates', weight: 3, run: (device) => device.network.deliverDuplicates() },

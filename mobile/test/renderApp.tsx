@@ -19,6 +19,7 @@ import type { RootStackParamList, ScreenProps } from '../src/navigation/types';
 import type { AppServices } from '../src/services/AppServices';
 import type { SyncEngine } from '../src/sync/createSyncEngine';
 import { createTestEngine } from './createTestEngine';
+import { LOCALE_SETTINGS } from './formats';
 
 type RouteName = keyof RootStackParamList;
 
@@ -46,17 +47,11 @@ export function pickDateTime(label: string, value: Date) {
   return act(async () => fireEvent(screen.getByLabelText(label), 'change', value));
 }
 
-export function createTestServices(overrides?: Partial<AppServices>): AppServices {
+function createTestServices(overrides?: Partial<AppServices>): AppServices {
   return {
     ...createStandInServices('http://localhost', createFakePush()),
     DateTimeInput: TestDateTimeInput,
-    getLocaleSettings: () => ({
-      languageTag: 'en-GB',
-      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-      uses24HourClock: true,
-      weekStartsOn: 1,
-      currencyCode: 'GBP',
-    }),
+    getLocaleSettings: () => LOCALE_SETTINGS,
     openSettings: jest.fn(async () => {}),
     setNativeAppearance: jest.fn(),
     ...overrides,

@@ -1,23 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { CalendarFileService } from '../../src/services/calendarFiles';
+import { pickBrowserFile } from './pickBrowserFile';
 
 const FEED_KEY_PREFIX = 'dev.feedCopy.';
 
 export const browserCalendarFiles: CalendarFileService = {
-  pickFile: () =>
-    new Promise((resolve) => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.addEventListener('change', () => {
-        const file = input.files?.[0];
-        resolve(
-          file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null,
-        );
-      });
-      input.addEventListener('cancel', () => resolve(null));
-      input.click();
-    }),
+  async pickFile() {
+    const file = await pickBrowserFile();
+    return file && { name: file.name, byteCount: file.size, readText: () => file.text() };
+  },
   async listFeedCopyIds() {
     const keys = await AsyncStorage.getAllKeys();
     return keys

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Member } from '../api/types';
+import { findUnusedColour } from '../lib/family/members';
 import { MEMBER_COLOURS, ON_MEMBER_COLOUR, sizes, spacing } from '../theme';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
@@ -16,6 +17,12 @@ interface Props {
   onChange: (colour: string) => void;
   /** Each of these members is shown on the swatch of their colour. */
   otherMembers?: readonly Member[];
+}
+
+/** Returns the picker's initial value for a new member or feed: an unused colour, if one is left. */
+export function getDefaultColour(owners: readonly { colour: string }[]): string {
+  const colours = MEMBER_COLOURS.map(({ value }) => value);
+  return findUnusedColour(colours, owners) ?? MEMBER_COLOURS[0].value;
 }
 
 export function ColourPicker({ label, value, onChange, otherMembers = [] }: Props): ReactNode {

@@ -1,15 +1,14 @@
-import { useTransition, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
-import { useSyncStatus } from '../hooks/useSyncStatus';
-import { useEngine } from '../store/EngineProvider';
+import { useSyncRetry } from '../hooks/useSyncRetry';
+import { useLoadState } from '../hooks/useSyncStatus';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
 /** Shows `children` once the first sync has completed, and a skeleton or the failure until then. */
 export function LoadGate({ children }: PropsWithChildren): ReactNode {
-  const engine = useEngine();
-  const { loadState } = useSyncStatus();
-  const [isRetrying, startRetry] = useTransition();
+  const loadState = useLoadState();
+  const retryProps = useSyncRetry();
 
   if (loadState === 'loaded') return children;
   if (loadState === 'loading') return <Skeleton />;
@@ -18,12 +17,7 @@ export function LoadGate({ children }: PropsWithChildren): ReactNode {
       icon="cloud-offline"
       title="Couldn’t load your family"
       message="Check your connection and try again."
-      action={{
-        label: 'Retry',
-        icon: 'refresh',
-        isLoading: isRetrying,
-        onPress: () => startRetry(() => engine.synchronize()),
-      }}
+      action={retryProps}
     />
   );
 }

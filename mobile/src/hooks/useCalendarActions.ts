@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { isFeedEvent } from '../lib/calendar/calendarItems';
 import type { CalendarItem } from '../lib/calendar/calendarItems';
-import { getDefaultEventStart } from '../lib/calendar/calendarPosition';
 import { getLocalDate } from '../lib/calendar/epochDays';
 import type { EpochDay } from '../lib/calendar/epochDays';
+import { getDefaultEventStart } from '../lib/events/eventDraft';
+import { useOpenOccurrence } from './useOpenOccurrence';
 import { useOpenRecord } from './useOpenRecord';
 
 export interface CalendarActions {
@@ -16,22 +16,13 @@ export interface CalendarActions {
 export function useCalendarActions(): CalendarActions {
   const navigation = useNavigation();
   const openRecord = useOpenRecord();
+  const openOccurrence = useOpenOccurrence();
 
   return useMemo(
     () => ({
       openItem: (item) => {
-        if (item.recordType !== 'events') {
-          openRecord(item.recordType, item.record.id);
-          return;
-        }
-        const event = item.record;
-        const occurrenceStart = new Date(item.start).toISOString();
-        if (isFeedEvent(event)) {
-          const params = { feedId: event.feedId, eventId: event.id, occurrenceStart };
-          navigation.navigate('FeedEvent', params);
-        } else {
-          openRecord('events', event.id, occurrenceStart);
-        }
+        if (item.recordType === 'events') openOccurrence(item.record, new Date(item.start));
+        else openRecord(item.recordType, item.record.id);
       },
       openNewEvent: (day, minuteOfDay) => {
         const start =
@@ -41,6 +32,6 @@ export function useCalendarActions(): CalendarActions {
         navigation.navigate('EventEditor', { mode: 'create', start: start.toISOString() });
       },
     }),
-    [navigation, openRecord],
+    [navigation, openOccurrence, openRecord],
   );
 }

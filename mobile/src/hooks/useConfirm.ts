@@ -18,3 +18,7 @@ export const ConfirmContext = createContext<RequestConfirmation | null>(null);
 export function useConfirm(): RequestConfirmation {
   return useRequiredContext(ConfirmContext, 'ConfirmProvider');
 }
+
+export function buildDeleteDialog(noun: string, message: string): ConfirmOptions {
+  return { title: `Delete this ${noun}?`, message, confirmLabel: 'Delete', isDestructive: true };
+}

@@ -1,5 +1,5 @@
 import type { ShoppingList } from '../api/types';
-import { useConfirm } from './useConfirm';
+import { buildDeleteDialog, useConfirm } from './useConfirm';
 import { useSaveEdits } from './useSaveEdits';
 
 /** The returned function asks for confirmation, calls `onConfirm` and then deletes the list. */
@@ -8,12 +8,8 @@ export function useDeleteList(): (list: ShoppingList, onConfirm?: () => void) =>
   const saveEdits = useSaveEdits();
 
   return async (list, onConfirm) => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this list?',
-      message: `“${list.name}” and its items will be removed for everyone.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
+    const message = `“${list.name}” and its items will be deleted for everyone.`;
+    const isConfirmed = await requestConfirmation(buildDeleteDialog('list', message));
     if (!isConfirmed) return;
     onConfirm?.();
     await saveEdits([{ action: 'delete', recordType: 'lists', id: list.id }]);

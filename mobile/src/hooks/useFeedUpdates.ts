@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import { useEngineValue } from './useEngineValue';
 import { useFeedStore } from './useFeedStore';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useRecords } from './useRecords';
+import { useIsOnline } from './useSyncStatus';
 import { useToday } from './useToday';
 
 /** Refreshes each subscribed calendar once a day, and deletes copies that are no longer used. */
@@ -11,12 +11,14 @@ export function useFeedUpdates(): void {
   const { refreshStaleFeeds, deleteUnusedCopies } = useFeedStore();
   const feeds = useRecords('calendarFeeds');
   const today = useToday();
-  const isOnline = useEngineValue((engine) => engine.getSyncStatus().isOnline);
+  const isOnline = useIsOnline();
 
   useEffect(() => void refreshStaleFeeds(), [refreshStaleFeeds, feeds, today, isOnline]);
   useForegroundEffect(refreshStaleFeeds);
 
   useEffect(() => void deleteUnusedCopies(), [deleteUnusedCopies, feeds]);
   // Sign-out unmounts this hook, and then no copy is in use.
-  useEffect(() => () => void deleteUnusedCopies(), [deleteUnusedCopies]);
+  useEffect(() => {
+    return () => void deleteUnusedCopies();
+  }, [deleteUnusedCopies]);
 }

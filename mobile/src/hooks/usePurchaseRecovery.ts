@@ -1,21 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { Family } from '../api/types';
-import { unwrapResponse } from '../api/unwrapResponse';
 import { isUnverifiedEntitlement } from '../lib/subscription/isUnverifiedEntitlement';
 import type { BillingService } from '../services/billing';
 import { useEngine } from '../store/EngineProvider';
 import type { SyncEngine } from '../sync/createSyncEngine';
-import { useEngineValue } from './useEngineValue';
+import { verifyReceipt } from '../sync/verifyReceipt';
+import { useSubscriptionStatus } from './useFamily';
 import { useIsOwner } from './useIsOwner';
 import { useServices } from './useServices';
-
-/** Has the server verify `receipt`, and returns the family with its resulting plan. */
-export async function verifyReceipt(engine: SyncEngine, receipt: string): Promise<Family> {
-  const family = await unwrapResponse(engine.api.POST('/billing/purchases', { body: { receipt } }));
-  await engine.synchronize();
-  return family;
-}
+import { useIsOnline } from './useSyncStatus';
 
 async function recoverPurchase(
   engine: SyncEngine,
@@ -35,9 +29,9 @@ async function recoverPurchase(
 export function usePurchaseRecovery(): void {
   const engine = useEngine();
   const { billing } = useServices();
-  const status = useEngineValue(() => engine.getSubscriptionStatus());
+  const status = useSubscriptionStatus();
   const isOwner = useIsOwner();
-  const isOnline = useEngineValue(() => engine.getSyncStatus().isOnline);
+  const isOnline = useIsOnline();
 
   useQuery({
     queryKey: ['purchaseRecovery', status],

@@ -1,10 +1,9 @@
 import { useCallback } from 'react';
 
-import { getErrorMessage } from '../api/getErrorMessage';
 import type { Task } from '../api/types';
 import { useEngine } from '../store/EngineProvider';
 import { useServices } from './useServices';
-import { useToast } from './useToast';
+import { buildErrorToast, useToast } from './useToast';
 
 /** Returns a function that notifies a task's assignee and reports the outcome in a toast. */
 export function useRemindAssignee(): (task: Task) => Promise<void> {
@@ -22,7 +21,7 @@ export function useRemindAssignee(): (task: Task) => Promise<void> {
         await push.send([assignee.id], { taskId: task.id });
         showToast({ message: `Reminder sent to ${assignee.displayName}`, member: assignee });
       } catch (error) {
-        showToast({ message: getErrorMessage(error), tone: 'error' });
+        showToast(buildErrorToast(error));
       }
     },
     [push, engine, showToast],

@@ -1,9 +1,8 @@
 import { useCallback } from 'react';
 
-import { getErrorMessage } from '../api/getErrorMessage';
 import type { RecordEdit } from '../lib/records/recordEdit';
 import { useEngine } from '../store/EngineProvider';
-import { useToast } from './useToast';
+import { buildErrorToast, useToast } from './useToast';
 
 /** The returned function resolves true once `edits` are stored, or shows why they are not. */
 export function useSaveEdits(): (edits: readonly RecordEdit[]) => Promise<boolean> {
@@ -16,7 +15,7 @@ export function useSaveEdits(): (edits: readonly RecordEdit[]) => Promise<boolea
         await engine.saveEdits(edits);
         return true;
       } catch (error) {
-        showToast({ message: getErrorMessage(error), tone: 'error' });
+        showToast(buildErrorToast(error));
         return false;
       }
     },

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import type { Task } from '../api/types';
 import { planTaskSkip, planTaskToggle } from '../lib/tasks/planTaskActions';
-import { useConfirm } from './useConfirm';
+import { buildDeleteDialog, useConfirm } from './useConfirm';
 import { useSaveEdits } from './useSaveEdits';
 import { useToast } from './useToast';
 
@@ -45,12 +45,8 @@ export function useTaskActions(): TaskActions {
         saveEdits([{ action: 'update', recordType: 'tasks', id, fields: { assigneeId } }]),
       deleteTask: async ({ id, title, status, repeat }) => {
         const stopsRepeat = status === 'open' && repeat !== 'none';
-        const isConfirmed = await requestConfirmation({
-          title: 'Delete this task?',
-          message: `“${title}” will be removed for everyone${stopsRepeat ? ' and stop repeating' : ''}.`,
-          confirmLabel: 'Delete',
-          isDestructive: true,
-        });
+        const message = `“${title}” will be deleted for everyone${stopsRepeat ? ' and stop repeating' : ''}.`;
+        const isConfirmed = await requestConfirmation(buildDeleteDialog('task', message));
         return isConfirmed && saveEdits([{ action: 'delete', recordType: 'tasks', id }]);
       },
     }),

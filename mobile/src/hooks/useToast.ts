@@ -1,5 +1,6 @@
 import { createContext } from 'react';
 
+import { getErrorMessage } from '../api/getErrorMessage';
 import type { Member } from '../api/types';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -17,4 +18,8 @@ export const ShowToastContext = createContext<ShowToast | null>(null);
 
 export function useToast(): ShowToast {
   return useRequiredContext(ShowToastContext, 'ToastProvider');
+}
+
+export function buildErrorToast(error: unknown): ToastOptions {
+  return { message: getErrorMessage(error), tone: 'error' };
 }

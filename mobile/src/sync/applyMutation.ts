@@ -1,4 +1,5 @@
 import type { RecordOf, RecordType } from '../api/types';
+import { NO_REPEAT } from '../lib/events/repeatRule';
 import type { Mutation } from './mutation';
 import { type AnyRecord, type Fields, listChangedFields } from './recordTypes';
 
@@ -9,8 +10,6 @@ export interface Author {
 
 /** Returns another record of the mutation's type. */
 type FindRecord = (id: string) => Fields | undefined;
-
-const NO_REPEAT = { repeat: 'none' as const, repeatInterval: 1, repeatWeekdays: [] };
 
 /** Returns the values that the server gives to the fields that a create request omits. */
 export function getDefaultFields(userId: string): {

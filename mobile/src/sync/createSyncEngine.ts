@@ -48,7 +48,6 @@ export interface SyncEngine extends AccountActions, RecordView {
   synchronize(): Promise<void>;
   /** Calls `listener` after the result of any getter may have changed. */
   subscribe(listener: () => void): () => void;
-  getAuthHeaders(): Record<string, string>;
   getSession(): Session;
   getSyncStatus(): SyncStatus;
   getUser(): User | null;
@@ -193,7 +192,6 @@ export function createSyncEngine({
     start: syncLoop.start,
     synchronize: syncLoop.synchronize,
     subscribe,
-    getAuthHeaders,
     getSession: stabilizeResult(buildSession),
     getSyncStatus: stabilizeResult(buildSyncStatus),
     getUser: () => sessions.getActive()?.user ?? null,

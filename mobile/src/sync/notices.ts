@@ -1,6 +1,7 @@
 import type { ApiError } from '../api/errors';
 import { getErrorMessage } from '../api/getErrorMessage';
 import type { Member, RecordType } from '../api/types';
+import { getMemberName } from '../lib/family/members';
 import { formatCount } from '../lib/text/formatCount';
 import type { StoredValues } from './storedValues';
 
@@ -55,13 +56,13 @@ export function describeNotice(
     case 'conflict': {
       if (notice.changedBy === userId) return `Changed on another device: ${notice.recordName}`;
       const member = members.find(({ id }) => id === notice.changedBy);
-      return `Changed by ${member?.displayName ?? 'a former member'}: ${notice.recordName}`;
+      return `Changed by ${getMemberName(member)}: ${notice.recordName}`;
     }
     case 'refusal': {
       const subject = notice.recordName ? `“${notice.recordName}”` : 'your change';
       return `Couldn’t save ${subject}. ${notice.reason}`;
     }
     case 'corruptQueue':
-      return `${formatCount(notice.entryCount, 'unsent change')} couldn’t be read from this phone's storage.`;
+      return `${formatCount(notice.entryCount, 'unsent change')} couldn’t be read from this phone’s storage.`;
   }
 }

@@ -1,4 +1,3 @@
-import { minutesInHour } from 'date-fns/constants';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
@@ -9,9 +8,6 @@ export type CalendarViewName = 'month' | 'week' | 'agenda';
 
 /** The week view pages this many weeks each way from the week that it opens on. */
 export const SCROLLABLE_WEEK_COUNT = 260;
-
-const DEFAULT_START_HOUR = 9;
-const LAST_START_HOUR = 23;
 
 /** Returns the first day of each scrollable week. `weekStart` has index SCROLLABLE_WEEK_COUNT. */
 export function listScrollableWeeks(weekStart: EpochDay): EpochDay[] {
@@ -44,11 +40,4 @@ export function getSelectedDay(
       (day) => isDayInRange(day, topWeek) || isSameMonth(getLocalDate(day), topMonth),
     ) ?? Math.max(topWeek.firstDay, getLocalDay(topMonth))
   );
-}
-
-/** Returns the start that a new event on `day` is offered: the next full hour today, else 09:00. */
-export function getDefaultEventStart(day: EpochDay, now: Date): Date {
-  const hour =
-    day === getLocalDay(now) ? Math.min(now.getHours() + 1, LAST_START_HOUR) : DEFAULT_START_HOUR;
-  return getLocalDate(day, hour * minutesInHour);
 }

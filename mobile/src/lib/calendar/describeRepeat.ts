@@ -1,6 +1,6 @@
 import type { RepeatRule } from './recurrence';
 
-export const REPEAT_UNITS = { daily: 'day', weekly: 'week', monthly: 'month', yearly: 'year' };
+const REPEAT_UNITS = { daily: 'day', weekly: 'week', monthly: 'month', yearly: 'year' };
 
 const WEEKDAY_NAMES = [
   'Monday',

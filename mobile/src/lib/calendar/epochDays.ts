@@ -16,7 +16,7 @@ export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2200;
 
 // Two zones show dates at most this many days apart.
-const MAX_ZONE_DAY_DIFFERENCE = 2;
+export const MAX_ZONE_DAY_DIFFERENCE = 2;
 
 /** Converts a `YYYY-MM-DD` string. */
 export function parseIsoDate(isoDate: string): EpochDay {

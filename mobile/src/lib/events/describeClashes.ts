@@ -4,6 +4,7 @@ import type { Member } from '../../api/types';
 import type { Occurrence } from '../calendar/expandOccurrences';
 import type { Formats } from '../format/createFormats';
 import { formatCount } from '../text/formatCount';
+import { joinNames } from '../text/joinNames';
 import type { Clash } from './findClashes';
 
 const MAX_LISTED_CLASH_COUNT = 3;
@@ -23,9 +24,8 @@ function describeSubject(memberIds: readonly string[], { userId, members }: Clas
     .map(({ displayName }) => displayName);
   const includesUser = memberIds.includes(userId);
   const names = includesUser ? ['You', ...otherNames] : otherNames;
-  const lastName = names.pop() ?? 'Someone';
-  if (names.length > 0) return `${names.join(', ')} and ${lastName} are`;
-  return includesUser ? 'You are' : `${lastName} is`;
+  if (names.length > 1 || includesUser) return `${joinNames(names)} are`;
+  return `${names[0] ?? 'Someone'} is`;
 }
 
 function describeEnd({ event, end }: Occurrence, { start, formats }: ClashContext): string {

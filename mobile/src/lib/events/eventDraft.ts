@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { minutesInHour } from 'date-fns/constants';
 
 import type { CalendarEvent, Member, User } from '../../api/types';
 import { getLocalDate, getLocalDay } from '../calendar/epochDays';
@@ -7,6 +8,7 @@ import type { EpochDay } from '../calendar/epochDays';
 import { getAllDayRange, getSeriesDay } from '../calendar/expandOccurrences';
 import type { RepeatRule } from '../calendar/recurrence';
 import { toTimestamp, toWallClockTime } from '../calendar/timeZones';
+import { isChildMember } from '../family/members';
 import { pickChangedFields } from '../records/pickChangedFields';
 import { NO_REPEAT, pickRepeatRule } from './repeatRule';
 
@@ -32,14 +34,21 @@ export interface EventDraft extends EventDetails {
 
 type StoredTimes = Pick<CalendarEvent, 'allDay' | 'start' | 'end' | 'timeZone'>;
 
-const DEFAULT_START_MINUTE = 9 * 60;
-const DEFAULT_END_MINUTE = 10 * 60;
+const DEFAULT_START_HOUR = 9;
+const LAST_START_HOUR = 23;
+
+/** Returns the start that a new event on `day` is offered: the next full hour today, else 09:00. */
+export function getDefaultEventStart(day: EpochDay, now: Date): Date {
+  const hour =
+    day === getLocalDay(now) ? Math.min(now.getHours() + 1, LAST_START_HOUR) : DEFAULT_START_HOUR;
+  return getLocalDate(day, hour * minutesInHour);
+}
 
 function createAllDayTimes(firstDay: EpochDay, lastDay: EpochDay): EventTimes {
   return {
     allDay: true,
-    start: getLocalDate(firstDay, DEFAULT_START_MINUTE),
-    end: getLocalDate(lastDay, DEFAULT_END_MINUTE),
+    start: getLocalDate(firstDay, DEFAULT_START_HOUR * minutesInHour),
+    end: getLocalDate(lastDay, (DEFAULT_START_HOUR + 1) * minutesInHour),
   };
 }
 
@@ -115,7 +124,7 @@ export function getCopyOwnerId(
   userId: string,
   members: readonly Member[],
 ): string {
-  return members.some(({ id, isChild }) => isChild && id === ownerId) ? ownerId : userId;
+  return isChildMember(ownerId, members) ? ownerId : userId;
 }
 
 export function getDraftChanges(initialDraft: EventDraft, draft: EventDraft): Partial<EventDraft> {

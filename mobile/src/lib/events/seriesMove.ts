@@ -1,4 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
+import { monthsInYear } from 'date-fns/constants';
 import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
@@ -65,7 +66,7 @@ function moveByMonths(request: SeriesMoveRequest): SeriesMove {
   const { rule, seriesStartDay, firstDay, sourceDay, targetDay } = request;
   const dayOfMonth = getLocalDate(targetDay === sourceDay ? seriesStartDay : targetDay).getDate();
   const monthShift = differenceInCalendarMonths(getLocalDate(targetDay), getLocalDate(sourceDay));
-  const monthStep = rule.repeatInterval * (rule.repeat === 'yearly' ? 12 : 1);
+  const monthStep = rule.repeatInterval * (rule.repeat === 'yearly' ? monthsInYear : 1);
 
   function shiftMonths(day: EpochDay, monthCount: number): EpochDay {
     const month = addMonths(getLocalDate(day), monthCount);

@@ -1,6 +1,7 @@
 import type { Task } from '../../api/types';
 import type { Occurrence } from '../calendar/expandOccurrences';
 import { getAttendeeIds } from '../events/findClashes';
+import { getDueSortKey } from '../tasks/taskStatus';
 import { formatCount } from '../text/formatCount';
 
 export interface MemberAgenda {
@@ -10,14 +11,10 @@ export interface MemberAgenda {
   openTasks: Task[];
 }
 
-function getDueTime({ dueAt }: Task): number {
-  return dueAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(dueAt);
-}
-
 export function listOpenTasks(tasks: readonly Task[], assigneeId: string): Task[] {
   return tasks
     .filter((task) => task.status === 'open' && task.assigneeId === assigneeId)
-    .sort((first, second) => getDueTime(first) - getDueTime(second));
+    .sort((first, second) => getDueSortKey(first) - getDueSortKey(second));
 }
 
 export function buildMemberAgenda(

@@ -13,11 +13,19 @@ export function canBecomeOwner(member: Member, ownerId: string): boolean {
   return !member.isChild && member.id !== ownerId;
 }
 
+/** Returns the first of `colours` that none of `owners`, the members and feeds, has. */
 export function findUnusedColour(
   colours: readonly string[],
-  members: readonly Member[],
+  owners: readonly { colour: string }[],
 ): string | undefined {
-  return colours.find((colour) =>
-    members.every((member) => member.colour.toUpperCase() !== colour),
-  );
+  return colours.find((colour) => owners.every((owner) => owner.colour.toUpperCase() !== colour));
+}
+
+export function isChildMember(memberId: string, members: readonly Member[]): boolean {
+  return members.some(({ id, isChild }) => isChild && id === memberId);
+}
+
+/** Returns the name for use inside a sentence. `member` is undefined for a former member. */
+export function getMemberName(member: Member | undefined): string {
+  return member?.displayName ?? 'a former member';
 }

@@ -31,6 +31,8 @@ export interface Formats {
   formatShortDate(date: Date, today: Date): string;
   /** "Yesterday", "Today", "Tomorrow" or the short date */
   formatRelativeDate(date: Date, today: Date): string;
+  /** "Tomorrow, 9:00" */
+  formatRelativeDateTime(date: Date, today: Date): string;
   /** "£35" or "£12.50" */
   formatMoney(amount: number): string;
 }
@@ -62,6 +64,12 @@ export function createFormats(settings: LocaleSettings): Formats {
     return format(date, `EEE ${dayMonthPattern}${isCurrentYear ? '' : yearPattern}`);
   }
 
+  function formatRelativeDate(date: Date, today: Date): string {
+    return (
+      RELATIVE_DAY_NAMES[differenceInCalendarDays(date, today)] ?? formatShortDate(date, today)
+    );
+  }
+
   return {
     weekStartsOn: settings.weekStartsOn,
     isMonthFirst,
@@ -72,8 +80,9 @@ export function createFormats(settings: LocaleSettings): Formats {
     formatLongDayMonth: (date) => format(date, longDayMonthPattern),
     formatFullDate: (date) => format(date, `${longDayMonthPattern}${yearPattern}`),
     formatLongDate: (date) => format(date, `EEEE ${longDayMonthPattern}`),
-    formatRelativeDate: (date, today) =>
-      RELATIVE_DAY_NAMES[differenceInCalendarDays(date, today)] ?? formatShortDate(date, today),
+    formatRelativeDate,
+    formatRelativeDateTime: (date, today) =>
+      `${formatRelativeDate(date, today)}, ${formatTime(date)}`,
     formatMoney: (amount) =>
       amount.toLocaleString(settings.languageTag, {
         style: 'currency',

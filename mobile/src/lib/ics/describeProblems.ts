@@ -1,3 +1,4 @@
+import { MAX_YEAR, MIN_YEAR } from '../calendar/epochDays';
 import { CalendarError } from './errors';
 import type { CalendarErrorCode, SkipReason } from './errors';
 
@@ -6,7 +7,7 @@ export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   notEvent: 'It’s a to-do or note, not an event',
   malformed: 'Its entry in the file is damaged',
   invalidDate: 'Its date is missing or not valid',
-  dateOutOfRange: 'It’s before 1900 or after 2200',
+  dateOutOfRange: `It’s before ${MIN_YEAR} or after ${MAX_YEAR}`,
   endBeforeStart: 'It ends before it starts',
   unknownTimeZone: 'Its time zone isn’t recognised',
   unboundedRule: 'It repeats too many times',

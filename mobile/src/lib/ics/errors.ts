@@ -1,4 +1,4 @@
-export const MAX_CALENDAR_BYTE_COUNT = 20 * 1024 * 1024;
+const MAX_CALENDAR_BYTE_COUNT = 20 * 1024 * 1024;
 
 export type CalendarErrorCode =
   | 'tooLarge'

@@ -4,6 +4,7 @@ import type { CalendarEvent } from '../../api/types';
 import { formatIsoDate, MAX_YEAR, MIN_YEAR, parseIsoDate } from '../calendar/epochDays';
 import type { EpochDay } from '../calendar/epochDays';
 import type { EventSchedule } from '../calendar/expandOccurrences';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 import { MAX_LENGTHS } from '../text/textLimits';
 import { truncateText } from '../text/truncateText';
 import { SkippedEventError } from './errors';
@@ -64,7 +65,7 @@ export function formatRepeatUntil(lastDay: EpochDay): string | null {
 }
 
 function cleanLine(text: string): string {
-  return text.replace(CONTROL_CHARACTERS, '').trim().replace(/\s+/g, ' ');
+  return collapseWhitespace(text.replace(CONTROL_CHARACTERS, ''));
 }
 
 function cleanTitle(title: string): string {

@@ -4,7 +4,7 @@ import ICAL from 'ical.js';
 import { DAYS_PER_WEEK } from '../calendar/epochDays';
 import { toTimestamp } from '../calendar/timeZones';
 import type { WallClockTime } from '../calendar/timeZones';
-import { MAX_REMINDER_OFFSET_COUNT } from '../events/reminderOffsets';
+import { MAX_REMINDER_OFFSET, MAX_REMINDER_OFFSET_COUNT } from '../events/reminderOffsets';
 import { NO_REPEAT } from '../events/repeatRule';
 import { DEFAULT_REMINDER_MINUTE } from '../reminders/reminderContext';
 import type { ZoneResolver } from './createZoneResolver';
@@ -22,8 +22,6 @@ export interface SourceEvent {
   /** In milliseconds. For an all-day event, a whole number of 24-hour days. */
   duration: number;
 }
-
-const MAX_REMINDER_OFFSET = 40_320;
 
 function readDuration(component: ICAL.Component): ICAL.Duration {
   return ICAL.Duration.fromString(readText(component, 'duration') || 'PT0S');

@@ -1,5 +1,6 @@
 import type { ListItem } from '../../api/types';
 import { groupByKey } from '../records/groupByKey';
+import { compareStrings } from '../text/compareStrings';
 import { AISLES, getItemAisle, OTHER_AISLE } from './aisles';
 import type { Aisle } from './aisles';
 
@@ -17,12 +18,11 @@ export interface ItemGroups {
 
 // Members who add items offline can assign the same position; the id gives them one order.
 function compareByPosition(first: ListItem, second: ListItem): number {
-  return first.position - second.position || (first.id < second.id ? -1 : 1);
+  return first.position - second.position || compareStrings(first.id, second.id);
 }
 
 function compareByLatestChange(first: ListItem, second: ListItem): number {
-  if (first.updatedAt === second.updatedAt) return compareByPosition(first, second);
-  return first.updatedAt > second.updatedAt ? -1 : 1;
+  return compareStrings(second.updatedAt, first.updatedAt) || compareByPosition(first, second);
 }
 
 /** Splits a list's `items` into aisles to buy and bought items. Empty aisles are omitted. */

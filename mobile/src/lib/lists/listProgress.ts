@@ -1,4 +1,5 @@
-import type { ListItem } from '../../api/types';
+import type { ListItem, Member } from '../../api/types';
+import { getMemberName } from '../family/members';
 import { formatCount } from '../text/formatCount';
 
 export interface ListProgress {
@@ -19,9 +20,8 @@ export function isListComplete({ boughtCount, itemCount }: ListProgress): boolea
   return itemCount > 0 && boughtCount === itemCount;
 }
 
-/** `buyerName` is undefined for a former member. */
-export function describeBuyer(buyerName: string | undefined): string {
-  return `Bought by ${buyerName ?? 'a former member'}`;
+export function describeBuyer(buyer: Member | undefined): string {
+  return `Bought by ${getMemberName(buyer)}`;
 }
 
 /** Returns "Removes 4 items and leaves 5 to buy". */

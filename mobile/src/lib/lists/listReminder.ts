@@ -50,8 +50,3 @@ export function formatReminderBadge(date: Date, now: Date, formats: Formats): st
   const time = formats.formatTime(date);
   return dayCount === 0 ? time : `${format(date, 'EEE')} ${time}`;
 }
-
-/** Returns "Tomorrow, 9:00". */
-export function formatReminder(date: Date, now: Date, formats: Formats): string {
-  return `${formats.formatRelativeDate(date, now)}, ${formats.formatTime(date)}`;
-}

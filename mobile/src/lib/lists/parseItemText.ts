@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '../text/collapseWhitespace';
 import { isKnownProduct } from './aisles';
 import { parseQuantity, QUANTITY_SOURCE } from './quantity';
 import { normalizeUnit, UNIT_SOURCE } from './units';
@@ -54,7 +55,7 @@ function matchProductCount(text: string): ParsedItem | undefined {
 
 /** Returns an item whose name is the whole of `text`. */
 export function createLiteralItem(text: string): ParsedItem {
-  return { name: text.replace(/\s+/g, ' ').trim(), quantity: null, unit: null };
+  return { name: collapseWhitespace(text), quantity: null, unit: null };
 }
 
 /** Splits one line of free text into name, quantity and unit. It does not check their limits. */

@@ -1,10 +1,11 @@
 import type { CalendarEvent, Task } from '../../api/types';
+import { isChildMember } from '../family/members';
 import type { ReminderContext } from './reminderContext';
 
 /** A child has no phone, so the last editor is reminded, or the owner if that member has left. */
 function getRecipientId(memberId: string, editorId: string, context: ReminderContext): string {
   const { members, familyOwnerId } = context;
-  if (!members.some(({ id, isChild }) => isChild && id === memberId)) return memberId;
+  if (!isChildMember(memberId, members)) return memberId;
   return members.some(({ id }) => id === editorId) ? editorId : familyOwnerId;
 }
 

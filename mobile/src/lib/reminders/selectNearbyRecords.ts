@@ -1,10 +1,13 @@
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 
-import { formatIsoDate, getLocalDate, getLocalDay } from '../calendar/epochDays';
+import {
+  formatIsoDate,
+  getLocalDate,
+  getLocalDay,
+  MAX_ZONE_DAY_DIFFERENCE,
+} from '../calendar/epochDays';
 import type { ReminderRecords } from './reminderContext';
 
-// An instant's UTC date differs from a viewer's date by less than this.
-const ZONE_MARGIN_DAYS = 2;
 // The longest time between a reminder and its event or birthday.
 const MAX_ADVANCE_DAYS = 30;
 
@@ -17,8 +20,8 @@ export function selectNearbyRecords(
   now: Date,
   dayCount: number,
 ): ReminderRecords {
-  const lastDay = getLocalDay(now) + dayCount + ZONE_MARGIN_DAYS;
-  const earliestDate = formatIsoDate(getLocalDay(now) - ZONE_MARGIN_DAYS);
+  const lastDay = getLocalDay(now) + dayCount + MAX_ZONE_DAY_DIFFERENCE;
+  const earliestDate = formatIsoDate(getLocalDay(now) - MAX_ZONE_DAY_DIFFERENCE);
   const taskDateLimit = formatIsoDate(lastDay + 1);
   const eventDateLimit = formatIsoDate(lastDay + MAX_ADVANCE_DAYS);
   const months = eachMonthOfInterval({

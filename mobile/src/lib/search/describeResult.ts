@@ -31,11 +31,13 @@ export function describeResult(
   switch (result.recordType) {
     case 'events': {
       const { record: event, occurrence } = result;
-      const date = formats.formatRelativeDate(occurrence.start, now);
+      const formatStart = event.allDay
+        ? formats.formatRelativeDate
+        : formats.formatRelativeDateTime;
       return {
         title: event.title,
         subtitle: joinDetails([
-          event.allDay ? date : `${date}, ${formats.formatTime(occurrence.start)}`,
+          formatStart(occurrence.start, now),
           event.repeat === 'none' ? undefined : describeRepeat(event),
         ]),
         detail: joinDetails([event.location, event.note]),

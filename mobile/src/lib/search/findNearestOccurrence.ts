@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { getLocalDate } from '../calendar/epochDays';
+import { getLocalDate, MAX_ZONE_DAY_DIFFERENCE } from '../calendar/epochDays';
 import { expandOccurrences, getAllDayRange } from '../calendar/expandOccurrences';
 import type { EventSchedule, TimeRange } from '../calendar/expandOccurrences';
 
@@ -8,7 +8,7 @@ import type { EventSchedule, TimeRange } from '../calendar/expandOccurrences';
 const RANGE_DURATIONS = [8, 64, 800, 110_000].map((dayCount) => dayCount * millisecondsInDay);
 
 // Covers the difference between the event's zone and the device's.
-const ZONE_MARGIN = 2 * millisecondsInDay;
+const ZONE_MARGIN_MS = MAX_ZONE_DAY_DIFFERENCE * millisecondsInDay;
 
 function getSingleOccurrence(event: EventSchedule): TimeRange {
   if (!event.allDay) return { start: new Date(event.start), end: new Date(event.end) };
@@ -24,9 +24,9 @@ export function findNearestOccurrence(event: EventSchedule, now: Date): TimeRang
   if (event.repeat === 'none') return getSingleOccurrence(event);
 
   const duration = Date.parse(event.end) - Date.parse(event.start);
-  const lowerBound = Date.parse(event.start) - ZONE_MARGIN;
+  const lowerBound = Date.parse(event.start) - ZONE_MARGIN_MS;
   const upperBound = event.repeatUntil
-    ? Date.parse(event.repeatUntil) + duration + ZONE_MARGIN
+    ? Date.parse(event.repeatUntil) + duration + ZONE_MARGIN_MS
     : Infinity;
 
   function expandRange(start: number, end: number): TimeRange[] {

@@ -5,6 +5,7 @@ import { getNextBirthday } from '../birthdays/getNextBirthday';
 import type { TimeRange } from '../calendar/expandOccurrences';
 import type { FeedEvent } from '../ics/feedEvent';
 import { getNameKey } from '../lists/getNameKey';
+import { getDueSortKey } from '../tasks/taskStatus';
 import { normalizeText } from '../text/normalizeText';
 import { findNearestOccurrence } from './findNearestOccurrence';
 
@@ -60,7 +61,7 @@ export function indexTasks(tasks: readonly Task[]): SearchIndex {
   return sortEntries(
     tasks.map((task) => {
       const isFinished = task.status === 'done';
-      const dueTime = task.dueAt ? Date.parse(task.dueAt) : Number.MAX_SAFE_INTEGER;
+      const dueTime = getDueSortKey(task);
       return {
         result: { recordType: 'tasks', record: task },
         titleKey: normalizeText(task.title),

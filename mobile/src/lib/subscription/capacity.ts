@@ -1,4 +1,4 @@
-import type { Family, SyncPage } from '../../api/types';
+import type { Family, SubscriptionStatus } from '../../api/types';
 import { formatCount } from '../text/formatCount';
 
 export type LimitName = keyof Family['freeLimits'];
@@ -14,7 +14,7 @@ const LIMIT_NOUNS: Record<LimitName, string> = {
   birthdays: 'birthday',
 };
 
-export function isPremiumStatus(status: SyncPage['subscriptionStatus']): boolean {
+export function isPremiumStatus(status: SubscriptionStatus): boolean {
   return status === 'active' || status === 'grace';
 }
 

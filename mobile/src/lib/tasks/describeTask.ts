@@ -3,7 +3,9 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import type { Member, Task } from '../../api/types';
 import { describeRepeat } from '../calendar/describeRepeat';
+import { getMemberName } from '../family/members';
 import type { Formats } from '../format/createFormats';
+import { joinLabelParts } from '../text/joinLabelParts';
 import { getNextAssigneeId } from './planTaskActions';
 import { getTaskDueDate } from './taskStatus';
 
@@ -42,7 +44,7 @@ export function describeCompletion(
   { completedBy, completedAt }: Task,
   context: TaskContext,
 ): string {
-  const text = `Done by ${findMember(context, completedBy)?.displayName ?? 'a former member'}`;
+  const text = `Done by ${getMemberName(findMember(context, completedBy))}`;
   return completedAt ? `${text} · ${formatPastDate(new Date(completedAt), context)}` : text;
 }
 
@@ -50,11 +52,12 @@ export function describeCompletion(
 export function describeDueDate(task: Task, today: Date, formats: Formats): string {
   const dueDate = getTaskDueDate(task);
   if (dueDate === null) return 'No due date';
-  const dateText = formats.formatRelativeDate(dueDate, today);
-  return task.hasDueTime ? `${dateText}, ${formats.formatTime(dueDate)}` : dateText;
+  return task.hasDueTime
+    ? formats.formatRelativeDateTime(dueDate, today)
+    : formats.formatRelativeDate(dueDate, today);
 }
 
-function describeDelay(task: Task, dueDate: Date, context: TaskContext): string {
+function describeOverdueDuration(task: Task, dueDate: Date, context: TaskContext): string {
   const elapsedDayCount = differenceInCalendarDays(context.today, dueDate);
   if (elapsedDayCount > 1) return `${elapsedDayCount} days`;
   // In a zone behind the task's own, a task with no time is overdue before its day ends.
@@ -69,7 +72,10 @@ function describeStatus(task: Task, context: TaskContext): TaskStatusDescription
   const dueDate = getTaskDueDate(task);
   const isDueToday = dueDate !== null && isSameDay(dueDate, today);
   if (isOverdue && dueDate !== null) {
-    return { statusText: `Overdue · ${describeDelay(task, dueDate, context)}`, urgency: 'overdue' };
+    return {
+      statusText: `Overdue · ${describeOverdueDuration(task, dueDate, context)}`,
+      urgency: 'overdue',
+    };
   }
   return {
     statusText: describeDueDate(task, today, formats),
@@ -95,6 +101,6 @@ export function describeTask(task: Task, context: TaskContext): TaskDescription 
     ...status,
     assignee,
     nextTurnText,
-    accessibilityLabel: labelParts.filter(Boolean).join(', '),
+    accessibilityLabel: joinLabelParts(labelParts),
   };
 }

@@ -1,6 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Task } from '../../api/types';
+import { compareStrings } from '../text/compareStrings';
 import { isTaskOverdue } from './taskStatus';
 
 export type TaskFilter = 'all' | 'open' | 'overdue' | 'done';
@@ -42,13 +43,6 @@ function createFilterPredicate(filter: TaskFilter, now: Date): (task: Task) => b
     default:
       return (task) => task.status === filter;
   }
-}
-
-/** Orders strings by code unit, with null last. */
-function compareStrings(first: string | null, second: string | null): number {
-  if (first === second) return 0;
-  if (first === null) return 1;
-  return second === null || first < second ? -1 : 1;
 }
 
 // The order ignores the status, so checking a task does not move it.

@@ -26,3 +26,8 @@ export function getTaskDueDay(task: DueFields): Date | null {
   const dueDate = getTaskDueDate(task);
   return dueDate && startOfDay(dueDate);
 }
+
+/** Returns a sort key that puts a task with no due date last. */
+export function getDueSortKey({ dueAt }: Pick<Task, 'dueAt'>): number {
+  return dueAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(dueAt);
+}

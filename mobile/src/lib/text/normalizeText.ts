@@ -1,3 +1,5 @@
+import { collapseWhitespace } from './collapseWhitespace';
+
 const ASCII_TEXT = /^[ -~]*$/;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
@@ -27,5 +29,5 @@ function foldUnicode(text: string): string {
 export function normalizeText(text: string): string {
   // On Android, Hermes implements `normalize` with a slow call into Java.
   const foldedText = ASCII_TEXT.test(text) ? text.toLowerCase() : foldUnicode(text);
-  return foldedText.replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(foldedText);
 }

@@ -1,9 +1,10 @@
+import { compareStrings } from './compareStrings';
 import { normalizeText } from './normalizeText';
 
-/** Returns a sorted copy, ignoring case and accents. `localeCompare` is too slow on Hermes. */
+/** Returns a sorted copy, ignoring case and accents. */
 export function sortByText<Item>(items: readonly Item[], getText: (item: Item) => string): Item[] {
   return items
     .map((item) => ({ item, key: normalizeText(getText(item)) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .sort((first, second) => compareStrings(first.key, second.key))
     .map(({ item }) => item);
 }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import type { Activity } from '../../api/types';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { useEngineValue } from '../../hooks/useEngineValue';
+import { useIsOnline } from '../../hooks/useSyncStatus';
 import { sortNewestFirst } from '../../lib/activity/bursts';
 import { useEngine } from '../../store/EngineProvider';
 
@@ -14,7 +15,7 @@ const STORED_ENTRY_COUNT = 200;
 export function useActivity(): UseQueryResult<Activity[]> {
   const engine = useEngine();
   const syncCursor = useEngineValue(() => engine.getCursor());
-  const isOnline = useEngineValue(() => engine.getSyncStatus().isOnline);
+  const isOnline = useIsOnline();
 
   const query = useQuery({
     queryKey: ['activity'],

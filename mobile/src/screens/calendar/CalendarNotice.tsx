@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTransition, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { useEngineValue } from '../../hooks/useEngineValue';
 import { useMembers } from '../../hooks/useFamily';
-import { useEngine } from '../../store/EngineProvider';
+import { useSyncRetry } from '../../hooks/useSyncRetry';
+import { useLoadState } from '../../hooks/useSyncStatus';
 import { useAccent } from '../../theme';
 import { NoticeCard } from './NoticeCard';
 
@@ -27,10 +27,9 @@ export function CalendarNotice({
 }: Props): ReactNode {
   const navigation = useNavigation();
   const accent = useAccent();
-  const engine = useEngine();
-  const loadState = useEngineValue(() => engine.getSyncStatus().loadState);
+  const loadState = useLoadState();
   const isOnlyMember = useMembers().length === 1;
-  const [isRetrying, startRetry] = useTransition();
+  const retryProps = useSyncRetry();
 
   if (loadState === 'loading') {
     return (
@@ -43,13 +42,7 @@ export function CalendarNotice({
   if (loadState === 'failed') {
     return (
       <NoticeCard icon="cloud-offline" message="Couldn’t load all your plans.">
-        <Button
-          label="Retry"
-          icon="refresh"
-          isLoading={isRetrying}
-          onPress={() => startRetry(() => engine.synchronize())}
-          style={styles.control}
-        />
+        <Button {...retryProps} style={styles.control} />
       </NoticeCard>
     );
   }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
+import { CalendarTile } from '../../components/CalendarTile';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -15,7 +14,6 @@ import { useMembers } from '../../hooks/useFamily';
 import { useRecords } from '../../hooks/useRecords';
 import { BIRTHDAYS_FILTER_ID, TASKS_FILTER_ID } from '../../lib/calendar/filterContent';
 import { sortByText } from '../../lib/text/sortByText';
-import { ON_MEMBER_COLOUR, radii } from '../../theme';
 
 const LEADING_SIZE = 30;
 
@@ -66,9 +64,7 @@ export function FilterSheet({ isOpen, onClose }: Props): ReactNode {
           renderSwitch(
             feed.id,
             feed.name,
-            <View style={[styles.feedTile, { backgroundColor: feed.colour }]}>
-              <Icon name="link" size={16} colour={ON_MEMBER_COLOUR} />
-            </View>,
+            <CalendarTile icon="link" colour={feed.colour} size={LEADING_SIZE} />,
           ),
         )}
         <Row
@@ -82,13 +78,3 @@ export function FilterSheet({ isOpen, onClose }: Props): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  feedTile: {
-    width: LEADING_SIZE,
-    height: LEADING_SIZE,
-    borderRadius: radii.badge,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

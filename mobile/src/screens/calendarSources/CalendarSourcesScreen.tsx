@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { SOURCE_TILE_SIZE } from '../../components/CalendarTile';
 import { IconTile } from '../../components/IconTile';
 import { LoadGate } from '../../components/LoadGate';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -16,7 +17,6 @@ import { sortByText } from '../../lib/text/sortByText';
 import type { ScreenProps } from '../../navigation/types';
 import { FeedRow } from './FeedRow';
 import { Footnote } from './Footnote';
-import { SOURCE_TILE_SIZE } from './CalendarTile';
 
 export function CalendarSourcesScreen({ navigation }: ScreenProps<'CalendarSources'>): ReactNode {
   const feeds = sortByText(useRecords('calendarFeeds'), ({ name }) => name);

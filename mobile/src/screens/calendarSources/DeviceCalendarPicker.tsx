@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { CalendarTile } from '../../components/CalendarTile';
 import { EmptyState } from '../../components/EmptyState';
 import { OptionRow } from '../../components/OptionRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -17,7 +18,6 @@ import type { ParsedCalendar } from '../../lib/ics/importedEvent';
 import { toggleValue } from '../../lib/records/toggleValue';
 import type { DeviceCalendar } from '../../services/deviceCalendar';
 import { FORMER_MEMBER_COLOUR } from '../../theme';
-import { CalendarTile } from './CalendarTile';
 import { Footnote } from './Footnote';
 
 export function DeviceCalendarPicker({

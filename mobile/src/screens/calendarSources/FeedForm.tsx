@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { CalendarFeed } from '../../api/types';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ColourPicker } from '../../components/ColourPicker';
+import { ColourPicker, getDefaultColour } from '../../components/ColourPicker';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -19,18 +19,11 @@ import { pickChangedFields } from '../../lib/records/pickChangedFields';
 import type { RecordEdit } from '../../lib/records/recordEdit';
 import { MAX_LENGTHS } from '../../lib/text/textLimits';
 import { truncateText } from '../../lib/text/truncateText';
-import { MEMBER_COLOURS, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { FeedCheckBanner } from './FeedCheckBanner';
 import { FeedStatusCard } from './FeedStatusCard';
 
 type FeedValues = Pick<CalendarFeed, 'url' | 'name' | 'colour'>;
-
-function findUnusedColour(owners: readonly { colour: string }[]): string {
-  const unusedColour = MEMBER_COLOURS.find(({ value }) =>
-    owners.every(({ colour }) => colour !== value),
-  );
-  return (unusedColour ?? MEMBER_COLOURS[0]).value;
-}
 
 /** `feed` is undefined for a new subscription. */
 export function FeedForm({ feed }: { feed: CalendarFeed | undefined }): ReactNode {
@@ -41,7 +34,7 @@ export function FeedForm({ feed }: { feed: CalendarFeed | undefined }): ReactNod
   const [initialValues] = useState<FeedValues>(() => ({
     url: feed?.url ?? '',
     name: feed?.name ?? '',
-    colour: feed?.colour ?? findUnusedColour([...members, ...feeds]),
+    colour: feed?.colour ?? getDefaultColour([...members, ...feeds]),
   }));
   const { control, formState, getValues, handleSubmit, setFocus, setValue } = useForm({
     defaultValues: initialValues,

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarFeed } from '../../api/types';
+import { CalendarTile } from '../../components/CalendarTile';
 import { PendingBadge } from '../../components/PendingBadge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
-import { CalendarTile } from './CalendarTile';
 import { useFeedStatus } from './useFeedStatus';
 
 interface Props {

@@ -6,7 +6,7 @@ import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useIsOnline } from '../../hooks/useSyncStatus';
 import { formatCount } from '../../lib/text/formatCount';
 import { sizes, spacing } from '../../theme';
 import type { EventImport } from './useEventImport';
@@ -19,7 +19,7 @@ interface Props {
 /** The import button, which becomes a progress bar while the import runs. */
 export function ImportBar({ eventImport, onStart }: Props): ReactNode {
   const { newEvents, importedCount, errorMessage, stopImport } = eventImport;
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
 
   if (importedCount === undefined) {
     return (

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { useCurrentUser, useMembers } from '../../hooks/useFamily';
 import { getCopyOwnerId } from '../../lib/events/eventDraft';
 import type { EventDraft } from '../../lib/events/eventDraft';
+import { getMemberName } from '../../lib/family/members';
 import { toggleValue } from '../../lib/records/toggleValue';
 import { spacing } from '../../theme';
 
@@ -74,7 +75,7 @@ export function AudienceFields({ storedOwnerId }: Props): ReactNode {
       )}
       {!canChangeOwner && (
         <Row
-          title={`Shared by ${storedOwner?.displayName ?? 'a former member'}`}
+          title={`Shared by ${getMemberName(storedOwner)}`}
           leading={<Avatar member={storedOwner} />}
         />
       )}

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 
 import type { CalendarEvent } from '../../api/types';
-import { useConfirm } from '../../hooks/useConfirm';
+import { buildDeleteDialog, useConfirm } from '../../hooks/useConfirm';
 import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useCurrentUser, useMembers } from '../../hooks/useFamily';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
@@ -102,12 +102,8 @@ export function useEventEditor({ initialDraft, occurrence }: EventEditorOptions)
       setPrompt({ action: 'delete', scopes, isOpen: true });
       return;
     }
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this event?',
-      message: `“${event.title}” will be removed${event.visibility === 'shared' ? ' for everyone' : ''}.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
+    const message = `“${event.title}” will be deleted${event.visibility === 'shared' ? ' for everyone' : ''}.`;
+    const isConfirmed = await requestConfirmation(buildDeleteDialog('event', message));
     if (isConfirmed) await applyAction('delete');
   }
 

@@ -2,20 +2,18 @@ import type { ReactNode } from 'react';
 
 import type { Member } from '../../api/types';
 import { unwrapResponse } from '../../api/unwrapResponse';
+import { getDefaultColour } from '../../components/ColourPicker';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { useMember, useMembers } from '../../hooks/useFamily';
 import { useRequireCapacity } from '../../hooks/useRequireCapacity';
 import { useServerAction } from '../../hooks/useServerAction';
-import { findUnusedColour } from '../../lib/family/members';
 import type { ScreenProps } from '../../navigation/types';
-import { MEMBER_COLOURS } from '../../theme';
 import { MemberProfileEditor, type MemberProfile } from './MemberProfileEditor';
 
 const HINT = 'No e-mail needed. Children get their own colour, events and tasks.';
 
 function buildNewChild(members: readonly Member[]): Member {
-  const colours = MEMBER_COLOURS.map(({ value }) => value);
-  const colour = findUnusedColour(colours, members) ?? MEMBER_COLOURS[0].value;
+  const colour = getDefaultColour(members);
   return { id: '', displayName: '', colour, isChild: true, photoVersion: null };
 }
 

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { getErrorMessage } from '../../api/getErrorMessage';
 import { ActionSheet } from '../../components/ActionSheet';
 import { RoundButton } from '../../components/RoundButton';
 import { useAccountDeletion } from '../../hooks/useAccountDeletion';
-import { useToast } from '../../hooks/useToast';
+import { buildErrorToast, useToast } from '../../hooks/useToast';
 import { useEngine } from '../../store/EngineProvider';
 
 /** The account actions of a user who cannot reach Settings yet. */
@@ -15,7 +14,7 @@ export function AccountMenu(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function showError(error: unknown): void {
-    showToast({ message: getErrorMessage(error), tone: 'error' });
+    showToast(buildErrorToast(error));
   }
 
   return (

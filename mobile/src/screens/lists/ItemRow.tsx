@@ -15,6 +15,7 @@ import { useIsPending, useRecord } from '../../hooks/useRecords';
 import type { ItemRowLayout } from '../../lib/lists/itemRows';
 import { describeBuyer } from '../../lib/lists/listProgress';
 import { formatAmount } from '../../lib/lists/quantity';
+import { joinLabelParts } from '../../lib/text/joinLabelParts';
 import { getBadgeTint, sizes, spacing, usePalette } from '../../theme';
 
 interface Props extends ItemRowLayout {
@@ -37,11 +38,7 @@ export const ItemRow = memo(function ItemRow({
   const isPending = useIsPending('listItems', item.id);
 
   const amount = formatAmount(item);
-  const details = [
-    amount,
-    item.bought && describeBuyer(buyer?.displayName),
-    isPending && 'pending',
-  ];
+  const details = [amount, item.bought && describeBuyer(buyer), isPending && 'pending'];
   const backgroundColor = isHighlighted
     ? getBadgeTint(palette.lists, palette.card).background
     : palette.card;
@@ -63,7 +60,7 @@ export const ItemRow = memo(function ItemRow({
               onToggle={() => toggleItem(item.id)}
             />
             <Touchable
-              aria-label={[`Edit ${item.name}`, ...details].filter(Boolean).join(', ')}
+              aria-label={joinLabelParts([`Edit ${item.name}`, ...details])}
               {...getDeleteActionProps(handleDelete)}
               onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
               style={styles.content}

@@ -9,7 +9,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { useItemActions } from '../../hooks/useItemActions';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
-import { formatReminder, getUpcomingReminder } from '../../lib/lists/listReminder';
+import { getUpcomingReminder } from '../../lib/lists/listReminder';
 import { formatListMessage } from '../../lib/lists/listSummaries';
 import { ReminderSheet } from './ReminderSheet';
 
@@ -68,7 +68,9 @@ export function ListHeaderActions({ list, items }: Props): ReactNode {
     <>
       <RoundButton
         icon={reminder ? 'notifications' : 'notifications-outline'}
-        label={reminder ? `Reminder, ${formatReminder(reminder, now, formats)}` : 'Set a reminder'}
+        label={
+          reminder ? `Reminder, ${formats.formatRelativeDateTime(reminder, now)}` : 'Set a reminder'
+        }
         onPress={() => setOpenSheet('reminder')}
       />
       <RoundButton

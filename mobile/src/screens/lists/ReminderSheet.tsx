@@ -12,11 +12,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { useNow } from '../../hooks/useNow';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
 import { useToast } from '../../hooks/useToast';
-import {
-  formatReminder,
-  getReminderPresets,
-  getUpcomingReminder,
-} from '../../lib/lists/listReminder';
+import { getReminderPresets, getUpcomingReminder } from '../../lib/lists/listReminder';
 import { spacing } from '../../theme';
 
 interface Props {
@@ -41,7 +37,9 @@ export function ReminderSheet({ list, isOpen, onClose }: Props): ReactNode {
     const fields = { reminderAt: date?.toISOString() ?? null };
     if (await saveEdits([{ action: 'update', recordType: 'lists', id: list.id, fields }])) {
       showToast({
-        message: date ? `Reminder set · ${formatReminder(date, now, formats)}` : 'Reminder removed',
+        message: date
+          ? `Reminder set · ${formats.formatRelativeDateTime(date, now)}`
+          : 'Reminder removed',
       });
     }
   }
@@ -72,7 +70,7 @@ export function ReminderSheet({ list, isOpen, onClose }: Props): ReactNode {
           icon="calendar-outline"
           title="Choose a date and time"
           subtitle={
-            reminder && !selectedPreset ? formatReminder(reminder, now, formats) : undefined
+            reminder && !selectedPreset ? formats.formatRelativeDateTime(reminder, now) : undefined
           }
           accessory="chevron"
           onPress={openEditor}

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useIsOnline } from '../../hooks/useSyncStatus';
 import type { ListProgress } from '../../lib/lists/listProgress';
 import { spacing, usePalette } from '../../theme';
 
 /** The count and bar of Shopping Mode. Offline is a badge here, because a banner would move the rows. */
 export function ShoppingProgress({ boughtCount, itemCount }: ListProgress): ReactNode {
   const palette = usePalette();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
 
   return (
     <View style={styles.container}>

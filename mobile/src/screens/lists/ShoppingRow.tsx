@@ -64,7 +64,7 @@ export const ShoppingRow = memo(function ShoppingRow({
           <View style={styles.line}>
             {layoutItem.bought && (
               <Text variant="secondary" numberOfLines={1} style={styles.text}>
-                {describeBuyer(buyer?.displayName)}
+                {describeBuyer(buyer)}
               </Text>
             )}
             {isSettled && <PendingBadge recordType="listItems" id={item.id} />}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -10,12 +9,14 @@ import { Touchable } from '../../components/Touchable';
 import { useMember } from '../../hooks/useFamily';
 import { useFormats } from '../../hooks/useFormats';
 import { useNow } from '../../hooks/useNow';
+import { useOpenOccurrence } from '../../hooks/useOpenOccurrence';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useRecord } from '../../hooks/useRecords';
 import { getListIcon } from '../../lib/lists/listIcons';
 import { describeResult } from '../../lib/search/describeResult';
 import type { SearchResult } from '../../lib/search/searchIndex';
 import { getMatchExcerpt, splitByMatches } from '../../lib/search/splitByMatches';
+import { joinLabelParts } from '../../lib/text/joinLabelParts';
 import { spacing } from '../../theme';
 import { HighlightedText } from './HighlightedText';
 
@@ -40,7 +41,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   isFirst,
   isLast,
 }: Props): ReactNode {
-  const navigation = useNavigation();
+  const openOccurrence = useOpenOccurrence();
   const openRecord = useOpenRecord();
   const formats = useFormats();
   const now = useNow();
@@ -56,27 +57,14 @@ export const SearchResultRow = memo(function SearchResultRow({
 
   function openResult(): void {
     Keyboard.dismiss();
-    if (result.recordType !== 'events') {
-      openRecord(result.recordType, result.record.id);
-      return;
-    }
-    const event = result.record;
-    const occurrenceStart = result.occurrence.start.toISOString();
-    if ('feedId' in event) {
-      navigation.navigate('FeedEvent', {
-        feedId: event.feedId,
-        eventId: event.id,
-        occurrenceStart,
-      });
-    } else {
-      openRecord('events', event.id, occurrenceStart);
-    }
+    if (result.recordType === 'events') openOccurrence(result.record, result.occurrence.start);
+    else openRecord(result.recordType, result.record.id);
   }
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <Touchable
-        aria-label={[title, subtitle, member?.displayName].filter(Boolean).join(', ')}
+        aria-label={joinLabelParts([title, subtitle, member?.displayName])}
         onPress={openResult}
         style={styles.row}
       >

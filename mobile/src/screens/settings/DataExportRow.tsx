@@ -3,11 +3,10 @@ import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 
 import { StorageError } from '../../api/errors';
-import { getErrorMessage } from '../../api/getErrorMessage';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { ActionRow } from '../../components/ActionRow';
 import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
+import { buildErrorToast, useToast } from '../../hooks/useToast';
 import { useEngine } from '../../store/EngineProvider';
 
 export function DataExportRow(): ReactNode {
@@ -30,7 +29,7 @@ export function DataExportRow(): ReactNode {
 
   const { mutate: startExport, isPending } = useMutation({
     mutationFn: exportData,
-    onError: (error) => showToast({ message: getErrorMessage(error), tone: 'error' }),
+    onError: (error) => showToast(buildErrorToast(error)),
   });
 
   return (

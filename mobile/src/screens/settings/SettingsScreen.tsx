@@ -12,7 +12,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useCurrentUser } from '../../hooks/useFamily';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useIsOnline } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { AccountSection } from './AccountSection';
@@ -27,7 +27,7 @@ const APPEARANCE_OPTIONS = [
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const user = useCurrentUser();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const [appearance, setAppearance] = useAppearance();
 
   return (

@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { getErrorMessage } from '../../api/getErrorMessage';
 import { Button } from '../../components/Button';
-import { useToast } from '../../hooks/useToast';
+import { buildErrorToast, useToast } from '../../hooks/useToast';
 import { useEngine } from '../../store/EngineProvider';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -38,7 +37,7 @@ export function ResendButton({ email, onResent }: Props): ReactNode {
       showToast({ message: 'We sent you a new code.' });
       onResent();
     },
-    onError: (error) => showToast({ message: getErrorMessage(error), tone: 'error' }),
+    onError: (error) => showToast(buildErrorToast(error)),
   });
 
   return (

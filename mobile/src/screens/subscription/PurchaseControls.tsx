@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useSubscriptionStatus } from '../../hooks/useFamily';
 import { useServices } from '../../hooks/useServices';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useIsOnline } from '../../hooks/useSyncStatus';
 import { OutcomeBanner } from './OutcomeBanner';
 import { StoreUnavailable } from './StoreUnavailable';
 import type { usePurchase } from './usePurchase';
@@ -19,7 +19,7 @@ interface Props {
 /** The owner's controls to buy or restore Plus. */
 export function PurchaseControls({ purchase }: Props): ReactNode {
   const { billing } = useServices();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const verb = useSubscriptionStatus() === 'none' ? 'Get Plus' : 'Renew';
   const offers = useQuery({ queryKey: ['offers'], queryFn: () => billing.getOffers() });
   const { data: outcome, isPending, variables, mutate: sendStoreRequest } = purchase;

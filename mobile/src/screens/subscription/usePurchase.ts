@@ -1,11 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { ApiError } from '../../api/errors';
-import { verifyReceipt } from '../../hooks/usePurchaseRecovery';
 import { useServices } from '../../hooks/useServices';
 import type { BillingService, Entitlement } from '../../services/billing';
 import { useEngine } from '../../store/EngineProvider';
 import type { SyncEngine } from '../../sync/createSyncEngine';
+import { verifyReceipt } from '../../sync/verifyReceipt';
 
 type StoreRequest = { action: 'purchase'; productId: string } | { action: 'restore' };
 

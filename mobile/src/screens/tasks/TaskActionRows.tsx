@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Task } from '../../api/types';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { useCurrentUser, useFamily, useMembers } from '../../hooks/useFamily';
+import { useCurrentUser, useFamily, useMember } from '../../hooks/useFamily';
 import { useRemindAssignee } from '../../hooks/useRemindAssignee';
 import { canDeleteTask } from '../../lib/tasks/planTaskActions';
 
@@ -16,7 +16,7 @@ interface Props {
 export function TaskActionRows({ task, onSkip, onDelete }: Props): ReactNode {
   const userId = useCurrentUser().id;
   const family = useFamily();
-  const assignee = useMembers().find(({ id }) => id === task.assigneeId);
+  const assignee = useMember(task.assigneeId);
   const remindAssignee = useRemindAssignee();
   const isOpen = task.status === 'open';
   const canRemind = isOpen && assignee !== undefined && assignee.id !== userId && !assignee.isChild;

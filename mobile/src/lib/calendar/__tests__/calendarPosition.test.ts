@@ -1,4 +1,5 @@
-import { getDefaultEventStart, getSelectedDay } from '../calendarPosition';
+import { getDefaultEventStart } from '../../events/eventDraft';
+import { getSelectedDay } from '../calendarPosition';
 import { formatIsoDate, parseIsoDate } from '../epochDays';
 
 describe('getSelectedDay', () => {

@@ -4,13 +4,13 @@ import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Skeleton } from '../../../components/Skeleton';
 import { useCalendarActions } from '../../../hooks/useCalendarActions';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useLoadState } from '../../../hooks/useSyncStatus';
 import type { EpochDay } from '../../../lib/calendar/epochDays';
 import { AgendaRowLayout } from './AgendaRowLayout';
 
 /** A day with no items. It is called free only once the first sync has completed. */
 export function AgendaEmptyDay({ day }: { day: EpochDay }): ReactNode {
-  const { loadState } = useSyncStatus();
+  const loadState = useLoadState();
   const { openNewEvent } = useCalendarActions();
 
   if (loadState === 'loading') return <Skeleton />;

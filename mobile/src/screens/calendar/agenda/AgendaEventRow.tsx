@@ -8,6 +8,8 @@ import { useIsPending, useRecord } from '../../../hooks/useRecords';
 import { isFeedEvent, type EventItem } from '../../../lib/calendar/calendarItems';
 import { describeTimesOnDay, getEventDetails } from '../../../lib/calendar/describeItems';
 import type { EpochDay } from '../../../lib/calendar/epochDays';
+import { joinDetails } from '../../../lib/text/joinDetails';
+import { joinLabelParts } from '../../../lib/text/joinLabelParts';
 import { AgendaRowLayout } from './AgendaRowLayout';
 import { AgendaSubtitle } from './AgendaSubtitle';
 import { AgendaTimes } from './AgendaTimes';
@@ -41,14 +43,14 @@ export function AgendaEventRow({ item, day, onPress }: Props): ReactNode {
   const memberIds = isFamilyEvent ? [...new Set([event.ownerId, ...event.participantIds])] : [];
   const eventMembers = memberIds.flatMap((id) => members.filter((member) => member.id === id));
   const details = getEventDetails(item, day);
-  const label = [
+  const label = joinLabelParts([
     event.title,
     describeTimesOnDay(item, day, formats),
     ...details,
     audience.label,
     ...eventMembers.map((member) => member.displayName),
-    ...(isPending ? ['pending'] : []),
-  ].join(', ');
+    isPending && 'pending',
+  ]);
 
   return (
     <AgendaRowLayout
@@ -59,7 +61,7 @@ export function AgendaEventRow({ item, day, onPress }: Props): ReactNode {
       subtitle={
         <AgendaSubtitle
           icons={event.repeat === 'none' ? [audience.icon] : [audience.icon, 'repeat']}
-          text={details.join(' · ') || audience.label}
+          text={joinDetails(details) || audience.label}
           recordType="events"
           id={event.id}
         />

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
-import { useEngineValue } from '../../../hooks/useEngineValue';
 import { useFeedStore } from '../../../hooks/useFeedStore';
 import { useFormats } from '../../../hooks/useFormats';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useLoadState } from '../../../hooks/useSyncStatus';
 import { buildAgenda, type AgendaRow } from '../../../lib/calendar/agendaRows';
 import { isContentEmpty } from '../../../lib/calendar/calendarItems';
 import { getLocalDate, getLocalDay } from '../../../lib/calendar/epochDays';
@@ -35,7 +35,7 @@ export const AgendaView = memo(function AgendaView({
 }: CalendarViewProps): ReactNode {
   const { formatFullDate } = useFormats();
   const refreshControl = useRefreshControl(useFeedStore().refreshAllFeeds);
-  const isLoaded = useEngineValue((engine) => engine.getSyncStatus().loadState === 'loaded');
+  const isLoaded = useLoadState() === 'loaded';
   const [minRowCount, setMinRowCount] = useState(ROWS_PER_PAGE);
   const [yearCount, setYearCount] = useState(1);
 
