@@ -7,6 +7,7 @@ import { useEngine } from '../store/EngineProvider';
 import { useOpenRecord } from './useOpenRecord';
 import { useServices } from './useServices';
 import { useTaskActions } from './useTaskActions';
+import { useTimeZone } from './useTimeZone';
 import { useToast } from './useToast';
 
 /** Runs reminders and change notifications, and handles taps on them. Mount it once. */
@@ -16,6 +17,7 @@ export function useNotifications(): void {
   const navigation = useNavigation();
   const openRecord = useOpenRecord();
   const showToast = useToast();
+  const timeZone = useTimeZone();
   const { toggleTask } = useTaskActions();
 
   const handleResponse = useEffectEvent(async ({ action, notification }: NotificationResponse) => {
@@ -31,7 +33,11 @@ export function useNotifications(): void {
     }
   });
 
-  useEffect(() => getNotificationController(services, engine).start(), [services, engine]);
+  // Starting again in a new `timeZone` moves the reminders that fire at 09:00 local time.
+  useEffect(
+    () => getNotificationController(services, engine).start(),
+    [services, engine, timeZone],
+  );
   useEffect(
     () => services.notifications.onResponse((response) => handleResponse(response)),
     [services],

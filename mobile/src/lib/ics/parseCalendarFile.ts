@@ -97,6 +97,7 @@ function addGroup(
     });
   }
 
+  if (masters.length > 0 && masters.every(isCancelled)) return;
   const latestOverrides = new Map(
     [...overrides]
       .sort((first, second) => getSequence(first.component) - getSequence(second.component))

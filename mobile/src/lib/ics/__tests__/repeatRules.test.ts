@@ -108,6 +108,14 @@ describe.each([
     expect(listStarts(calendar)).toEqual(['2027-01-12T16:00', '2027-03-09T16:00']);
   });
 
+  test('is omitted if the whole series is cancelled', () => {
+    const series = [...buildSeries(rule), 'STATUS:CANCELLED'];
+
+    const { events } = parseEvents(series, [...override, 'DTSTART:20270210T090000Z']);
+
+    expect(events).toEqual([]);
+  });
+
   test('excludes the first occurrence', () => {
     const calendar = parseEvents([...buildSeries(rule), 'EXDATE:20270112T160000Z']);
 

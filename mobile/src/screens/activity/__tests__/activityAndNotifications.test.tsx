@@ -135,6 +135,20 @@ describe('notifications', () => {
     expect(services.openSettings).toHaveBeenCalled();
   });
 
+  test('a change of zone while the app is open reconciles the reminders', async () => {
+    jest.useFakeTimers({ doNotFake: [], advanceTimers: false, now: Date.now() });
+    let timeZone = 'Europe/Berlin';
+    const { services } = await renderNotifiedScreen({
+      getLocaleSettings: () => ({ languageTag: 'en-GB', timeZone }),
+    });
+    const listScheduled = jest.spyOn(services.notifications, 'listScheduled');
+    timeZone = 'Europe/London';
+
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(listScheduled).toHaveBeenCalled();
+  });
+
   test('there is no banner without a reminder', async () => {
     await renderNotifiedScreen({ tasks: [], notificationPermission: 'denied' });
 
