@@ -30,7 +30,7 @@ export function DevToolbar({ apiUrl, isPreview, onSignIn }: Props): ReactNode {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   function renderCommand(label: string, runCommand: () => Promise<string | void>): ReactNode {
-    const showResult = () =>
+    const showResult = (): Promise<void> =>
       runCommand().then(
         (result) => setOutput(result ?? ''),
         (error) => setOutput(String(error)),

@@ -16,7 +16,7 @@ export async function checkConvergence(device: Device): Promise<Map<string, AnyR
   const serverView = await unwrapResponse(device.getEngine().api.GET('/me/export'));
   const expected = indexById(RECORD_TYPES.flatMap<AnyRecord>((type) => serverView[type]));
 
-  function checkDeviceView() {
+  function checkDeviceView(): void {
     const engine = device.getEngine();
     assert.equal(engine.getSyncStatus().pendingCount, 0);
     assert.deepEqual(indexById(RECORD_TYPES.flatMap((type) => engine.getRecords(type))), expected);

@@ -50,7 +50,7 @@ function classifyAcceptedWrite(
     (name) => !containsValue(record, name, write.fields[name]),
   );
   if (replacedNames.length === 0) return 'applied';
-  const hasCompetingValue = (name: string) =>
+  const hasCompetingValue = (name: string): boolean =>
     competingWrites.some(({ fields }) => isSameValue(fields[name], record[name]));
   return replacedNames.every(hasCompetingValue) ? 'superseded' : 'lost';
 }
@@ -67,7 +67,7 @@ function isWriteOf(edit: RecordEdit, write: ObservedWrite): boolean {
 function classifyDeviceEdits(
   { savedEdits, notices, writes }: DeviceHistory,
   finalState: FinalState,
-) {
+): { edit: RecordEdit; outcome: Outcome }[] {
   const remainingWrites = [...writes.values()];
   const noticesById = groupByKey(notices, (notice) => ('id' in notice ? notice.id : ''));
 
@@ -95,6 +95,6 @@ export function classifyEdits(
     writes.filter(({ isAccepted, isUncertain }) => isAccepted || isUncertain),
     ({ id }) => id,
   );
-  const getWrites = (id: string) => writesById.get(id) ?? [];
+  const getWrites = (id: string): ObservedWrite[] => writesById.get(id) ?? [];
   return histories.flatMap((history) => classifyDeviceEdits(history, { records, getWrites }));
 }

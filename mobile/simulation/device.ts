@@ -30,7 +30,7 @@ interface DeviceOptions {
 
 /** Returns `storage` with writes that take time, and that fail once `signal` is aborted. */
 function delayWrites(storage: KeyValueStorage, signal: AbortSignal): KeyValueStorage {
-  const waitForDisk = () => setImmediate(undefined, { signal });
+  const waitForDisk = (): Promise<void> => setImmediate(undefined, { signal });
   return {
     ...storage,
     multiSet: (entries) => waitForDisk().then(() => storage.multiSet(entries)),

@@ -22,14 +22,19 @@ export interface FaultyNetwork {
 
 type WriteContent = Pick<ObservedWrite, 'action' | 'id' | 'fields' | 'updatedAt'>;
 
+function getAction(method: string, pathSuffix: string | undefined): WriteContent['action'] {
+  if (method === 'PATCH') return 'update';
+  if (method === 'DELETE') return 'delete';
+  return pathSuffix === 'restore' ? 'restore' : 'create';
+}
+
 function parseWrites({ method, url }: Request, bodyText: string): WriteContent[] {
   const { pathname, searchParams } = new URL(url);
   const [, collection, pathId, suffix] = pathname.split('/');
   const isRecordRoute = Object.values(RECORD_RULES).some(({ path }) => path === `/${collection}`);
   if (method === 'GET' || !isRecordRoute) return [];
   const body = JSON.parse(bodyText || '{}');
-  const postAction = suffix === 'restore' ? 'restore' : 'create';
-  const action = ({ PATCH: 'update', DELETE: 'delete' } as const)[method] ?? postAction;
+  const action = getAction(method, suffix);
   const bodies: Record<string, string>[] = pathId === 'batch' ? body.events : [body];
   return bodies.map(
     ({ id = String(pathId), updatedAt = searchParams.get('updatedAt'), ...fields }) => ({
@@ -49,7 +54,7 @@ export function createFaultyNetwork(
 ): FaultyNetwork {
   const delayedDeliveries: (() => Promise<Response>)[] = [];
 
-  function observeWrite(content: WriteContent) {
+  function observeWrite(content: WriteContent): ObservedWrite {
     const key = JSON.stringify(content);
     const write = history.writes.get(key) ?? {
       ...content,
@@ -62,7 +67,7 @@ export function createFaultyNetwork(
     return write;
   }
 
-  async function deliverRequest(request: Request, bodyText: string) {
+  async function deliverRequest(request: Request, bodyText: string): Promise<Response> {
     const { url, method, headers } = request;
     const writes = parseWrites(request, bodyText).map(observeWrite);
     const response = await fetch(url, { method, headers, body: bodyText || null }).catch(
@@ -85,7 +90,7 @@ export function createFaultyNetwork(
     async fetch(request) {
       if (!network.isConnected) throw new TypeError('The device is offline');
       const bodyText = await request.text();
-      const sendRequest = () => deliverRequest(request, bodyText);
+      const sendRequest = (): Promise<Response> => deliverRequest(request, bodyText);
       if (!network.hasFaults || !random.getBoolean(FAULT_PROBABILITY)) return sendRequest();
 
       const fault = random.pickItem(FAULTS);

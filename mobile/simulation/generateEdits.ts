@@ -17,7 +17,11 @@ interface FieldGenerator<Type extends RecordType> {
   listUpdates(record: RecordOf<Type>): UpdateFields<Type>[];
 }
 
-function pickRecord<Type extends RecordType>(random: Random, engine: SyncEngine, recordType: Type) {
+function pickRecord<Type extends RecordType>(
+  random: Random,
+  engine: SyncEngine,
+  recordType: Type,
+): RecordOf<Type> | undefined {
   const records = engine
     .getRecords(recordType)
     .toSorted((first, second) => compareStrings(first.id, second.id));
@@ -41,7 +45,7 @@ function createFieldGenerators(
   engine: SyncEngine,
 ): { [Type in RecordType]: FieldGenerator<Type> } {
   const createText = random.createId;
-  const pickMemberId = (excludedId?: string | null) =>
+  const pickMemberId = (excludedId?: string | null): string =>
     random.pickItem(engine.getMembers().filter(({ id }) => id !== excludedId)).id;
 
   return {

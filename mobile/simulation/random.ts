@@ -13,9 +13,9 @@ export interface Random {
 
 export function createRandom(seed: string): Random {
   let drawCount = 0;
-  const drawBytes = () => createHash('sha256').update(`${seed}/${drawCount++}`).digest();
-  const drawFraction = () => drawBytes().readUInt32BE() / 2 ** 32;
-  const getInteger = (limit: number) => Math.floor(drawFraction() * limit);
+  const drawBytes = (): Buffer => createHash('sha256').update(`${seed}/${drawCount++}`).digest();
+  const drawFraction = (): number => drawBytes().readUInt32BE() / 2 ** 32;
+  const getInteger = (limit: number): number => Math.floor(drawFraction() * limit);
 
   return {
     getInteger,

@@ -20,7 +20,7 @@ const SERVER_KILL_INTERVAL = 1000;
 const operationCounts: Counts = {};
 const faultCounts: Counts = {};
 
-async function setUpFamily(apiUrl: string, devices: Device[]) {
+async function setUpFamily(apiUrl: string, devices: Device[]): Promise<void> {
   let inviteCode: string | undefined;
   for (const device of devices) {
     await device.launchApp();
@@ -42,7 +42,7 @@ async function runRound(
   random: Random,
   operationCount: number,
   killedServer?: ServerProcess,
-) {
+): Promise<void> {
   for (const device of devices) device.network.hasFaults = true;
   for (let index = 0; index < operationCount; index += 1) {
     await runRandomOperation(random.pickItem(devices), random, operationCounts);
@@ -52,7 +52,7 @@ async function runRound(
   if (killedServer) incrementCount(faultCounts, 'killedServer');
 }
 
-async function finishSyncing(devices: Device[]) {
+async function finishSyncing(devices: Device[]): Promise<void> {
   for (const device of devices) {
     device.network.hasFaults = false;
     device.setConnected(true);
@@ -65,7 +65,9 @@ async function finishSyncing(devices: Device[]) {
   }
 }
 
-async function checkResult(devices: Device[]) {
+async function checkResult(
+  devices: Device[],
+): Promise<{ editCounts: Counts; recordCount: number }> {
   const serverViews = await Promise.all(devices.map(checkConvergence));
   const records = new Map(serverViews.flatMap((serverView) => [...serverView]));
   const histories = devices.map(({ history }) => history);
@@ -94,7 +96,7 @@ async function checkResult(devices: Device[]) {
   return { editCounts, recordCount: records.size };
 }
 
-async function runSimulation() {
+async function runSimulation(): Promise<void> {
   const { operations, seed, database } = parseArgs({
     options: {
       operations: { type: 'string', default: '300' },

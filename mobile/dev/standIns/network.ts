@@ -2,7 +2,7 @@ import type { NetworkService } from '../../src/services/network';
 
 export const browserNetwork: NetworkService = {
   subscribe(listener) {
-    const reportConnection = () => listener(navigator.onLine);
+    const reportConnection = (): void => listener(navigator.onLine);
     window.addEventListener('online', reportConnection);
     window.addEventListener('offline', reportConnection);
     return () => {

@@ -82,7 +82,7 @@ test('phone import', async ({ openApp }) => {
   await captureScreen(page, 'import-phone-calendars');
 
   await pressButton(page, 'Preview events');
-  await getVisibleText(page, 'Couldn’t read your calendar').waitFor();
+  await getVisibleText(page, 'Couldn’t read your calendars').waitFor();
   await captureScreen(page, 'import-phone-failed');
 });
 

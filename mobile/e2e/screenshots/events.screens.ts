@@ -83,6 +83,6 @@ test('an occurrence in a crowded family', async ({ openApp }) => {
   await captureScreen(page, 'events-actions');
 
   await callApi(member, 'DELETE', `/events/${series.id}?updatedAt=${new Date().toISOString()}`);
-  await getVisibleText(page, /was just removed/).scrollIntoViewIfNeeded();
+  await getVisibleText(page, /was just deleted/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'events-removed');
 });

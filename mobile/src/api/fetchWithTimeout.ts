@@ -15,7 +15,7 @@ export async function fetchWithTimeout(
   signal?: AbortSignal,
 ): Promise<Response> {
   const controller = new AbortController();
-  const abortRequest = () => controller.abort();
+  const abortRequest = (): void => controller.abort();
   const signals = signal ? [request.signal, signal] : [request.signal];
   if (signals.some(({ aborted }) => aborted)) {
     throw new Error(`${request.method} ${request.url} was aborted before it was sent`);

@@ -2,7 +2,7 @@ import { ApiError, type ErrorBody, NetworkError } from './errors';
 
 const ERROR_CODE_PATTERN = /^[a-z_]+$/;
 
-interface ApiResult<Data> {
+export interface ApiResult<Data> {
   data?: Data;
   error?: unknown;
   response: Response;

@@ -22,7 +22,7 @@ export function useAccountDeletion(): AccountDeletion {
       isDestructive: true,
     });
     if (isConfirmed && (await runAction((engine) => engine.deleteAccount()))) {
-      showToast({ message: 'Your account has been deleted.' });
+      showToast({ message: 'Your account has been deleted' });
     }
   }
 

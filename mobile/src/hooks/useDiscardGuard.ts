@@ -13,7 +13,7 @@ export function useDiscardGuard(isDirty: boolean): (navigate?: () => void) => vo
   const isFinishedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const mayLeave =
+    const canLeave =
       isFinishedRef.current ||
       (await requestConfirmation({
         title: 'Discard changes?',
@@ -22,7 +22,7 @@ export function useDiscardGuard(isDirty: boolean): (navigate?: () => void) => vo
         cancelLabel: 'Keep editing',
         isDestructive: true,
       }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (canLeave) navigation.dispatch(data.action);
   });
 
   return (navigate = navigation.goBack) => {

@@ -53,8 +53,8 @@ export function useItemActions(): ItemActions {
       addItems: async (listId, parsedItems, history) => {
         const context = { listId, listItems: getListItems(listId), history, createId: randomUUID };
         const additions = planItemAdditions(parsedItems, context);
-        const isSaved = await saveEdits(additions.flatMap((addition) => addition.edits));
-        return isSaved ? additions : undefined;
+        const isStored = await saveEdits(additions.flatMap((addition) => addition.edits));
+        return isStored ? additions : undefined;
       },
       toggleItem: (itemId) => {
         // The row of an item that another member deleted stays on screen until the next reorder.

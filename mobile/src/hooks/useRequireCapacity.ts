@@ -9,7 +9,7 @@ type RequireCapacity = (limitName: LimitName, addedCount?: number) => Promise<bo
 
 /**
  * Returns a function that resolves to whether the family's plan has room for `addedCount` more
- * records. At a cap it opens Subscription, and resolves when that screen closes.
+ * records. At the limit it opens Subscription, and resolves when that screen closes.
  */
 export function useRequireCapacity(): RequireCapacity {
   const engine = useEngine();

@@ -19,7 +19,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Search: { scope?: 'birthdays' } | undefined;
   EventEditor:
-    | { mode: 'create'; start: string; allDay?: boolean }
+    | { mode: 'create'; start: string }
     | { mode: 'edit' | 'duplicate'; eventId: string; occurrenceStart?: string };
   TaskEditor: { taskId?: string } | undefined;
   ListDetail: { listId: string; itemId?: string };

@@ -3,6 +3,7 @@ import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 import { getLocalDate } from '../lib/calendar/epochDays';
+import type { TimeRange } from '../lib/calendar/expandOccurrences';
 import { toWallClockTime } from '../lib/calendar/timeZones';
 import { getDeviceLocaleSettings } from './locale';
 import type { PermissionService } from './permission';
@@ -48,7 +49,7 @@ export interface DeviceCalendarService extends PermissionService {
    * Returns the occurrences that overlap `range`, whose end is exclusive.
    * The range must not exceed 3.5 years, because iOS truncates a query at 4 years.
    */
-  readEvents(calendarIds: string[], range: { start: Date; end: Date }): Promise<DeviceEvent[]>;
+  readEvents(calendarIds: string[], range: TimeRange): Promise<DeviceEvent[]>;
 }
 
 // Android returns only the events that lie wholly inside the queried range.

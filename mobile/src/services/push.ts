@@ -28,7 +28,7 @@ export function createServerPush(engine: SyncEngine): PushService {
     if (!syncCursor || engine.getSyncStatus().loadState !== 'loaded') return;
     const since = engine.familyValues.get<string>(CURSOR_KEY);
     if (!since) {
-      // Changes from before this device joined are history, not news.
+      // Entries from before the first sync of this device cause no notification.
       await engine.familyValues.set(CURSOR_KEY, syncCursor);
       return;
     }

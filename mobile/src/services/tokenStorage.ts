@@ -9,10 +9,10 @@ export interface TokenStorage {
 const TOKEN_KEY = 'sessionToken';
 
 // The background task reads the token while the phone is locked.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureTokenStorage: TokenStorage = {
-  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
-  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
-  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, KEYCHAIN_OPTIONS),
+  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, KEYCHAIN_OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, KEYCHAIN_OPTIONS),
 };

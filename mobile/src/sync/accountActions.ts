@@ -30,7 +30,7 @@ export function createAccountActions(
   async function enterFamily(
     { displayName, colour }: Pick<User, 'displayName' | 'colour'>,
     request: () => Promise<Family>,
-  ) {
+  ): Promise<void> {
     await sessions.updateUser(async (user) => {
       const family = await request();
       return { ...user, displayName, colour, familyId: family.id };
@@ -38,7 +38,7 @@ export function createAccountActions(
     await synchronize();
   }
 
-  function exitFamily(request: (user: User) => Promise<unknown>) {
+  function exitFamily(request: (user: User) => Promise<unknown>): Promise<void> {
     return sessions.updateUser(async (user) => {
       await request(user);
       return { ...user, familyId: null };

@@ -5,10 +5,11 @@ import type { Family, Member, RecordType, SubscriptionStatus, User } from '../ap
 import type { RecordEdit } from '../lib/records/recordEdit';
 import { type AccountActions, createAccountActions } from './accountActions';
 import type { EngineContext, EngineOptions } from './engineOptions';
-import { type ImportedEvent, importEvents } from './importEvents';
+import { type BatchEvent, importEvents } from './importEvents';
 import { getNotices, type SyncNotice, takeNotices } from './notices';
-import { EMPTY_CHECKPOINT } from './recordCache';
+import { EMPTY_CHECKPOINT, type Checkpoint } from './recordCache';
 import type { RecordView } from './recordView';
+import type { Replica } from './replica';
 import { saveEdits } from './saveEdits';
 import { createSessionManager, type Removal } from './session';
 import { openStorageScope } from './storage';
@@ -66,7 +67,7 @@ export interface SyncEngine extends AccountActions, RecordView {
   /** Resolves once `edits` are stored, without waiting for the network. Throws StorageError. */
   saveEdits(edits: readonly RecordEdit[]): Promise<void>;
   importEvents(
-    events: readonly ImportedEvent[],
+    events: readonly BatchEvent[],
     onProgress?: (importedCount: number) => void,
     signal?: AbortSignal,
   ): Promise<void>;
@@ -94,7 +95,7 @@ export function createSyncEngine({
   getMonotonicTime = () => performance.now(),
 }: EngineOptions): SyncEngine {
   const listeners = new Set<() => void>();
-  const notifyListeners = () => listeners.forEach((listener) => listener());
+  const notifyListeners = (): void => listeners.forEach((listener) => listener());
   const deviceScope = openStorageScope(storage).openScope('device');
   const deviceValues = createStoredValues(deviceScope, notifyListeners);
   const defaultOptions = { gcTime: Infinity, retry: false, networkMode: 'always' } as const;
@@ -119,16 +120,16 @@ export function createSyncEngine({
   let loadPromise: Promise<void> | undefined;
   let isLoading = true;
 
-  const getReplica = () => sessions.getActive()?.replica;
-  const getCheckpoint = () => getReplica()?.cache.getCheckpoint() ?? EMPTY_CHECKPOINT;
+  const getReplica = (): Replica | undefined => sessions.getActive()?.replica;
+  const getCheckpoint = (): Checkpoint => getReplica()?.cache.getCheckpoint() ?? EMPTY_CHECKPOINT;
 
-  function requireReplica() {
+  function requireReplica(): Replica {
     const replica = getReplica();
     if (!replica) throw new Error('Editing records requires a session with a family');
     return replica;
   }
 
-  function load() {
+  function load(): Promise<void> {
     loadPromise ??= deviceValues
       .load()
       .then(sessions.restore)
@@ -143,12 +144,12 @@ export function createSyncEngine({
     return loadPromise;
   }
 
-  function subscribe(listener: () => void) {
+  function subscribe(listener: () => void): () => void {
     listeners.add(listener);
     return () => void listeners.delete(listener);
   }
 
-  function getAuthHeaders() {
+  function getAuthHeaders(): Record<string, string> {
     const session = sessions.getActive();
     return session ? buildAuthHeaders(session.token, session.user.familyId) : {};
   }

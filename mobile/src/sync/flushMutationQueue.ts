@@ -1,7 +1,7 @@
 import { ApiError, isMembershipError, isUnauthorizedError } from '../api/errors';
 import { listDependentMutations, type Mutation } from './mutation';
 import { addNotices, createErrorNotice } from './notices';
-import { rememberWrite } from './recentWrites';
+import { storeRecentWrite } from './recentWrites';
 import type { Replica } from './replica';
 import { sendEventBatch, sendMutation } from './sendMutations';
 
@@ -20,12 +20,19 @@ function isRefusal(error: unknown): error is ApiError {
 }
 
 /** The server would cap a future `updatedAt` anew on each retry, and so overwrite later edits. */
-async function capFutureTimes({ clock, queue }: Replica, mutations: readonly Mutation[]) {
+async function capFutureTimes(
+  { clock, queue }: Replica,
+  mutations: readonly Mutation[],
+): Promise<void> {
   const futureMutations = mutations.filter(({ updatedAt }) => clock.isFutureTime(updatedAt));
   await queue.setUpdatedAt(futureMutations, new Date(clock.getTime()).toISOString());
 }
 
-async function dropMutations(replica: Replica, refused: readonly Mutation[], error: ApiError) {
+async function dropMutations(
+  replica: Replica,
+  refused: readonly Mutation[],
+  error: ApiError,
+): Promise<void> {
   const { queue, values } = replica;
   const laterMutations = queue.getUnsent().slice(refused.length);
   const dropped = [...refused, ...listDependentMutations(refused, laterMutations)];
@@ -58,7 +65,8 @@ export async function flushMutationQueue(replica: Replica): Promise<void> {
         await sendEventBatch(recordApi, mutations);
       } else {
         const record = await sendMutation(recordApi, mutation);
-        if (record && mutation.action === 'update') await rememberWrite(values, mutation, record);
+        if (record && mutation.action === 'update')
+          await storeRecentWrite(values, mutation, record);
       }
       await queue.markAccepted(mutations);
     } catch (error) {

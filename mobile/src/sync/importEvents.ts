@@ -8,7 +8,7 @@ const MAX_BATCH_EVENT_COUNT = 100;
 // The server accepts 256 KB; the margin covers the fields that the request adds to each event.
 const MAX_BATCH_BYTES = 240_000;
 
-export type ImportedEvent = CreateFields<'events'> & { id: string };
+export type BatchEvent = CreateFields<'events'> & { id: string };
 
 interface ImportContext {
   replica: Replica;
@@ -16,9 +16,9 @@ interface ImportContext {
   subscribe(listener: () => void): () => void;
 }
 
-function splitIntoBatches(events: readonly ImportedEvent[]): ImportedEvent[][] {
+function splitIntoBatches(events: readonly BatchEvent[]): BatchEvent[][] {
   const encoder = new TextEncoder();
-  const batches: ImportedEvent[][] = [];
+  const batches: BatchEvent[][] = [];
   let batchBytes = 0;
   for (const event of events) {
     const eventBytes = encoder.encode(JSON.stringify(event)).length;
@@ -41,7 +41,7 @@ function splitIntoBatches(events: readonly ImportedEvent[]): ImportedEvent[][] {
 function waitUntil(subscribe: ImportContext['subscribe'], isDone: () => boolean): Promise<void> {
   return new Promise((resolve) => {
     const unsubscribe = subscribe(checkCondition);
-    function checkCondition() {
+    function checkCondition(): void {
       if (!isDone()) return;
       unsubscribe();
       resolve();
@@ -57,7 +57,7 @@ function waitUntil(subscribe: ImportContext['subscribe'], isDone: () => boolean)
  */
 export async function importEvents(
   { replica, syncLoop, subscribe }: ImportContext,
-  events: readonly ImportedEvent[],
+  events: readonly BatchEvent[],
   onProgress?: (importedCount: number) => void,
   signal?: AbortSignal,
 ): Promise<void> {

@@ -24,7 +24,7 @@ export function createLiveConnection(
 ): LiveConnection {
   let currentSocket: LiveSocket | undefined;
 
-  function disconnect() {
+  function disconnect(): void {
     const socket = currentSocket;
     currentSocket = undefined;
     socket?.close();
@@ -45,7 +45,7 @@ export function createLiveConnection(
         const { cursor } = cache.getCheckpoint();
         if (cursor === null || !String(data).includes(JSON.stringify(cursor))) onSignal();
       });
-      const handleClose = () => {
+      const handleClose = (): void => {
         if (socket !== currentSocket) return;
         disconnect();
         onSignal();

@@ -45,7 +45,7 @@ function selectFields(edit: RecordEdit, record: AnyRecord | undefined): Fields |
       return Object.keys(fields).length > 0 ? fields : undefined;
     }
     case 'delete':
-      return record && {};
+      return record ? {} : undefined;
     case 'restore':
       return record ? undefined : edit.record;
   }
@@ -56,7 +56,7 @@ function getEditTime(
   record: AnyRecord | undefined,
   earliestTime: number,
 ): number {
-  const getTimeAfter = ({ updatedAt }: AnyRecord) =>
+  const getTimeAfter = ({ updatedAt }: AnyRecord): number =>
     Math.max(earliestTime, Date.parse(updatedAt) + 1);
   // A restore must be later than the delete of the same version.
   if (edit.action === 'restore') return getTimeAfter(edit.record) + 1;

@@ -8,6 +8,11 @@ interface StoredEntry {
   isAccepted: boolean;
 }
 
+interface UnsentIndex {
+  mutations: readonly Mutation[];
+  recordKeys: ReadonlySet<string>;
+}
+
 /** The stored mutations, one key each. A mutation is unsent until the server has accepted it. */
 export interface MutationQueue {
   /** The number of entries that could not be parsed at load, and were removed. */
@@ -40,7 +45,9 @@ export async function loadMutationQueue(scope: StorageScope): Promise<MutationQu
   let lastSequence = 0;
 
   const storedTexts = [...(await scope.readAll())];
-  for (const [key, text] of storedTexts.sort(([left], [right]) => Number(left) - Number(right))) {
+  for (const [key, text] of storedTexts.sort(
+    ([first], [second]) => Number(first) - Number(second),
+  )) {
     lastSequence = Number(key);
     const entry = parseEntry(text);
     if (entry) {
@@ -54,9 +61,9 @@ export async function loadMutationQueue(scope: StorageScope): Promise<MutationQu
 
   // Derived from the collections above on first use after a change.
   const mutationsByType = new Map<RecordType, readonly Mutation[]>();
-  let unsent: { mutations: readonly Mutation[]; recordKeys: ReadonlySet<string> } | undefined;
+  let unsent: UnsentIndex | undefined;
 
-  function getUnsentIndex() {
+  function getUnsentIndex(): UnsentIndex {
     if (!unsent) {
       const mutations = [...keyByMutation.keys()].filter((mutation) => !accepted.has(mutation));
       unsent = {
@@ -67,9 +74,9 @@ export async function loadMutationQueue(scope: StorageScope): Promise<MutationQu
     return unsent;
   }
 
-  const getKey = (mutation: Mutation) => String(keyByMutation.get(mutation));
+  const getKey = (mutation: Mutation): string => String(keyByMutation.get(mutation));
 
-  function rewriteEntries(mutations: readonly Mutation[]) {
+  function rewriteEntries(mutations: readonly Mutation[]): Promise<boolean> {
     return scope.tryWrite(
       mutations.map((mutation) => [
         getKey(mutation),

@@ -28,8 +28,8 @@ function getWrites(values: StoredValues): RecentWrite[] {
   return Array.isArray(writes) ? writes.filter((write) => write?.fields) : [];
 }
 
-/** Remembers the accepted update `mutation`, with the values of the returned `record`. */
-export async function rememberWrite(
+/** Stores the accepted update `mutation`, with the values of the returned `record`. */
+export async function storeRecentWrite(
   values: StoredValues,
   { recordType, id, fields }: Mutation,
   record: AnyRecord,
@@ -53,7 +53,7 @@ export async function rememberWrite(
 }
 
 /**
- * Forgets the writes that `page` overwrites. Returns a notice for each record whose other author
+ * Removes the stored writes that `page` overwrites. Returns a notice for each record whose other author
  * cannot have seen this device's write, or had under a minute to see it.
  */
 export function detectOverwrites(

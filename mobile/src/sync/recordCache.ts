@@ -56,7 +56,7 @@ function parseBucket(text: string | null | undefined): Bucket | undefined {
 
 function applyChanges(buckets: Buckets, records: AnyRecord[], removedIds: string[]): Buckets {
   const copies = new Map<number, Map<string, AnyRecord>>();
-  const copyBucket = (index: number) => {
+  const copyBucket = (index: number): Map<string, AnyRecord> => {
     const copy = copies.get(index) ?? new Map(buckets[index]);
     copies.set(index, copy);
     return copy;
@@ -78,9 +78,9 @@ export async function loadRecordCache(
   // A deep comparison would cost O(all records) per page. The checkpoint keeps the default, which
   // preserves the identity of an unchanged family and of unchanged members.
   queryClient.setQueryDefaults(['records'], { structuralSharing: false });
-  const getCheckpoint = () =>
+  const getCheckpoint = (): Checkpoint =>
     queryClient.getQueryData<Checkpoint>([CHECKPOINT_KEY]) ?? EMPTY_CHECKPOINT;
-  const getBuckets = (recordType: RecordType) =>
+  const getBuckets = (recordType: RecordType): Buckets =>
     queryClient.getQueryData<Buckets>(['records', recordType]) ?? EMPTY_BUCKETS;
 
   const texts = await scope.readAvailable();

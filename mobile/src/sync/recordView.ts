@@ -42,7 +42,8 @@ export function createRecordView(
     (recordType) => [cache.getBuckets(recordType), queue.getMutations(recordType)],
     (recordType) => {
       const overlay = new Map<string, AnyRecord | undefined>();
-      const findRecord = (id: string) => lookUpRecord(overlay, recordType, id);
+      const findRecord = (id: string): AnyRecord | undefined =>
+        lookUpRecord(overlay, recordType, id);
       for (const mutation of queue.getMutations(recordType)) {
         const input = findRecord(mutation.id);
         let application = applications.get(mutation);
@@ -56,11 +57,15 @@ export function createRecordView(
     },
   );
 
-  function lookUpRecord(overlay: Overlay, recordType: RecordType, id: string) {
+  function lookUpRecord(
+    overlay: Overlay,
+    recordType: RecordType,
+    id: string,
+  ): AnyRecord | undefined {
     return overlay.has(id) ? overlay.get(id) : cache.getRecord(recordType, id);
   }
 
-  function getParentOverlay(recordType: RecordType) {
+  function getParentOverlay(recordType: RecordType): Overlay | undefined {
     const { parent } = RECORD_RULES[recordType];
     return parent && getOverlay(parent.recordType);
   }
@@ -71,7 +76,7 @@ export function createRecordView(
       const overlay = getOverlay(recordType);
       const parentOverlay = getParentOverlay(recordType);
       const records: AnyRecord[] = [];
-      const addRecord = (record: AnyRecord | undefined) => {
+      const addRecord = (record: AnyRecord | undefined): void => {
         if (record && !isParentDeleted(parentOverlay, recordType, record)) records.push(record);
       };
       for (const bucket of cache.getBuckets(recordType)) {

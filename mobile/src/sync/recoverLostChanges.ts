@@ -35,7 +35,10 @@ function buildRecoveryMutations(recordType: RecordType, record: AnyRecord): Muta
 }
 
 /** Returns the user's records that changed after `backupCursor`, preceded by their parents. */
-function listLostRecords({ author, cache }: Replica, backupCursor: string) {
+function listLostRecords(
+  { author, cache }: Replica,
+  backupCursor: string,
+): { recordType: RecordType; record: AnyRecord }[] {
   const backupTime = Date.parse(backupCursor);
   const entries = RECORD_TYPES.flatMap((recordType) =>
     cache

@@ -46,7 +46,7 @@ function getScopeName({ userId, familyId }: Author): string {
 
 /** Returns `storage` with writes that reject once `signal` is aborted. */
 function guardWrites(storage: KeyValueStorage, signal: AbortSignal): KeyValueStorage {
-  const rejectWrite = () => Promise.reject(new Error('The replica is closed'));
+  const rejectWrite = (): Promise<never> => Promise.reject(new Error('The replica is closed'));
   return {
     getAllKeys: () => storage.getAllKeys(),
     multiGet: (keys) => storage.multiGet(keys),
@@ -75,7 +75,7 @@ export async function openReplica(
   if (queue.corruptEntryCount > 0) {
     await addNotices(values, [{ kind: 'corruptQueue', entryCount: queue.corruptEntryCount }]);
   }
-  const getHeaders = () => buildAuthHeaders(token, author.familyId);
+  const getHeaders = (): Record<string, string> => buildAuthHeaders(token, author.familyId);
 
   return {
     author,

@@ -26,7 +26,7 @@ export function saveEdits(
     const editedRecords = new Map<string, AnyRecord | undefined>();
 
     for (const edit of edits) {
-      const findRecord = (id: string) =>
+      const findRecord = (id: string): AnyRecord | undefined =>
         editedRecords.has(id) ? editedRecords.get(id) : view.getRecord(edit.recordType, id);
       const record = findRecord(edit.id);
       const mutation = planMutation(edit, record, clock.getTime());

@@ -1,7 +1,7 @@
 import type { Client } from 'openapi-fetch';
 
 import { NetworkError } from '../api/errors';
-import { unwrapResponse } from '../api/unwrapResponse';
+import { unwrapResponse, type ApiResult } from '../api/unwrapResponse';
 import type { Mutation } from './mutation';
 import { type AnyRecord, type Fields, RECORD_RULES } from './recordTypes';
 
@@ -18,7 +18,10 @@ function buildCreateBody({ id, fields, updatedAt }: Mutation): Fields {
   return { ...fields, id, updatedAt };
 }
 
-function requestMutation(api: Client<RecordPaths>, mutation: Mutation) {
+function requestMutation(
+  api: Client<RecordPaths>,
+  mutation: Mutation,
+): Promise<ApiResult<AnyRecord>> {
   const { action, recordType, id, fields, updatedAt } = mutation;
   const { path } = RECORD_RULES[recordType];
   switch (action) {
@@ -39,8 +42,8 @@ export async function sendMutation(
   mutation: Mutation,
 ): Promise<AnyRecord | undefined> {
   const record: AnyRecord | undefined = await unwrapResponse(requestMutation(api, mutation));
-  const expectedId = mutation.action === 'delete' ? undefined : mutation.id;
-  if (expectedId ? record?.id !== expectedId : record) {
+  const isExpected = mutation.action === 'delete' ? !record : record?.id === mutation.id;
+  if (!isExpected) {
     throw new NetworkError(
       `Response to ${mutation.action} of ${mutation.id} is not an API response`,
     );

@@ -20,9 +20,9 @@ export function createServerClock({
   getDeviceTime,
   getMonotonicTime,
 }: EngineContext): ServerClock {
-  const getOffset = () => deviceValues.get(OFFSET_KEY, 0);
-  const getTime = () => getDeviceTime() + getOffset();
-  const getTimeOrigin = () => getDeviceTime() - getMonotonicTime();
+  const getOffset = (): number => deviceValues.get(OFFSET_KEY, 0);
+  const getTime = (): number => getDeviceTime() + getOffset();
+  const getTimeOrigin = (): number => getDeviceTime() - getMonotonicTime();
   let verifiedTimeOrigin = Infinity;
 
   return {

@@ -1,9 +1,10 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import { buildAuthHeaders, createApiClient } from '../api/createApiClient';
+import { buildAuthHeaders, createApiClient, type ApiClient } from '../api/createApiClient';
 import { isUnauthorizedError } from '../api/errors';
 import type { User } from '../api/types';
 import { unwrapResponse } from '../api/unwrapResponse';
+import type { Author } from './applyMutation';
 import { createMutex } from './concurrency';
 import type { EngineContext } from './engineOptions';
 import { openReplica, removeStoredReplicas, type Replica } from './replica';
@@ -63,12 +64,14 @@ export function createSessionManager(context: EngineContext): SessionManager {
   let active: ActiveSession | undefined;
   let expiredSession: StoredSession | undefined;
 
-  const createClient = (token: string) =>
+  const createClient = (token: string): ApiClient =>
     createApiClient({ apiUrl, fetch, getHeaders: () => buildAuthHeaders(token) });
-  const fetchUser = (token: string) => unwrapResponse(createClient(token).GET('/me'));
-  const getAuthor = ({ id, familyId }: User) => (familyId ? { userId: id, familyId } : undefined);
+  const fetchUser = (token: string): Promise<User> =>
+    unwrapResponse(createClient(token).GET('/me'));
+  const getAuthor = ({ id, familyId }: User): Author | undefined =>
+    familyId ? { userId: id, familyId } : undefined;
 
-  async function openSession(token: string, { user, removal }: StoredSession) {
+  async function openSession(token: string, { user, removal }: StoredSession): Promise<void> {
     const author = getAuthor(user);
     const replica = author && (await openReplica(context, author, token));
     active = { token, user, removal, replica };
@@ -76,27 +79,31 @@ export function createSessionManager(context: EngineContext): SessionManager {
     notifyListeners();
   }
 
-  function closeReplica() {
+  function closeReplica(): void {
     active?.replica?.close();
-    active &&= { ...active, replica: undefined };
+    if (active) active = { ...active, replica: undefined };
     queryClient.clear();
   }
 
   /** Closes the replica and removes the stored data of everyone but `keptUser`. */
-  async function runTeardown(keptUser?: User) {
+  async function runTeardown(keptUser?: User): Promise<void> {
     closeReplica();
     await removeStoredReplicas(storage, keptUser && getAuthor(keptUser));
     await scope.tryRemove([SESSION_KEY]);
   }
 
-  async function replaceSession(token: string, session: StoredSession) {
+  async function replaceSession(token: string, session: StoredSession): Promise<void> {
     await runTeardown(session.user);
     await tokenStorage.setToken(token);
     await scope.tryWrite([[SESSION_KEY, session]]);
     await openSession(token, session);
   }
 
-  async function applyUser(session: ActiveSession, receivedUser: User, removal?: Removal) {
+  async function applyUser(
+    session: ActiveSession,
+    receivedUser: User,
+    removal?: Removal,
+  ): Promise<void> {
     const user = replaceEqualDeep(session.user, receivedUser);
     if (user.familyId !== session.user.familyId) {
       await replaceSession(session.token, { user, removal });
@@ -105,14 +112,14 @@ export function createSessionManager(context: EngineContext): SessionManager {
     }
   }
 
-  async function storeSession(session: ActiveSession) {
+  async function storeSession(session: ActiveSession): Promise<void> {
     active = session;
     notifyListeners();
     await scope.tryWrite([[SESSION_KEY, { user: session.user, removal: session.removal }]]);
   }
 
   /** Returns the removal that happened while the session of `user` was expired, if any. */
-  async function findMissedRemoval(token: string, user: User) {
+  async function findMissedRemoval(token: string, user: User): Promise<Removal | undefined> {
     const author = expiredSession && getAuthor(expiredSession.user);
     if (author?.userId !== user.id || author.familyId === user.familyId) return undefined;
     const replica = await openReplica(context, author, token);
@@ -120,7 +127,7 @@ export function createSessionManager(context: EngineContext): SessionManager {
     return describeRemoval(replica);
   }
 
-  async function restoreSession() {
+  async function restoreSession(): Promise<void> {
     if (active) return;
     const [token, texts] = await Promise.all([tokenStorage.getToken(), scope.readAll()]);
     const parsedSession = parseStoredValue<StoredSession>(texts.get(SESSION_KEY));

@@ -1,9 +1,11 @@
 import { StorageError } from '../api/errors';
 
+type StoredText = readonly [key: string, text: string | null];
+
 /** The part of AsyncStorage that the engine uses. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
-  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiGet(keys: readonly string[]): Promise<readonly StoredText[]>;
   multiSet(entries: [string, string][]): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;
 }
@@ -31,7 +33,7 @@ export function openStorageScope(
   storage: KeyValueStorage,
   prefix = `kinweek/v${FORMAT_VERSION}/`,
 ): StorageScope {
-  async function readEntries(keys: string[]) {
+  async function readEntries(keys: string[]): Promise<StoredText[]> {
     const entries = keys.length > 0 ? await storage.multiGet(keys.map((key) => prefix + key)) : [];
     return entries.map(([key, text]) => [key.slice(prefix.length), text] as const);
   }
@@ -44,7 +46,8 @@ export function openStorageScope(
     readAll: async () => new Map(await readEntries(await scope.listKeys())),
     async readAvailable() {
       const keys = await scope.listKeys();
-      const readEntry = (key: string) => readEntries([key]).catch(() => [[key, null] as const]);
+      const readEntry = (key: string): Promise<StoredText[]> =>
+        readEntries([key]).catch(() => [[key, null] as const]);
       const entries = await readEntries(keys).catch(async () =>
         (await Promise.all(keys.map(readEntry))).flat(),
       );

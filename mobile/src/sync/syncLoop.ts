@@ -46,18 +46,18 @@ export function createSyncLoop(
     gcTime: 0,
   });
 
-  function setOnline(value: boolean) {
+  function setOnline(value: boolean): void {
     if (isOnline === value) return;
     isOnline = value;
     notifyListeners();
   }
 
-  function canFlush({ queue }: Replica) {
+  function canFlush({ queue }: Replica): boolean {
     const startTime = Math.max(backoffEndTime, retryAfterTime);
     return queue.getUnsent().length > 0 && getMonotonicTime() >= startTime;
   }
 
-  async function flushWithBackoff(replica: Replica) {
+  async function flushWithBackoff(replica: Replica): Promise<void> {
     try {
       await flushObserver.mutate(replica);
       flushFailureCount = 0;
@@ -73,7 +73,7 @@ export function createSyncLoop(
     }
   }
 
-  async function synchronizeReplica(replica: Replica) {
+  async function synchronizeReplica(replica: Replica): Promise<void> {
     do {
       if (canFlush(replica)) await flushWithBackoff(replica);
       const pulledUser = await pullChanges(replica);
@@ -85,7 +85,7 @@ export function createSyncLoop(
     } while (canFlush(replica));
   }
 
-  async function synchronizeSession({ replica, token }: ActiveSession) {
+  async function synchronizeSession({ replica, token }: ActiveSession): Promise<void> {
     try {
       // A user without a family may have joined one on another device.
       await (replica ? synchronizeReplica(replica) : sessions.refreshUser());
@@ -97,7 +97,7 @@ export function createSyncLoop(
     if (sessions.getActive()?.replica !== replica) void synchronize();
   }
 
-  async function runCycle() {
+  async function runCycle(): Promise<void> {
     await loadStoredState();
     const session = sessions.getActive();
     try {
@@ -108,15 +108,15 @@ export function createSyncLoop(
     }
   }
 
-  function synchronize() {
+  function synchronize(): Promise<void> {
     backoffEndTime = 0;
     return requestCycle();
   }
 
-  function start() {
+  function start(): () => void {
     let isStopped = false;
     // Only this function opens the socket, so one that keeps closing is retried at the poll rate.
-    async function connectAfter(cycle: Promise<void>) {
+    async function connectAfter(cycle: Promise<void>): Promise<void> {
       await cycle;
       const replica = sessions.getActive()?.replica;
       if (replica && isOnline && !isStopped) liveConnection.connect(replica);

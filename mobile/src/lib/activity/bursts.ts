@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Activity } from '../../api/types';
 
-// Long enough to span the aisles of one shopping trip.
+// Exceeds the usual interval between two purchases of one shopping trip.
 const MAX_BURST_GAP_MS = 10 * millisecondsInMinute;
 
 export function isWithinBurstGap(newerEntry: Activity, olderEntry: Activity): boolean {

@@ -51,10 +51,8 @@ export function planChangeNotifications(
     .map((entry) => buildTaskReminder(entry, context));
   const notifiedBursts = new Map(previousBursts);
 
-  for (const [actorId, newBurst] of groupByKey(
-    sortNewestFirst(changes),
-    (entry) => entry.actorId,
-  )) {
+  const burstsByActorId = groupByKey(sortNewestFirst(changes), (entry) => entry.actorId);
+  for (const [actorId, newBurst] of burstsByActorId) {
     const previousBurst = previousBursts.get(actorId);
     const isContinuation =
       previousBurst !== undefined && isWithinBurstGap(getOldestEntry(newBurst), previousBurst[0]);

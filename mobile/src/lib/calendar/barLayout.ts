@@ -7,6 +7,10 @@ export interface Bar<Item extends CalendarItem = CalendarItem> extends DayRange 
   rowIndex: number;
 }
 
+function countDays({ firstDay, lastDay }: DayRange): number {
+  return lastDay - firstDay + 1;
+}
+
 /**
  * Puts each item in the first row that is free on its days within `week`, longer items first.
  * An item that fits in none of the `maxRowCount` rows is omitted.
@@ -23,7 +27,7 @@ export function layOutBars<Item extends CalendarItem>(
       firstDay: Math.max(item.firstDay, week.firstDay),
       lastDay: Math.min(item.lastDay, week.lastDay),
     }))
-    .sort((first, second) => second.lastDay - second.firstDay - (first.lastDay - first.firstDay));
+    .sort((first, second) => countDays(second) - countDays(first));
 
   for (const segment of segments) {
     const rowIndex = rows.findIndex((row) =>

@@ -93,8 +93,7 @@ export function toStoredDetails(details: EventDetails): EventDetails {
   };
 }
 
-export function createNewEventDraft(user: User, start: Date, allDay: boolean): EventDraft {
-  const day = getLocalDay(start);
+export function createNewEventDraft(user: User, start: Date): EventDraft {
   return {
     title: '',
     location: '',
@@ -103,7 +102,7 @@ export function createNewEventDraft(user: User, start: Date, allDay: boolean): E
     ownerId: user.id,
     participantIds: [],
     reminderOffsets: user.defaultReminderOffset === null ? [] : [user.defaultReminderOffset],
-    times: allDay ? createAllDayTimes(day, day) : { allDay, start, end: addHours(start, 1) },
+    times: { allDay: false, start, end: addHours(start, 1) },
     rule: NO_REPEAT,
     repeatUntil: null,
   };

@@ -41,7 +41,7 @@ function planUpdate(event: CalendarEvent, fields: UpdateFields<'events'>): Recor
     .map((write) => ({ action: 'update', recordType: 'events', id: event.id, fields: write }));
 }
 
-function planDelete({ id }: CalendarEvent): RecordEdit {
+function planDeletion({ id }: CalendarEvent): RecordEdit {
   return { action: 'delete', recordType: 'events', id };
 }
 
@@ -79,7 +79,7 @@ function planWholeUpdate(request: EventUpdateRequest): RecordEdit[] {
   });
 }
 
-function planLinkedCreate(id: string, request: EventUpdateRequest): RecordEdit {
+function planLinkedCreation(id: string, request: EventUpdateRequest): RecordEdit {
   const { event, changes } = request;
   const fields = {
     ...toStoredDetails({ ...event, ...changes }),
@@ -95,7 +95,7 @@ function planScopedUpdate(request: EventUpdateRequest): RecordEdit[] {
   if (coversWholeEvent(request)) return planWholeUpdate(request);
   // The create is first, so that a refused or interrupted edit never loses an occurrence.
   return [
-    planLinkedCreate(request.newEventId, request),
+    planLinkedCreation(request.newEventId, request),
     { ...planOccurrenceRemoval(request), dependsOnId: request.newEventId },
   ];
 }
@@ -118,7 +118,7 @@ function planRecordUpdate(request: EventUpdateRequest): RecordEdit[] {
   };
   const id = createNameBasedUuid(`${newEventId}/${event.id}`, createNameBasedUuid.URL);
   return [
-    planLinkedCreate(id, { ...request, event: { ...event, repeatWeekdays: [weekday] } }),
+    planLinkedCreation(id, { ...request, event: { ...event, repeatWeekdays: [weekday] } }),
     ...planScopedUpdate({ ...request, changes: otherWeekdayChanges }).map((edit) => ({
       dependsOnId: id,
       ...edit,
@@ -143,7 +143,7 @@ function planLinkedUpdate(linked: CalendarEvent, request: EventUpdateRequest): R
   const detailEdits = planUpdate(linked, getDetailChanges(linked, details));
   if (!haveSameRepeatDays(event, linked)) return detailEdits;
   if (rule?.repeat === 'none') {
-    return followsOccurrence(linked, request) ? [planDelete(linked)] : detailEdits;
+    return followsOccurrence(linked, request) ? [planDeletion(linked)] : detailEdits;
   }
   const changes = { ...details, ...(times && { times }), ...(rule && { rule }) };
   return planRecordUpdate({ ...request, event: linked, scope: 'all', changes });
@@ -163,7 +163,7 @@ export function planEventUpdate(request: EventUpdateRequest): RecordEdit[] {
 
 export function planEventDeletion(target: EditTarget): RecordEdit[] {
   return [
-    coversWholeEvent(target) ? planDelete(target.event) : planOccurrenceRemoval(target),
-    ...listLinkedEvents(target).map(planDelete),
+    coversWholeEvent(target) ? planDeletion(target.event) : planOccurrenceRemoval(target),
+    ...listLinkedEvents(target).map(planDeletion),
   ];
 }

@@ -6,7 +6,7 @@ import { formatCount } from '../text/formatCount';
 
 export interface MemberAgenda {
   /** The occurrences that the member attends, by start. */
-  plans: Occurrence[];
+  occurrences: Occurrence[];
   /** By due time, with the undated tasks last. */
   openTasks: Task[];
 }
@@ -23,7 +23,7 @@ export function buildMemberAgenda(
   tasks: readonly Task[],
 ): MemberAgenda {
   return {
-    plans: occurrences
+    occurrences: occurrences
       .filter(({ event }) => getAttendeeIds(event).includes(memberId))
       .sort((first, second) => first.start.getTime() - second.start.getTime()),
     openTasks: listOpenTasks(tasks, memberId),
@@ -32,11 +32,12 @@ export function buildMemberAgenda(
 
 /** Returns "2 plans today · 1 open task". Other members may have personal plans too. */
 export function describeMemberDay(
-  { plans, openTasks }: MemberAgenda,
+  { occurrences, openTasks }: MemberAgenda,
   isCurrentUser: boolean,
 ): string {
   const noPlansText = isCurrentUser ? 'No plans today' : 'No shared plans';
-  const plansText = plans.length > 0 ? `${formatCount(plans.length, 'plan')} today` : noPlansText;
+  const plansText =
+    occurrences.length > 0 ? `${formatCount(occurrences.length, 'plan')} today` : noPlansText;
   return openTasks.length > 0
     ? `${plansText} · ${formatCount(openTasks.length, 'open task')}`
     : plansText;

@@ -17,7 +17,7 @@ interface PreviewEntry {
 }
 
 export type PreviewRow = { key: string; section: PreviewSection } & (
-  | { type: 'header'; count: number }
+  | { type: 'heading'; count: number }
   | ({ type: 'entry'; isFirst: boolean; isLast: boolean } & PreviewEntry)
 );
 
@@ -40,7 +40,7 @@ function listUpcoming(events: readonly ImportedEvent[], today: Date): Occurrence
 function buildSectionRows(section: PreviewSection, entries: PreviewEntry[]): PreviewRow[] {
   if (entries.length === 0) return [];
   return [
-    { type: 'header', key: section, section, count: entries.length },
+    { type: 'heading', key: section, section, count: entries.length },
     ...entries.map((entry, index) => ({
       ...entry,
       type: 'entry' as const,

@@ -26,7 +26,8 @@ function mapWeekdayRule(rule: ICAL.Recur, startDay: EpochDay): RepeatRule | unde
   // The model's weeks start on Monday. Another WKST matters only if it separates the weekdays.
   const startWeekday = getIsoWeekday(startDay);
   const weekStart = WEEKDAY_CODES.indexOf(ICAL.Recur.numericDayToIcalDay(rule.wkst)) + 1;
-  const isSplit = weekdays.some((weekday) => weekday >= weekStart !== startWeekday >= weekStart);
+  const allWeekdays = [startWeekday, ...weekdays];
+  const isSplit = Math.min(...allWeekdays) < weekStart && Math.max(...allWeekdays) >= weekStart;
   if (rule.interval > 1 && isSplit) return undefined;
 
   const isStartWeekdayOnly = weekdays.every((weekday) => weekday === startWeekday);

@@ -28,7 +28,7 @@ export function getUpcomingReminder(
   return reminderAt && reminderAt > now ? reminderAt : null;
 }
 
-export function getDefaultReminder(now: Date): Date {
+export function getDefaultListReminder(now: Date): Date {
   return startOfHour(addHours(now, 2));
 }
 

@@ -7,7 +7,7 @@ import {
   listShoppingCandidates,
   listTaskCandidates,
 } from './recordCandidates';
-import { flatMapUsable } from './reminderContext';
+import { flatMapSkippingErrors } from './reminderContext';
 import type { ReminderCandidate, ReminderContext, ReminderRecords } from './reminderContext';
 import { selectNearbyRecords } from './selectNearbyRecords';
 
@@ -32,9 +32,11 @@ function listCandidates(
   const windowEnd = windowStart + dayCount * millisecondsInDay;
   return [
     ...listEventCandidates(events, windowEnd, context),
-    ...flatMapUsable(tasks, (task) => listTaskCandidates(task, context)),
-    ...flatMapUsable(lists, (list) => listShoppingCandidates(list, listItems)),
-    ...flatMapUsable(birthdays, (birthday) => listBirthdayCandidates(birthday, giftIdeas, context)),
+    ...flatMapSkippingErrors(tasks, (task) => listTaskCandidates(task, context)),
+    ...flatMapSkippingErrors(lists, (list) => listShoppingCandidates(list, listItems)),
+    ...flatMapSkippingErrors(birthdays, (birthday) =>
+      listBirthdayCandidates(birthday, giftIdeas, context),
+    ),
   ].filter(({ fireAt }) => fireAt > windowStart && fireAt < windowEnd);
 }
 
@@ -55,7 +57,7 @@ export function deriveReminders(records: ReminderRecords, context: ReminderConte
   }
   candidates.sort((first, second) => first.fireAt - second.fireAt);
 
-  const reminders = flatMapUsable(
+  const reminders = flatMapSkippingErrors(
     candidates.slice(0, MAX_SCHEDULED_REMINDER_COUNT),
     (candidate) => [buildReminder(candidate)],
   );

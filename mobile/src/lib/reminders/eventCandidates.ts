@@ -7,14 +7,14 @@ import type { Occurrence, TimeRange } from '../calendar/expandOccurrences';
 import { groupByKey } from '../records/groupByKey';
 import { joinDetails } from '../text/joinDetails';
 import { describeChildren, isEventRecipient } from './recipients';
-import { DEFAULT_REMINDER_MINUTE, flatMapUsable } from './reminderContext';
+import { DEFAULT_REMINDER_MINUTE, flatMapSkippingErrors } from './reminderContext';
 import type { ReminderCandidate, ReminderContext } from './reminderContext';
 
-function expandUsableEvents(events: readonly CalendarEvent[], range: TimeRange): Occurrence[] {
+function expandValidEvents(events: readonly CalendarEvent[], range: TimeRange): Occurrence[] {
   try {
     return expandOccurrences(events, range);
   } catch {
-    return flatMapUsable(events, (event) => expandOccurrences([event], range));
+    return flatMapSkippingErrors(events, (event) => expandOccurrences([event], range));
   }
 }
 
@@ -51,20 +51,23 @@ export function listEventCandidates(
   windowEnd: number,
   context: ReminderContext,
 ): ReminderCandidate[] {
-  const reminders = flatMapUsable(events, (event) =>
+  const reminders = flatMapSkippingErrors(events, (event) =>
     isEventRecipient(event, context)
       ? event.reminderOffsets.map((offset) => ({ event, offset }))
       : [],
   );
   // Each offset shifts the window, so the events that share one are expanded together.
-  return flatMapUsable([...groupByKey(reminders, ({ offset }) => offset)], ([offset, group]) => {
-    const groupEvents = group.map(({ event }) => event);
-    const range = {
-      start: new Date(context.now.getTime() + offset * millisecondsInMinute),
-      end: new Date(windowEnd + offset * millisecondsInMinute),
-    };
-    return expandUsableEvents(groupEvents, range).map((occurrence) =>
-      createCandidate(occurrence, offset, context),
-    );
-  });
+  return flatMapSkippingErrors(
+    [...groupByKey(reminders, ({ offset }) => offset)],
+    ([offset, group]) => {
+      const groupEvents = group.map(({ event }) => event);
+      const range = {
+        start: new Date(context.now.getTime() + offset * millisecondsInMinute),
+        end: new Date(windowEnd + offset * millisecondsInMinute),
+      };
+      return expandValidEvents(groupEvents, range).map((occurrence) =>
+        createCandidate(occurrence, offset, context),
+      );
+    },
+  );
 }

@@ -4,7 +4,7 @@ import { describeAge, describeCountdown } from '../birthdays/upcomingBirthdays';
 import { getLocalDate, getLocalDay } from '../calendar/epochDays';
 import { lowerCaseRelativeDay } from '../format/lowerCaseRelativeDay';
 import { groupItemsByList } from '../lists/groupItemsByList';
-import { describeDueDate } from '../tasks/describeTask';
+import { describeDueDate } from '../tasks/describeDueText';
 import { getTaskDueDay } from '../tasks/taskStatus';
 import { formatCount } from '../text/formatCount';
 import { joinDetails } from '../text/joinDetails';
@@ -14,7 +14,7 @@ import type { ReminderCandidate, ReminderContext } from './reminderContext';
 
 const MAX_NAMED_ITEM_COUNT = 4;
 
-function describeTask(task: Task, fireAt: number, { formats }: ReminderContext): string {
+function describeDueText(task: Task, fireAt: number, { formats }: ReminderContext): string {
   if (!task.dueAt) return 'Still to do';
   const dueDate = describeDueDate(task, new Date(fireAt), formats);
   return `Due ${lowerCaseRelativeDay(dueDate)}`;
@@ -37,7 +37,7 @@ export function listTaskCandidates(task: Task, context: ReminderContext): Remind
         kind: 'task',
         title: task.title,
         body: joinDetails([
-          describeTask(task, fireAt, context),
+          describeDueText(task, fireAt, context),
           describeChildren([task.assigneeId], context),
         ]),
         link: { recordType: 'tasks', id: task.id },

@@ -23,7 +23,7 @@ export interface ReminderCandidate {
 }
 
 /** Like `flatMap`, but a record that makes `mapRecord` throw does not affect the others. */
-export function flatMapUsable<Item, Result>(
+export function flatMapSkippingErrors<Item, Result>(
   records: readonly Item[],
   mapRecord: (record: Item) => Result[],
 ): Result[] {

@@ -21,7 +21,8 @@ export function searchRecords(index: SearchIndex, terms: readonly string[]): Sea
   const detailMatches: SearchResult[] = [];
   for (const { result, titleKey, detailKey } of matches) {
     const isTitleMatch = !detailKey || terms.every((term) => titleKey.includes(term));
-    (isTitleMatch ? titleMatches : detailMatches).push(result);
+    if (isTitleMatch) titleMatches.push(result);
+    else detailMatches.push(result);
   }
   return titleMatches.concat(detailMatches);
 }

@@ -21,7 +21,7 @@ export interface TaskGroupOptions {
   now: Date;
   /**
    * By id, the versions of tasks before the user toggled them. The status filters select and order
-   * by these, so that a row stays under the finger and a tap can be undone.
+   * by these, so that a toggled row keeps its position.
    */
   tasksBeforeToggle?: ReadonlyMap<string, Task>;
 }

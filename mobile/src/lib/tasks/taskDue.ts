@@ -38,7 +38,7 @@ export function getMorningReminder(dueDate: Date): Date {
 }
 
 /** Returns the due time, or the morning of the due day, or the next full hour if that has passed. */
-export function getDefaultReminder(due: TaskDue | null, now: Date): Date {
+export function getDefaultTaskReminder(due: TaskDue | null, now: Date): Date {
   return ensureFuture(due?.hasTime ? due.date : getMorningReminder(due?.date ?? now), now);
 }
 

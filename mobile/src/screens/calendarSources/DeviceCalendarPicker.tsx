@@ -57,7 +57,7 @@ export function DeviceCalendarPicker({
         <EmptyState
           icon="alert-circle"
           tone="error"
-          title="Couldn’t read your calendar"
+          title="Couldn’t read your calendars"
           message="Nothing was imported. Please try again."
           action={{
             label: 'Retry',

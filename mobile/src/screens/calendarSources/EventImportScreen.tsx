@@ -26,7 +26,7 @@ export function EventImportScreen({ route }: ScreenProps<'EventImport'>): ReactN
         title="Bring your plans with you"
         explanation="Kinweek needs access to this phone’s calendars to copy their events."
         deniedTitle="Calendar access is off"
-        deniedExplanation="Kinweek needs to read this phone’s calendars to copy their events. Allow access in Settings, then come back."
+        deniedExplanation="Kinweek needs to read this phone’s calendars to copy their events. Allow it in Settings, then come back here."
       >
         <DeviceCalendarPicker onRead={setCalendar} />
       </PermissionGate>

@@ -20,7 +20,7 @@ import {
 } from '../../lib/ics/buildPreviewRows';
 import type { ParsedCalendar } from '../../lib/ics/importedEvent';
 import type { Tone } from '../../theme';
-import { ImportBar } from './ImportBar';
+import { EventImportBar } from './EventImportBar';
 import { ImportSummary } from './ImportSummary';
 import { useEventImport } from './useEventImport';
 
@@ -48,7 +48,7 @@ const VISIBILITY_OPTIONS = [
 
 function renderRow({ item: row }: { item: PreviewRow }): ReactElement {
   const { title, icon, tone } = SECTIONS[row.section];
-  if (row.type === 'header') {
+  if (row.type === 'heading') {
     return (
       <SectionLabel title={title} detail={row.section === 'upcoming' ? undefined : row.count} />
     );
@@ -138,7 +138,7 @@ export function ImportPreview({ calendar, onChangeSource }: Props): ReactNode {
         contentContainerStyle={contentPadding}
       />
       {newEvents.length > 0 && (
-        <ImportBar eventImport={eventImport} onStart={() => startImport(visibility)} />
+        <EventImportBar eventImport={eventImport} onStart={() => startImport(visibility)} />
       )}
     </>
   );

@@ -22,9 +22,7 @@ export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEdito
 
   function getEditorOptions(): EventEditorOptions | undefined {
     if (params.mode === 'create') {
-      return {
-        initialDraft: createNewEventDraft(user, new Date(params.start), params.allDay ?? false),
-      };
+      return { initialDraft: createNewEventDraft(user, new Date(params.start)) };
     }
     if (!event) return undefined;
     const start = params.occurrenceStart ?? findNearestOccurrence(event, new Date())?.start;

@@ -52,7 +52,7 @@ export function EventForm(options: EventEditorOptions): ReactNode {
           <Banner
             tone="warning"
             icon="alert-circle"
-            message="This event was just removed. Save to add it again."
+            message="This event was just deleted. Save to add it again."
           />
         )}
         <TitleFields isBlankEvent={isBlankEvent} />

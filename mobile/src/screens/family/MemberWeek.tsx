@@ -19,7 +19,7 @@ import { describeDueDate } from '../../lib/tasks/describeTask';
 import { isTaskOverdue } from '../../lib/tasks/taskStatus';
 import { PreviewSection } from './PreviewSection';
 
-const DAY_COUNT = 7;
+const UPCOMING_DAY_COUNT = 7;
 
 /** A member's plans for the coming week and their open tasks. */
 export function MemberWeek({ memberId }: { memberId: string }): ReactNode {
@@ -30,12 +30,15 @@ export function MemberWeek({ memberId }: { memberId: string }): ReactNode {
   const now = useNow();
   const formats = useFormats();
   const openRecord = useOpenRecord();
-  const { plans, openTasks } = useMemo(() => {
-    const occurrences = expandOccurrences(events, { start: today, end: addDays(today, DAY_COUNT) });
+  const agenda = useMemo(() => {
+    const occurrences = expandOccurrences(events, {
+      start: today,
+      end: addDays(today, UPCOMING_DAY_COUNT),
+    });
     return buildMemberAgenda(memberId, occurrences, tasks);
   }, [events, memberId, tasks, today]);
 
-  function renderPlan({ event, start }: Occurrence): ReactNode {
+  function renderOccurrence({ event, start }: Occurrence): ReactNode {
     const time = event.allDay ? 'all day' : formats.formatTime(start);
     return (
       <Row
@@ -78,17 +81,17 @@ export function MemberWeek({ memberId }: { memberId: string }): ReactNode {
   return (
     <>
       <PreviewSection
-        title={`Next ${DAY_COUNT} days`}
+        title={`Next ${UPCOMING_DAY_COUNT} days`}
         emptyIcon="calendar-clear-outline"
         emptyMessage={isCurrentUser ? 'No plans' : 'No shared plans'}
-        items={plans}
-        renderItem={renderPlan}
+        items={agenda.occurrences}
+        renderItem={renderOccurrence}
       />
       <PreviewSection
         title="Open tasks"
         emptyIcon="checkmark-done"
         emptyMessage="Nothing to do"
-        items={openTasks}
+        items={agenda.openTasks}
         renderItem={renderTask}
       />
     </>

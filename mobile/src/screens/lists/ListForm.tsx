@@ -16,7 +16,7 @@ import {
   planListEdit,
   type ListFormValues,
 } from '../../lib/lists/listForm';
-import { getDefaultReminder } from '../../lib/lists/listReminder';
+import { getDefaultListReminder } from '../../lib/lists/listReminder';
 import { MAX_LENGTHS } from '../../lib/text/textLimits';
 import { spacing } from '../../theme';
 import { ListIconPicker } from './ListIconPicker';
@@ -34,7 +34,9 @@ export function ListForm({ list, isSettingReminder }: Props): ReactNode {
   const saveEdits = useSaveEdits();
   const [openedAt] = useState(() => new Date());
   const [initialValues] = useState(() => getListFormValues(list, openedAt));
-  const defaultReminderAt = isSettingReminder ? getDefaultReminder(openedAt).toISOString() : null;
+  const defaultReminderAt = isSettingReminder
+    ? getDefaultListReminder(openedAt).toISOString()
+    : null;
   const { control, handleSubmit, formState } = useForm<ListFormValues>({
     mode: 'onChange',
     defaultValues: { ...initialValues, reminderAt: initialValues.reminderAt ?? defaultReminderAt },

@@ -6,7 +6,7 @@ import { FieldError } from '../../components/FieldError';
 import { FieldRow } from '../../components/FieldRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
-import { getDefaultReminder } from '../../lib/lists/listReminder';
+import { getDefaultListReminder } from '../../lib/lists/listReminder';
 import { spacing } from '../../theme';
 
 interface Props {
@@ -28,7 +28,9 @@ export function ListReminderField({ value, error, onChange }: Props): ReactNode 
           title="Reminder"
           subtitle="If anything is left to buy"
           value={value !== null}
-          onChange={(isOn) => (isOn ? changeDate(getDefaultReminder(new Date())) : onChange(null))}
+          onChange={(isOn) =>
+            isOn ? changeDate(getDefaultListReminder(new Date())) : onChange(null)
+          }
         />
         {value !== null && (
           <FieldRow title="When">

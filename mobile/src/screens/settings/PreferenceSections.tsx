@@ -18,13 +18,13 @@ const VISIBILITY_OPTIONS = [
   {
     value: 'shared',
     label: 'Shared',
-    subtitle: 'Everyone in the family sees them',
+    subtitle: 'Your family will see them',
     icon: 'people-outline',
   },
   {
     value: 'personal',
     label: 'Personal',
-    subtitle: 'Only you see them',
+    subtitle: 'Only you will see them',
     icon: 'lock-closed-outline',
   },
 ] as const;

@@ -34,7 +34,7 @@ export function ResendButton({ email, onResent }: Props): ReactNode {
     mutationFn: () => engine.requestCode(email),
     onSuccess: () => {
       setRemainingSeconds(RESEND_DELAY_SECONDS);
-      showToast({ message: 'We sent you a new code.' });
+      showToast({ message: 'We sent you a new code' });
       onResent();
     },
     onError: (error) => showToast(buildErrorToast(error)),

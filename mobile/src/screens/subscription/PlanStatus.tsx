@@ -14,28 +14,27 @@ export function PlanStatus(): ReactNode {
   if (status === 'none' || premiumUntil === null) return null;
 
   const date = formats.formatFullDate(new Date(premiumUntil));
-  const { icon, tone, title, subtitle } = (
-    {
-      active: {
-        icon: 'checkmark-circle',
-        tone: 'success',
-        title: 'Plus is active',
-        subtitle: `Until ${date}`,
-      },
-      grace: {
-        icon: 'time',
-        tone: 'warning',
-        title: 'Renewal due',
-        subtitle: `Plus ran out on ${date}. It keeps working for a few more days.`,
-      },
-      expired: {
-        icon: 'alert-circle',
-        tone: 'error',
-        title: 'Plus has expired',
-        subtitle: `It ended on ${date}. You keep everything, but can’t add past the free limits.`,
-      },
-    } as const
-  )[status];
+  const contentByStatus = {
+    active: {
+      icon: 'checkmark-circle',
+      tone: 'success',
+      title: 'Plus is active',
+      subtitle: `Until ${date}`,
+    },
+    grace: {
+      icon: 'time',
+      tone: 'warning',
+      title: 'Renewal due',
+      subtitle: `Plus ran out on ${date}. It keeps working for a few more days.`,
+    },
+    expired: {
+      icon: 'alert-circle',
+      tone: 'error',
+      title: 'Plus has expired',
+      subtitle: `It ended on ${date}. You keep everything, but can’t add past the free limits.`,
+    },
+  } as const;
+  const { icon, tone, title, subtitle } = contentByStatus[status];
 
   return (
     <Card>

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { useFormats } from '../../hooks/useFormats';
 import { useNow } from '../../hooks/useNow';
 import type { TaskDraft } from '../../lib/tasks/taskDraft';
-import { getDefaultReminder, getMorningReminder } from '../../lib/tasks/taskDue';
+import { getDefaultTaskReminder, getMorningReminder } from '../../lib/tasks/taskDue';
 import { spacing } from '../../theme';
 
 export function TaskReminderField(): ReactNode {
@@ -52,7 +52,7 @@ export function TaskReminderField(): ReactNode {
             icon={hasMorningReminder ? undefined : 'add'}
             label={chipLabel}
             aria-label={hasMorningReminder ? `Change reminder, ${chipLabel}` : chipLabel}
-            onPress={() => setReminderAt(getDefaultReminder(due, now))}
+            onPress={() => setReminderAt(getDefaultTaskReminder(due, now))}
           />
         )}
       </FieldRow>

@@ -7,7 +7,7 @@ const events = [
   buildEvent({ id: 'camping', title: 'Camping', start: '2026-06-01T10:00:00.000Z' }),
   buildEvent({ id: 'newCafe', title: 'Café', start: '2027-01-01T10:00:00.000Z' }),
 ];
-const draft = createNewEventDraft(buildUser(), new Date('2027-02-01T15:00Z'), false);
+const draft = createNewEventDraft(buildUser(), new Date('2027-02-01T15:00Z'));
 
 it.each([
   ['c', []],

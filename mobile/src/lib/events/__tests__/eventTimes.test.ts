@@ -56,7 +56,7 @@ it.each([
   ['2027-01-13', 'The repeat can’t end before the event starts'],
   ['2027-01-14', undefined],
 ])('validates repeatUntil %s of a series from 14 January', (repeatUntil, expected) => {
-  const draft = createNewEventDraft(buildUser(), parseLocalTime('01-14 16:00'), false);
+  const draft = createNewEventDraft(buildUser(), parseLocalTime('01-14 16:00'));
 
   expect(
     getRepeatUntilError({ ...draft, rule: { ...NO_REPEAT, repeat: 'daily' }, repeatUntil }),

@@ -39,7 +39,7 @@ test.each([
 ])('a member’s plan count for %s', (_, overrides, expectedCount) => {
   const occurrences = [buildOccurrence({ visibility: 'shared', ...overrides })];
 
-  expect(buildMemberAgenda('tom', occurrences, []).plans).toHaveLength(expectedCount);
+  expect(buildMemberAgenda('tom', occurrences, []).occurrences).toHaveLength(expectedCount);
 });
 
 test('open tasks exclude done tasks and those of other members', () => {
@@ -67,7 +67,7 @@ test.each([
   '%i plans and %i tasks, isCurrentUser %s: %s',
   (planCount, taskCount, isCurrentUser, expected) => {
     const agenda = {
-      plans: Array(planCount).fill(buildOccurrence()),
+      occurrences: Array(planCount).fill(buildOccurrence()),
       openTasks: Array(taskCount).fill(buildTask()),
     };
 

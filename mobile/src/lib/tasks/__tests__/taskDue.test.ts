@@ -1,4 +1,9 @@
-import { addDefaultDueTime, alignDueToRule, getDefaultReminder, moveReminder } from '../taskDue';
+import {
+  addDefaultDueTime,
+  alignDueToRule,
+  getDefaultTaskReminder,
+  moveReminder,
+} from '../taskDue';
 
 const wednesday = { date: new Date(2027, 1, 10), hasTime: false };
 
@@ -34,5 +39,5 @@ it.each([
   [7, new Date(2027, 1, 10, 9)],
   [14, new Date(2027, 1, 10, 15)],
 ])('proposes a future reminder at %i:30 on the due day', (hour, expected) => {
-  expect(getDefaultReminder(wednesday, new Date(2027, 1, 10, hour, 30))).toEqual(expected);
+  expect(getDefaultTaskReminder(wednesday, new Date(2027, 1, 10, hour, 30))).toEqual(expected);
 });

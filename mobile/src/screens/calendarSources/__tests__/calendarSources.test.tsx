@@ -98,7 +98,7 @@ describe('import', () => {
 
     await pressControl('button', 'Preview events');
 
-    expect(await screen.findByText('Couldn’t read your calendar')).toBeVisible();
+    expect(await screen.findByText('Couldn’t read your calendars')).toBeVisible();
   });
 });
 

@@ -82,7 +82,7 @@ test('resending after the countdown mails a second code', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Resend code' }));
 
-  await screen.findByText('We sent you a new code.');
+  await screen.findByText('We sent you a new code');
   expect(server.sentMails).toHaveLength(2);
 });
 

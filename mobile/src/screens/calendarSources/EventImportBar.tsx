@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** The import button, which becomes a progress bar while the import runs. */
-export function ImportBar({ eventImport, onStart }: Props): ReactNode {
+export function EventImportBar({ eventImport, onStart }: Props): ReactNode {
   const { newEvents, importedCount, errorMessage, stopImport } = eventImport;
   const isOnline = useIsOnline();
 
