@@ -4,7 +4,7 @@ import { describeAge, describeCountdown } from '../birthdays/upcomingBirthdays';
 import { getLocalDate, getLocalDay } from '../calendar/epochDays';
 import { lowerCaseRelativeDay } from '../format/lowerCaseRelativeDay';
 import { groupItemsByList } from '../lists/groupItemsByList';
-import { describeDueDate } from '../tasks/describeDueText';
+import { describeDueDate } from '../tasks/describeTask';
 import { getTaskDueDay } from '../tasks/taskStatus';
 import { formatCount } from '../text/formatCount';
 import { joinDetails } from '../text/joinDetails';
