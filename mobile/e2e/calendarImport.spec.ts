@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
 import { buildLargeCalendar } from '../test/calendarFiles';
@@ -11,7 +10,7 @@ import {
   openSource,
   SCHOOL_CALENDAR,
 } from './support/calendarSources';
-import { answerDialog, openFamilyRow } from './support/familyPages';
+import { answerDialog, getRow, openFamilyRow } from './support/familyPages';
 import {
   expect,
   getVisibleText,
@@ -24,16 +23,12 @@ import { getNotifications } from './support/notifications';
 
 const GOOGLE_EXPORT = readFileSync('src/lib/ics/__tests__/fixtures/google.ics', 'utf8');
 
-function getAgendaRow(page: Page, title: string) {
-  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
-}
-
 async function openSubscribedAgenda(openApp: OpenApp) {
   const { owner } = await createFamily();
   await createFeed(owner);
   const page = await openApp(owner, { now: LAUNCH_TIME, preparePage: mockFeed });
   await showView(page, 'Agenda');
-  await getAgendaRow(page, 'Science fair').waitFor();
+  await getRow(page, 'Science fair').waitFor();
   return page;
 }
 
@@ -48,7 +43,7 @@ test('a file imported as shared appears on another member’s calendar', async (
 
   await pressButton(page, 'Import 4 events');
 
-  await expect(getAgendaRow(memberPage, 'Swimming (late session)')).toBeVisible();
+  await expect(getRow(memberPage, 'Swimming (late session)')).toBeVisible();
 });
 
 test('importing a file again finds nothing new', async ({ openApp }) => {
@@ -116,13 +111,13 @@ test('a subscription by webcal link shows its events to another member', async (
 
   await pressButton(page, 'Save');
 
-  await expect(getAgendaRow(memberPage, 'Teacher training')).toContainText('Hillside Primary');
+  await expect(getRow(memberPage, 'Teacher training')).toContainText('Hillside Primary');
 });
 
 test('a subscribed event opens read-only', async ({ openApp }) => {
   const page = await openSubscribedAgenda(openApp);
 
-  await getAgendaRow(page, 'Science fair').click();
+  await getRow(page, 'Science fair').click();
 
   await expect(getVisibleText(page, '14:00 – 16:00')).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
@@ -146,7 +141,7 @@ test('after a restart with a failing feed, the last good copy is shown with its 
 
   await page.reload();
 
-  await expect(getAgendaRow(page, 'Science fair')).toBeVisible();
+  await expect(getRow(page, 'Science fair')).toBeVisible();
   await openFamilyRow(page, 'Import and subscribe');
   await expect(getVisibleText(page, /Couldn’t update.*yesterday at 9:4\d/)).toBeVisible();
 });

@@ -1,16 +1,12 @@
-import { fetchLatestCode } from '../dev/devMail';
 import { createAccount, createEmail, createFamily, joinFamily } from './support/accounts';
-import { API_URL } from './support/addresses';
 import { expect, getVisibleText, openTab, pressButton, test } from './support/fixtures';
+import { submitMailedCode } from './support/signIn';
 
 test('a new user signs in with the mailed code and reaches Family Setup', async ({ openApp }) => {
   const email = createEmail();
   const page = await openApp(null);
   await page.getByLabel('E-mail').fill(` ${email.toUpperCase()} `);
-  await pressButton(page, 'Send code');
-  await page.getByLabel('6-digit code').waitFor();
-
-  await page.getByLabel('6-digit code').fill(await fetchLatestCode(API_URL, email));
+  await submitMailedCode(page, email);
 
   await expect(getVisibleText(page, 'Set up your family')).toBeVisible();
 });

@@ -1,4 +1,3 @@
-import { fetchLatestCode } from '../dev/devMail';
 import {
   addChild,
   callApi,
@@ -7,9 +6,16 @@ import {
   createRecord,
   joinFamily,
 } from './support/accounts';
-import { API_URL } from './support/addresses';
 import { answerDialog, openFamilyRow, pressRow } from './support/familyPages';
-import { expect, getVisibleText, openTab, pressButton, test } from './support/fixtures';
+import {
+  expect,
+  getVisibleText,
+  openTab,
+  pressButton,
+  readDeviceStorage,
+  test,
+} from './support/fixtures';
+import { submitMailedCode } from './support/signIn';
 
 test('an invite link survives sign-in and joins the family', async ({ openApp }) => {
   const { family } = await createFamily();
@@ -17,9 +23,7 @@ test('an invite link survives sign-in and joins the family', async ({ openApp })
   const page = await openApp(null, { path: `/join/${family.inviteCode}` });
 
   await page.getByLabel('E-mail').fill(email);
-  await pressButton(page, 'Send code');
-  await page.getByLabel('6-digit code').waitFor();
-  await page.getByLabel('6-digit code').fill(await fetchLatestCode(API_URL, email));
+  await submitMailedCode(page, email);
   await page.getByLabel('Your name').fill('Tom');
   await pressButton(page, 'Join family');
 
@@ -31,8 +35,8 @@ test('a removed member’s device clears the family’s data and says why', asyn
   const { family, owner } = await createFamily();
   await createRecord(owner, 'lists', { name: 'Camping gear' });
   const memberPage = await openApp(await joinFamily(family));
-  const readMemberStorage = () => memberPage.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(readMemberStorage).toContain('Camping gear');
+
+  await expect.poll(() => readDeviceStorage(memberPage)).toContain('Camping gear');
   const ownerPage = await openApp(owner);
 
   await openFamilyRow(ownerPage, 'Tom');
@@ -41,7 +45,7 @@ test('a removed member’s device clears the family’s data and says why', asyn
 
   await expect(ownerPage.getByTestId('member-row')).toHaveCount(1);
   await expect(memberPage.getByText('You’re no longer a member of Home')).toBeVisible();
-  expect(await readMemberStorage()).not.toContain('Camping gear');
+  expect(await readDeviceStorage(memberPage)).not.toContain('Camping gear');
 });
 
 test('a removed member’s open tasks are shown to the owner as unassigned', async ({ openApp }) => {

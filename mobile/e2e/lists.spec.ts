@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createFamily, createRecord, joinFamily, type Account } from './support/accounts';
 import {
   expect,
+  getCheckbox,
   getVisibleText,
   openTab,
   pressButton,
@@ -31,10 +32,6 @@ async function openList(openApp: OpenApp, account: Account) {
 async function openListOnBothDevices(openApp: OpenApp) {
   const { maya, tom } = await createFamilyWithList();
   return Promise.all([openList(openApp, maya), openList(openApp, tom)]);
-}
-
-function getCheckbox(page: Page, name: string) {
-  return page.getByRole('checkbox', { name });
 }
 
 async function addItem(page: Page, text: string) {

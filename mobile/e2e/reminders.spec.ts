@@ -1,4 +1,4 @@
-import { callApi, createFamily, createRecord, joinFamily } from './support/accounts';
+import { createFamily, createRecord, joinFamily, updateRecord } from './support/accounts';
 import { createTimedEvent, LAUNCH_TIME } from './support/calendar';
 import { openFamilyRow } from './support/familyPages';
 import {
@@ -125,7 +125,7 @@ test('12 purchases become one notification', async ({ openApp }) => {
   await getVisibleText(memberPage, EMPTY_CALENDAR).waitFor();
 
   for (const { id } of items) {
-    await callApi(owner, 'PATCH', `/list-items/${id}`, { bought: true, updatedAt: new Date() });
+    await updateRecord(owner, 'listItems', id, { bought: true });
   }
 
   await expect(getNotifications(memberPage)).toHaveText([/Maya bought 12 items/]);

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { callApi, createFamily, createRecord, joinFamily } from './support/accounts';
 import { API_URL } from './support/addresses';
 import { answerDialog, openSettings, pressRow, selectPhoto } from './support/familyPages';
-import { expect, openTab, pressButton, test } from './support/fixtures';
+import { expect, openTab, pressButton, readDeviceStorage, test } from './support/fixtures';
 
 test('an uploaded photo shows in the member list, also after an offline launch', async ({
   openApp,
@@ -29,7 +29,7 @@ test('removing the photo also removes its copy on the device', async ({ openApp 
   await pressButton(page, 'Remove photo');
 
   await expect(page.getByRole('button', { name: 'Add photo' })).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('data:image');
+  expect(await readDeviceStorage(page)).not.toContain('data:image');
 });
 
 test('a file that is no image is refused with the cause', async ({ openApp }) => {

@@ -1,17 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { fetchLatestCode } from '../dev/devMail';
-import { type Account, callApi, createFamily, joinFamily } from './support/accounts';
+import { createFamily, joinFamily, updateRecord, type Account } from './support/accounts';
 import { API_URL } from './support/addresses';
 import { createTimedEvent, LAUNCH_TIME, showView } from './support/calendar';
+import { openSettings } from './support/familyPages';
 import {
   expect,
   getVisibleText,
-  type OpenApp,
-  openTab,
   pressButton,
+  readDeviceStorage,
   test,
+  type OpenApp,
 } from './support/fixtures';
+import { submitMailedCode } from './support/signIn';
 
 async function openAgenda(openApp: OpenApp, account: Account) {
   const page = await openApp(account, { now: LAUNCH_TIME });
@@ -25,17 +26,12 @@ async function setUpFamily(openApp: OpenApp) {
   const { family, owner: maya } = await createFamily();
   const tom = await joinFamily(family);
   const event = await createTimedEvent(maya, 'Dentist', '2027-01-13T15:00');
-  const updateEventAsTom = (fields: object) =>
-    callApi(tom, 'PATCH', `/events/${event.id}`, { ...fields, updatedAt: new Date() });
+  const updateEventAsTom = (fields: object) => updateRecord(tom, 'events', event.id, fields);
   return { page: await openAgenda(openApp, maya), maya, tom, updateEventAsTom };
 }
 
 function getEventRow(page: Page, title: string) {
   return page.getByRole('button', { name: new RegExp(`^${title},`) });
-}
-
-function readDeviceStorage(page: Page) {
-  return page.evaluate(() => JSON.stringify(localStorage));
 }
 
 async function typeTitle(page: Page, title: string) {
@@ -131,16 +127,12 @@ test('after a sign-out, the next user has none of the first user’s records or 
   await getEventRow(page, 'Therapy').waitFor();
   await page.context().setOffline(true);
   await renameEvent(page, 'Orthodontist');
-  await openTab(page, 'Family');
-  await pressButton(page, /^Settings/);
+  await openSettings(page);
   await pressButton(page, 'Sign out');
   await pressButton(page, 'Sign out anyway');
   await page.getByLabel('E-mail').fill(tom.email);
   await page.context().setOffline(false);
-  await pressButton(page, 'Send code');
-  await page.getByLabel('6-digit code').waitFor();
-
-  await page.getByLabel('6-digit code').fill(await fetchLatestCode(API_URL, tom.email));
+  await submitMailedCode(page, tom.email);
 
   await showView(page, 'Agenda');
   await expect(getEventRow(page, 'Dentist')).toBeVisible();

@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { toTimestamp, toWallClockTime } from '../src/lib/calendar/timeZones';
 import { callApi, createFamily, createRecord, joinFamily, type Account } from './support/accounts';
 import {
   expect,
+  getCheckbox,
   getVisibleText,
   openTab,
   pressButton,
@@ -17,7 +16,7 @@ function buildDueYesterday() {
   return { dueAt: new Date(midnight - 1).toISOString(), hasDueTime: false, timeZone };
 }
 
-async function createCouple() {
+async function createTwoMembers() {
   const { family, owner } = await createFamily();
   return { maya: owner, tom: await joinFamily(family) };
 }
@@ -28,14 +27,10 @@ async function openTasks(openApp: OpenApp, account: Account) {
   return page;
 }
 
-function getCheckbox(page: Page, title: string) {
-  return page.getByRole('checkbox', { name: title });
-}
-
 test('acceptance check 5: an overdue task that its assignee checks is done by that member', async ({
   openApp,
 }) => {
-  const { maya, tom } = await createCouple();
+  const { maya, tom } = await createTwoMembers();
   await createRecord(maya, 'tasks', { title: 'Bins', assigneeId: tom.id, ...buildDueYesterday() });
   const [mayaPage, tomPage] = await Promise.all([
     openTasks(openApp, maya),
@@ -50,7 +45,7 @@ test('acceptance check 5: an overdue task that its assignee checks is done by th
 });
 
 test('a new task is listed as "Mine" for its assignee', async ({ openApp }) => {
-  const { maya, tom } = await createCouple();
+  const { maya, tom } = await createTwoMembers();
   const [mayaPage, tomPage] = await Promise.all([
     openTasks(openApp, maya),
     openTasks(openApp, tom),
@@ -69,7 +64,7 @@ test('a new task is listed as "Mine" for its assignee', async ({ openApp }) => {
 test('two members who complete a repeating task offline create one successor', async ({
   openApp,
 }) => {
-  const { maya, tom } = await createCouple();
+  const { maya, tom } = await createTwoMembers();
   const rotation = { assigneeId: maya.id, rotationIds: [maya.id, tom.id] };
   await createRecord(maya, 'tasks', {
     title: 'Bins',
@@ -96,7 +91,7 @@ test('two members who complete a repeating task offline create one successor', a
 });
 
 test('the tab badge counts only the overdue tasks of the user', async ({ openApp }) => {
-  const { maya, tom } = await createCouple();
+  const { maya, tom } = await createTwoMembers();
   for (const assignee of [maya, tom, tom]) {
     await createRecord(maya, 'tasks', {
       title: 'Bins',

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import type { SyncPage } from '../src/api/types';
-import { buildJsonResponse, createTestEngine, rejectRequest } from './createTestEngine';
+import { buildJsonResponse, createTestEngine, failRequest } from './createTestEngine';
 import type { FamilyData } from './createTestEngine';
 import { buildSyncPage } from './records';
 
@@ -12,8 +12,7 @@ export async function createSyncedEngine(data: FamilyData) {
   const pages: SyncPage[] = [];
   const engine = await createTestEngine({
     ...data,
-    fetch: async (request, init) =>
-      pages.length > 0 ? buildJsonResponse(pages.shift()) : rejectRequest(request, init),
+    fetch: async () => (pages.length > 0 ? buildJsonResponse(pages.shift()) : failRequest()),
   });
 
   function receiveSyncPage(changes: Partial<SyncPage>) {

@@ -22,7 +22,6 @@ export interface SentRequest {
 /** Returns a scripted response, or undefined for the default: an echo, or the next sync page. */
 export type Responder = (request: SentRequest) => Response | Promise<Response> | undefined;
 
-export const failRequest: Responder = () => Promise.reject(new TypeError('Network request failed'));
 export const hangRequest: Responder = () => new Promise(() => {});
 
 export function buildErrorResponse(status: number, body: Omit<ErrorBody, 'message'>, headers = {}) {

@@ -23,7 +23,9 @@ export interface TestEngineOptions
   isSignedIn?: boolean;
 }
 
-export const rejectRequest: Fetch = () => Promise.reject(new TypeError('Network request failed'));
+export function failRequest() {
+  return Promise.reject(new TypeError('Network request failed'));
+}
 
 export function buildJsonResponse(body: unknown, status = 200, headers = {}): Response {
   return new Response(JSON.stringify(body), {
@@ -75,7 +77,7 @@ export async function createTestEngine({
   });
   await engine.synchronize();
 
-  currentFetch = fetch ?? rejectRequest;
+  currentFetch = fetch ?? failRequest;
   if (!fetch) await engine.synchronize();
   return engine;
 }

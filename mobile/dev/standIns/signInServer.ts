@@ -7,11 +7,6 @@ interface FakeSignInServer {
 
 const FIRST_CODE = 4217;
 
-function buildJsonResponse(body: object, status = 200): Response {
-  const headers = { 'Content-Type': 'application/json' };
-  return new Response(JSON.stringify(body), { status, headers });
-}
-
 /** The two sign-in routes, with an in-memory code table and a mail log. Other requests fail. */
 export function createFakeSignInServer(user: User): FakeSignInServer {
   const codeByEmail = new Map<string, string>();
@@ -26,10 +21,13 @@ export function createFakeSignInServer(user: User): FakeSignInServer {
 
   function verifyCode({ email, code }: { email: string; code: string }): Response {
     if (codeByEmail.get(email) !== code) {
-      return buildJsonResponse({ code: 'invalid_code', message: 'code does not match' }, 400);
+      return Response.json(
+        { code: 'invalid_code', message: 'code does not match' },
+        { status: 400 },
+      );
     }
     codeByEmail.delete(email);
-    return buildJsonResponse({ token: 'fake-token', user });
+    return Response.json({ token: 'fake-token', user });
   }
 
   return {

@@ -1,6 +1,6 @@
 import type { Route } from '@playwright/test';
 
-import { callApi, createFamily, createRecord, joinFamily } from '../support/accounts';
+import { createFamily, createRecord, joinFamily, updateRecord } from '../support/accounts';
 import { createTimedEvent } from '../support/calendar';
 import { captureScreen } from '../support/captureScreen';
 import { openFamilyRow } from '../support/familyPages';
@@ -10,16 +10,15 @@ import { createCrowdedFamily, LONGEST_TITLE } from '../support/sampleFamilies';
 test('activity', async ({ openApp }) => {
   const { family, owner } = await createFamily();
   const member = await joinFamily(family);
-  const updateRecord = (path: string, fields: object) =>
-    callApi(member, 'PATCH', path, { ...fields, updatedAt: new Date() });
+
   await createRecord(owner, 'birthdays', { name: 'Grandma Rosa', month: 1, day: 16, shared: true });
   const list = await createRecord(owner, 'lists', { name: 'Groceries' });
   for (const name of ['Milk', 'Eggs', 'Bananas', 'Bread']) {
     const item = await createRecord(owner, 'listItems', { listId: list.id, name });
-    await updateRecord(`/list-items/${item.id}`, { bought: true });
+    await updateRecord(member, 'listItems', item.id, { bought: true });
   }
   const task = await createRecord(owner, 'tasks', { title: 'Sign the trip form' });
-  await updateRecord(`/tasks/${task.id}`, { status: 'done' });
+  await updateRecord(member, 'tasks', task.id, { status: 'done' });
   await createTimedEvent(member, 'Dentist', '2027-01-18T09:00');
 
   const page = await openApp(owner, { standIns: { notificationPermission: 'denied' } });

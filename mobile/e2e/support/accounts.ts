@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { fetchLatestCode } from '../../dev/devMail';
-import type { CreateFields, Family, Member, RecordOf, RecordType } from '../../src/api/types';
+import type {
+  CreateFields,
+  Family,
+  Member,
+  RecordOf,
+  RecordType,
+  UpdateFields,
+} from '../../src/api/types';
+import { RECORD_RULES } from '../../src/sync/recordTypes';
 import { MEMBER_COLOURS } from '../../src/theme/palettes';
 import { API_URL } from './addresses';
 
@@ -81,6 +89,16 @@ export function createRecord<Type extends RecordType>(
   recordType: Type,
   fields: CreateFields<Type>,
 ): Promise<RecordOf<Type>> {
-  const path = `/${recordType.replace(/[A-Z]/, (letter) => `-${letter.toLowerCase()}`)}`;
+  const { path } = RECORD_RULES[recordType];
   return callApi(account, 'POST', path, { id: randomUUID(), updatedAt: new Date(), ...fields });
+}
+
+export function updateRecord<Type extends RecordType>(
+  account: Account,
+  recordType: Type,
+  id: string,
+  fields: UpdateFields<Type>,
+): Promise<RecordOf<Type>> {
+  const { path } = RECORD_RULES[recordType];
+  return callApi(account, 'PATCH', `${path}/${id}`, { ...fields, updatedAt: new Date() });
 }

@@ -2,12 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { openTab, pressButton } from './fixtures';
 
-/** Presses the row whose title is `title`, whatever its subtitle and value are. */
+/** Finds the row whose title is `title`, whatever its subtitle and value are. */
+export function getRow(page: Page, title: string) {
+  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
+}
+
 export async function pressRow(page: Page, title: string) {
-  await page
-    .getByRole('button')
-    .filter({ has: page.getByText(title, { exact: true }) })
-    .click();
+  await getRow(page, title).click();
 }
 
 export async function openFamilyRow(page: Page, title: string) {

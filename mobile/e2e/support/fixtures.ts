@@ -86,3 +86,11 @@ export async function updateStandIns(page: Page, changes: Partial<StandInState>)
     { key: STAND_IN_STORAGE_KEY, changes },
   );
 }
+
+export function getCheckbox(page: Page, name: string) {
+  return page.getByRole('checkbox', { name });
+}
+
+export function readDeviceStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}

@@ -2,11 +2,13 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { AccessibilityInfo, AppState, BackHandler, Keyboard, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { resumeApp } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
+import { enableManualTimers } from '../../../test/timers';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { useToast } from '../../hooks/useToast';
@@ -34,7 +36,7 @@ jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.useFakeTimers({ doNotFake: [], advanceTimers: false });
+  enableManualTimers();
 });
 
 function renderScreen(Component, services) {
@@ -49,12 +51,6 @@ function pressButton(name) {
 
 function getHostView(Component) {
   return screen.UNSAFE_getByType(Component).findByType('View');
-}
-
-function resumeApp() {
-  return act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-  );
 }
 
 describe('safe areas', () => {

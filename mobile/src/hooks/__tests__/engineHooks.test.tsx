@@ -4,12 +4,13 @@ import { AppState, Linking } from 'react-native';
 import {
   buildErrorResponse,
   createTestDevice,
-  failRequest,
   hangRequest,
   isWrite,
   runPendingWork,
 } from '../../../test/createTestDevice';
+import { failRequest } from '../../../test/createTestEngine';
 import { buildEvent, buildListItem, buildMember, createId } from '../../../test/records';
+import { enableManualTimers } from '../../../test/timers';
 import { EngineProvider } from '../../store/EngineProvider';
 import { useCurrentUser, useFamily, useMembers } from '../useFamily';
 import { useInviteLinks, useLinkedInviteCode } from '../useInviteLinks';
@@ -28,7 +29,7 @@ const sam = buildMember();
 const [eggs, jam] = ['Eggs', 'Jam'].map((name) => buildListItem({ name }));
 const tick = { action: 'update', recordType: 'listItems', id: eggs.id, fields: { bought: true } };
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: [], advanceTimers: false }));
+beforeEach(() => enableManualTimers());
 
 function runAction(action) {
   return act(async () => {

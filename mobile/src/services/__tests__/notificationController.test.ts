@@ -39,7 +39,12 @@ let stopController;
 
 /** Creates a device whose next requests get `responses.changes` and `responses.entries`. */
 async function createDevice(records = {}) {
-  const responses = { changes: {}, entries: [], isActivityDown: false, acceptsDeletes: false };
+  const responses = {
+    changes: {},
+    entries: [],
+    isActivityUnreachable: false,
+    acceptsDeletes: false,
+  };
   const engine = await createTestEngine({
     ...records,
     members: [buildMember({ id: USER_ID }), ACTOR],
@@ -49,7 +54,7 @@ async function createDevice(records = {}) {
       const { pathname } = new URL(url);
       if (pathname === '/sync')
         return buildJsonResponse(buildSyncPage({ cursor: NEXT_CURSOR, ...responses.changes }));
-      if (pathname === '/activity' && !responses.isActivityDown) {
+      if (pathname === '/activity' && !responses.isActivityUnreachable) {
         return buildJsonResponse({ cursor: NEXT_CURSOR, entries: responses.entries });
       }
       throw new TypeError(`No response for ${pathname}`);
@@ -65,7 +70,7 @@ async function createDevice(records = {}) {
   defineBackgroundTask(services, engine);
   const [, runBackgroundTask] = TaskManager.defineTask.mock.lastCall;
 
-  async function waitForScheduledCount(count) {
+  async function expectScheduledCount(count) {
     await waitFor(async () => expect(await notifications.listScheduled()).toHaveLength(count), {
       timeout: 5000,
     });
@@ -75,7 +80,7 @@ async function createDevice(records = {}) {
     stopController = getNotificationController(services, engine).start();
   }
 
-  return { engine, notifications, responses, runBackgroundTask, openApp, waitForScheduledCount };
+  return { engine, notifications, responses, runBackgroundTask, openApp, expectScheduledCount };
 }
 
 beforeEach(() => {
@@ -102,20 +107,20 @@ describe('while the app is open', () => {
       },
     ]);
 
-    await device.waitForScheduledCount(1);
+    await device.expectScheduledCount(1);
   });
 
   test('refills the schedule on foreground', async () => {
     const tasks = Array.from({ length: 100 }, (_, index) => buildRemindingTask(index + 1));
     const device = await createDevice({ tasks });
     device.openApp();
-    await device.waitForScheduledCount(60);
+    await device.expectScheduledCount(60);
     jest.setSystemTime(addDays(NOW, 30));
-    await device.waitForScheduledCount(30);
+    await device.expectScheduledCount(30);
 
     AppState.addEventListener.mock.lastCall[1]('active');
 
-    await device.waitForScheduledCount(60);
+    await device.expectScheduledCount(60);
   });
 
   test.each([
@@ -134,12 +139,12 @@ describe('while the app is open', () => {
   test('sign-out clears scheduled and delivered notifications', async () => {
     const device = await createDevice({ tasks: [buildRemindingTask()] });
     device.openApp();
-    await device.waitForScheduledCount(1);
+    await device.expectScheduledCount(1);
     await device.notifications.present({ id: 'change', kind: 'change', title: 'Home', body: '' });
 
     await device.engine.signOut();
 
-    await device.waitForScheduledCount(0);
+    await device.expectScheduledCount(0);
     expect(device.notifications.listDelivered()).toEqual([]);
   });
 
@@ -170,17 +175,21 @@ describe('the background task', () => {
     });
   });
 
-  test('cancels the reminders of a deleted event and a completed task', async () => {
-    const event = buildEvent({ repeat: 'daily', reminderOffsets: [10] });
-    const task = buildRemindingTask();
-    const device = await createDevice({ events: [event], tasks: [task] });
+  const event = buildEvent({ repeat: 'daily', reminderOffsets: [10] });
+  const remindingTask = buildRemindingTask();
+
+  test.each([
+    ['a deleted event', { events: [event] }, { removed: [{ recordType: 'events', id: event.id }] }],
+    [
+      'a completed task',
+      { tasks: [remindingTask] },
+      { tasks: [{ ...remindingTask, status: 'done' }] },
+    ],
+  ])('cancels the reminders of %s', async (_, records, changes) => {
+    const device = await createDevice(records);
     await device.runBackgroundTask();
-    await device.waitForScheduledCount(60);
-    device.responses.changes = {
-      cursor: getLaterInstant(1),
-      tasks: [{ ...task, status: 'done' }],
-      removed: [{ recordType: 'events', id: event.id }],
-    };
+    expect(await device.notifications.listScheduled()).not.toEqual([]);
+    device.responses.changes = { cursor: getLaterInstant(1), ...changes };
 
     await device.runBackgroundTask();
 
@@ -253,9 +262,9 @@ describe('the background task', () => {
 
   test('presents a change in the run after a failed request', async () => {
     const device = await createDevice();
-    Object.assign(device.responses, { entries: [buildActivity()], isActivityDown: true });
+    Object.assign(device.responses, { entries: [buildActivity()], isActivityUnreachable: true });
     await device.runBackgroundTask();
-    device.responses.isActivityDown = false;
+    device.responses.isActivityUnreachable = false;
 
     await device.runBackgroundTask();
 

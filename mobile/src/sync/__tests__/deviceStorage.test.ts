@@ -1,5 +1,5 @@
-import { createTestDevice, failRequest, runPendingWork } from '../../../test/createTestDevice';
-import { buildFirstSyncPage } from '../../../test/createTestEngine';
+import { createTestDevice, runPendingWork } from '../../../test/createTestDevice';
+import { buildFirstSyncPage, failRequest } from '../../../test/createTestEngine';
 import { buildEvent, buildListItem } from '../../../test/records';
 import { StorageError } from '../../api/errors';
 import { buildItemCreate, buildUpdate, getItemNames } from './edits';

@@ -1,12 +1,11 @@
 import {
   buildErrorResponse,
   createTestDevice,
-  failRequest,
   hangRequest,
   isWrite,
   runPendingWork,
 } from '../../../test/createTestDevice';
-import { buildJsonResponse } from '../../../test/createTestEngine';
+import { buildJsonResponse, failRequest } from '../../../test/createTestEngine';
 import { buildEvent, buildListItem, buildSyncPage, buildTask } from '../../../test/records';
 import { planTaskToggle } from '../../lib/tasks/planTaskActions';
 import { buildCreate, buildDelete, buildItemCreate, buildUpdate, getItemNames } from './edits';
@@ -123,7 +122,7 @@ test('the response of a sync that started before a tick never reverts it', async
 
 test('an accepted edit stays visible and is not sent again when the app restarts before a sync', async () => {
   const device = await createTestDevice();
-  device.responder = (request) => (isWrite(request) ? undefined : failRequest(request));
+  device.responder = (request) => (isWrite(request) ? undefined : failRequest());
   await device.engine.saveEdits([buildItemCreate('Rice')]);
   await runPendingWork();
   await device.restartApp();

@@ -1,9 +1,9 @@
 import {
   buildErrorResponse,
   createTestDevice,
-  failRequest,
   runPendingWork,
 } from '../../../test/createTestDevice';
+import { failRequest } from '../../../test/createTestEngine';
 import { buildEvent } from '../../../test/records';
 import { buildItemCreate } from './edits';
 

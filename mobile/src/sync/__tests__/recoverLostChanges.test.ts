@@ -1,10 +1,9 @@
 import {
   buildErrorResponse,
   createTestDevice,
-  failRequest,
   runPendingWork,
 } from '../../../test/createTestDevice';
-import { buildJsonResponse } from '../../../test/createTestEngine';
+import { buildJsonResponse, failRequest } from '../../../test/createTestEngine';
 import { buildList, buildListItem, buildUser, createId } from '../../../test/records';
 import { buildUpdate, getItemNames } from './edits';
 

@@ -1,4 +1,5 @@
-import { createTestDevice, failRequest, runPendingWork } from '../../../test/createTestDevice';
+import { createTestDevice, runPendingWork } from '../../../test/createTestDevice';
+import { failRequest } from '../../../test/createTestEngine';
 import { buildBirthday, buildEvent, buildListItem, FAMILY_ID } from '../../../test/records';
 import { buildDelete, buildItemCreate, buildUpdate } from './edits';
 

@@ -1,11 +1,10 @@
 import {
   buildErrorResponse,
   createTestDevice,
-  failRequest,
   hangRequest,
   runPendingWork,
 } from '../../../test/createTestDevice';
-import { buildFirstSyncPage, buildJsonResponse } from '../../../test/createTestEngine';
+import { buildFirstSyncPage, buildJsonResponse, failRequest } from '../../../test/createTestEngine';
 import {
   buildFamily,
   buildListItem,
@@ -218,7 +217,7 @@ describe('a removal from the family', () => {
 test('leaving the family fails while an edit cannot be sent', async () => {
   const device = await createTestDevice();
   device.responder = (request) =>
-    request.route === 'POST /list-items' ? failRequest(request) : undefined;
+    request.route === 'POST /list-items' ? failRequest() : undefined;
   await device.engine.saveEdits([buildItemCreate('Rice')]);
 
   await expect(device.engine.leaveFamily()).rejects.toThrow('unsent');

@@ -1,11 +1,11 @@
 import {
   buildErrorResponse,
   createTestDevice,
-  failRequest,
   hangRequest,
   isWrite,
   runPendingWork,
 } from '../../../test/createTestDevice';
+import { failRequest } from '../../../test/createTestEngine';
 import { buildListItem } from '../../../test/records';
 import { buildItemCreate, getItemNames } from './edits';
 

@@ -16,7 +16,7 @@ function listItems(records, firstDate, lastDate = firstDate) {
 }
 
 describe('listCalendarItems', () => {
-  it('orders a day as birthdays, events by start, then tasks', () => {
+  test('orders a day as birthdays, events by start, then tasks', () => {
     const records = {
       tasks: [buildDueTask('Form', '2027-01-13T08:00')],
       events: [
@@ -32,7 +32,7 @@ describe('listCalendarItems', () => {
     expect(listTitles(items)).toEqual(['Rosa', 'Holiday', 'Yoga', 'Vet', 'Form']);
   });
 
-  it.each([
+  test.each([
     ['an event by its owner', { ownerId: 'maya' }, 'blue'],
     ['a feed event by its feed', { ownerId: 'maya', feedId: 'school' }, 'green'],
     ["a former member's event with no colour", { ownerId: 'former' }, undefined],
@@ -45,7 +45,7 @@ describe('listCalendarItems', () => {
     expect(item.colour).toBe(expectedColour);
   });
 
-  it('finds birthdays on both sides of a new year', () => {
+  test('finds birthdays on both sides of a new year', () => {
     const birthdays = [
       buildBirthday({ id: 'a', month: 12, day: 31, year: 2000 }),
       buildBirthday({ id: 'b', month: 1, day: 2, year: 2000 }),
@@ -59,13 +59,13 @@ describe('listCalendarItems', () => {
     ]);
   });
 
-  it('omits a birthday in the years before the birth', () => {
+  test('omits a birthday in the years before the birth', () => {
     const birthdays = [buildBirthday({ month: 3, day: 1, year: 2026 })];
 
     expect(listItems({ birthdays }, '2025-03-01')).toEqual([]);
   });
 
-  it('puts a task with no due time on the date of its own zone', () => {
+  test('puts a task with no due time on the date of its own zone', () => {
     const tasks = [
       buildTask({
         dueAt: '2027-02-10T22:59:59.999Z',
@@ -79,7 +79,7 @@ describe('listCalendarItems', () => {
 });
 
 describe('filterContent', () => {
-  it.each([
+  test.each([
     [['maya'], 1],
     [['leo', 'ivy'], 1],
     [['maya', 'leo'], 1],
@@ -92,7 +92,7 @@ describe('filterContent', () => {
     expect(content.events).toHaveLength(expectedCount);
   });
 
-  it.each([
+  test.each([
     ['events', 'school', { ...buildEvent(), feedId: 'school' }],
     ['tasks', 'leo', buildTask({ assigneeId: 'leo' })],
     ['tasks', TASKS_FILTER_ID, buildTask()],
@@ -103,7 +103,7 @@ describe('filterContent', () => {
     expect(content[recordType]).toEqual([]);
   });
 
-  it('keeps an unassigned task when its creator is off', () => {
+  test('keeps an unassigned task when its creator is off', () => {
     const tasks = [buildTask({ creatorId: 'maya', assigneeId: null })];
 
     expect(filterContent(buildContent({ tasks }), new Set(['maya'])).tasks).toEqual(tasks);

@@ -3,7 +3,7 @@ import { getSelectedDay } from '../calendarPosition';
 import { formatIsoDate, parseIsoDate } from '../epochDays';
 
 describe('getSelectedDay', () => {
-  it.each([
+  test.each([
     ['month', '2027-01-04', '2027-02-07', '2027-01-13', '2027-01-13'],
     ['month', '2027-03-29', '2027-05-02', '2027-03-30', '2027-03-30'],
     ['month', '2027-03-29', '2027-05-02', '2027-01-13', '2027-04-01'],
@@ -24,7 +24,7 @@ describe('getSelectedDay', () => {
 });
 
 describe('getDefaultEventStart', () => {
-  it.each([
+  test.each([
     ['2027-01-13', '2027-01-13T09:41', '2027-01-13T10:00'],
     ['2027-01-13', '2027-01-13T23:20', '2027-01-13T23:00'],
     ['2027-01-20', '2027-01-13T15:41', '2027-01-20T09:00'],

@@ -25,7 +25,7 @@ function parseInstants(...instants) {
 }
 
 describe('a timed series', () => {
-  it('keeps its wall-clock time when summer time starts', () => {
+  test('keeps its wall-clock time when summer time starts', () => {
     const event = buildSeries('2027-03-23T16:00Z', { repeat: 'weekly' });
 
     expect(listStarts(event, '2027-03-24', '2027-04-01')).toEqual(
@@ -33,7 +33,7 @@ describe('a timed series', () => {
     );
   });
 
-  it("follows its own zone's transitions, not the viewer's", () => {
+  test("follows its own zone's transitions, not the viewer's", () => {
     const event = buildSeries('2027-03-01T09:00-05:00', {
       repeat: 'weekly',
       timeZone: 'America/New_York',
@@ -49,7 +49,7 @@ describe('a timed series', () => {
     );
   });
 
-  it('moves a skipped 02:30 to 03:30 for that day only', () => {
+  test('moves a skipped 02:30 to 03:30 for that day only', () => {
     const event = buildSeries('2027-03-01T02:30+01:00', { repeat: 'daily' });
 
     expect(listStarts(event, '2027-03-28', '2027-03-30')).toEqual(
@@ -57,7 +57,7 @@ describe('a timed series', () => {
     );
   });
 
-  it('occurs once, at the earlier instant, when 02:30 is repeated', () => {
+  test('occurs once, at the earlier instant, when 02:30 is repeated', () => {
     const event = buildSeries('2027-03-01T02:30+01:00', { repeat: 'daily' });
 
     expect(listStarts(event, '2027-10-31', '2027-11-01')).toEqual(
@@ -65,7 +65,7 @@ describe('a timed series', () => {
     );
   });
 
-  it('finds month ends in its own zone', () => {
+  test('finds month ends in its own zone', () => {
     const event = buildSeries('2027-01-31T00:30+01:00', { repeat: 'monthly' });
 
     expect(listStarts(event, '2027-02-01', '2027-05-01')).toEqual(
@@ -73,7 +73,7 @@ describe('a timed series', () => {
     );
   });
 
-  it('includes its repeatUntil date', () => {
+  test('includes its repeatUntil date', () => {
     const event = buildSeries('2027-01-04T23:30+01:00', {
       repeat: 'weekly',
       repeatUntil: '2027-01-11',
@@ -84,7 +84,7 @@ describe('a timed series', () => {
     );
   });
 
-  it('omits an excluded date, read in its own zone', () => {
+  test('omits an excluded date, read in its own zone', () => {
     const event = buildSeries('2027-01-11T00:30+01:00', {
       repeat: 'weekly',
       excludedDates: ['2027-01-18'],
@@ -95,7 +95,7 @@ describe('a timed series', () => {
     );
   });
 
-  it('includes an occurrence that started days before the range', () => {
+  test('includes an occurrence that started days before the range', () => {
     const event = buildSeries('2027-01-01T17:00Z', {
       end: '2027-01-05T17:00:00.000Z',
       repeat: 'weekly',
@@ -106,7 +106,7 @@ describe('a timed series', () => {
     );
   });
 
-  it("names an occurrence by the date in the series' zone", () => {
+  test("names an occurrence by the date in the series' zone", () => {
     const event = buildSeries('2027-01-11T00:30+01:00', { repeat: 'weekly' });
 
     expect(formatIsoDate(getSeriesDay(event, new Date('2027-01-17T23:30Z')))).toBe('2027-01-18');
@@ -114,7 +114,7 @@ describe('a timed series', () => {
 });
 
 describe('the range from 10:00 to 11:00', () => {
-  it.each([
+  test.each([
     ['09:00', '10:00', 0],
     ['09:00', '10:01', 1],
     ['10:00', '10:00', 1],
@@ -127,7 +127,7 @@ describe('the range from 10:00 to 11:00', () => {
 });
 
 describe('an all-day event', () => {
-  it.each([
+  test.each([
     ['Europe/Berlin', '2027-06-11T22:00:00.000Z'],
     ['Pacific/Kiritimati', '2027-06-11T10:00:00.000Z'],
     ['Pacific/Pago_Pago', '2027-06-12T11:00:00.000Z'],
@@ -140,7 +140,7 @@ describe('an all-day event', () => {
     ]);
   });
 
-  it('repeating yearly is found by a range that holds only its last days', () => {
+  test('repeating yearly is found by a range that holds only its last days', () => {
     const event = buildSeries('2026-04-29T00:00+02:00', {
       allDay: true,
       end: '2026-05-02T22:00:00.000Z',
@@ -154,7 +154,7 @@ describe('an all-day event', () => {
   });
 });
 
-it('shows an event that ends at midnight on its first day only', () => {
+test('shows an event that ends at midnight on its first day only', () => {
   const { firstDay, lastDay } = getOccurrenceDays({
     event: buildEvent(),
     start: new Date(2027, 1, 5, 21),
@@ -164,7 +164,7 @@ it('shows an event that ends at midnight on its first day only', () => {
   expect([firstDay, lastDay].map(formatIsoDate)).toEqual(['2027-02-05', '2027-02-05']);
 });
 
-it('gives the same occurrences for two adjacent ranges as for their union', () => {
+test('gives the same occurrences for two adjacent ranges as for their union', () => {
   const buildHalfHours = (max) => fc.nat({ max }).map((count) => (count * HOUR) / 2);
   const timestamps = buildHalfHours(48 * 400).map((offset) => Date.UTC(2026, 11) + offset);
   const events = fc

@@ -6,7 +6,7 @@ function buildRule(repeat, repeatInterval = 1, repeatWeekdays = []) {
 }
 
 describe('listRepeatDays', () => {
-  it.each([
+  test.each([
     {
       name: 'a monthly series from 31 January uses the last day of shorter months',
       rule: buildRule('monthly'),
@@ -57,7 +57,7 @@ describe('listRepeatDays', () => {
     expect(days.map(formatIsoDate)).toEqual(expected);
   });
 
-  it('rejects an interval of 0', () => {
+  test('rejects an interval of 0', () => {
     expect(() => listRepeatDays(buildRule('daily', 0), 0, { firstDay: 0, lastDay: 1 })).toThrow(
       'repeatInterval must be at least 1, received 0',
     );
@@ -65,7 +65,7 @@ describe('listRepeatDays', () => {
 });
 
 describe('findNextRepeatDay', () => {
-  it.each([
+  test.each([
     [buildRule('daily'), '2027-01-31', '2027-02-01'],
     [buildRule('weekly', 2, [2]), '2027-01-31', '2027-02-09'],
     [buildRule('monthly'), '2027-02-28', '2027-03-31'],
@@ -77,7 +77,7 @@ describe('findNextRepeatDay', () => {
     expect(formatIsoDate(day)).toBe(expected);
   });
 
-  it('returns undefined for a rule that does not repeat', () => {
+  test('returns undefined for a rule that does not repeat', () => {
     expect(findNextRepeatDay(buildRule('none'), 100, 100)).toBeUndefined();
   });
 });

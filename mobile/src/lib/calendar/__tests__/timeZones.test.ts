@@ -8,7 +8,7 @@ const HOUR = 3_600_000;
 afterEach(() => jest.restoreAllMocks());
 
 describe('toTimestamp', () => {
-  it.each([
+  test.each([
     ['winter time', 'Europe/Berlin', '2027-01-13', 9, '2027-01-13T08:00Z'],
     ['summer time', 'Europe/Berlin', '2027-07-13', 9, '2027-07-13T07:00Z'],
     ['a skipped time', 'Europe/Berlin', '2027-03-28', 2.5, '2027-03-28T01:30Z'],
@@ -24,7 +24,7 @@ describe('toTimestamp', () => {
 });
 
 describe('toWallClockTime', () => {
-  it.each(['Europe/Berlin', 'America/St_Johns', 'Africa/Casablanca', 'Pacific/Chatham'])(
+  test.each(['Europe/Berlin', 'America/St_Johns', 'Africa/Casablanca', 'Pacific/Chatham'])(
     'agrees with Intl in %s',
     (timeZone) => {
       const options = { timeZone, dateStyle: 'short', timeStyle: 'medium' } as const;
@@ -43,7 +43,7 @@ describe('toWallClockTime', () => {
     },
   );
 
-  it("treats an unknown zone as the device's zone", () => {
+  test("treats an unknown zone as the device's zone", () => {
     const date = new Date(2027, 5, 12, 9);
 
     expect(toWallClockTime(date.getTime(), 'Unknown/Zone')).toEqual({
@@ -54,7 +54,7 @@ describe('toWallClockTime', () => {
 });
 
 describe('findSupportedTimeZone', () => {
-  it('returns the equivalent name of a zone that Intl rejects', () => {
+  test('returns the equivalent name of a zone that Intl rejects', () => {
     const { DateTimeFormat } = Intl;
     jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
       if (options?.timeZone === 'Europe/Kyiv') {

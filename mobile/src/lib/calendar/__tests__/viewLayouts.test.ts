@@ -60,7 +60,7 @@ describe.each([
     return days.map(({ day }) => formatIsoDate(day));
   }
 
-  it('shows an all-day event from Berlin on its own date only', () => {
+  test('shows an all-day event from Berlin on its own date only', () => {
     const midnight = '2027-06-11T22:00:00.000Z';
     const event = buildEvent({
       allDay: true,
@@ -72,19 +72,19 @@ describe.each([
     expect(listDates(event, '2027-06-07')).toEqual(['2027-06-12']);
   });
 
-  it('shows an event that ends at midnight on one day', () => {
+  test('shows an event that ends at midnight on one day', () => {
     const event = buildTimedEvent('Party', '2027-02-05T21:00', '2027-02-06T00:00');
 
     expect(listDates(event, '2027-02-01')).toEqual(['2027-02-05']);
   });
 
-  it('shows an event that ends after midnight on both days', () => {
+  test('shows an event that ends after midnight on both days', () => {
     const event = buildTimedEvent('Party', '2027-02-05T21:00', '2027-02-06T01:00');
 
     expect(listDates(event, '2027-02-01')).toEqual(['2027-02-05', '2027-02-06']);
   });
 
-  it('shows the days in May of a yearly event that starts in April', () => {
+  test('shows the days in May of a yearly event that starts in April', () => {
     const event = buildAllDayEvent('Trip', '2026-04-29', '2026-05-03', { repeat: 'yearly' });
 
     expect(listDates(event, '2027-05-01')).toEqual(['2027-05-01', '2027-05-02', '2027-05-03']);
@@ -92,7 +92,7 @@ describe.each([
 });
 
 describe('layOutMonthWeek', () => {
-  it('shows the first three events of a day and counts the rest', () => {
+  test('shows the first three events of a day and counts the rest', () => {
     const events = buildMondayEvents(
       '12:00-13:00',
       '08:00-09:00',
@@ -107,7 +107,7 @@ describe('layOutMonthWeek', () => {
     expect(monday.hiddenCount).toBe(2);
   });
 
-  it('gives three overlapping multi-day events a row each', () => {
+  test('gives three overlapping multi-day events a row each', () => {
     const events = [
       buildAllDayEvent('Trip', '2027-01-08', '2027-01-14'),
       buildAllDayEvent('Visit', '2027-01-12', '2027-01-14'),
@@ -119,7 +119,7 @@ describe('layOutMonthWeek', () => {
     expect(bars.map((bar) => bar.rowIndex)).toEqual([0, 1, 2]);
   });
 
-  it('puts multi-day events that do not overlap in one row', () => {
+  test('puts multi-day events that do not overlap in one row', () => {
     const events = [
       buildAllDayEvent('Trip', '2027-01-11', '2027-01-12'),
       buildAllDayEvent('Visit', '2027-01-13', '2027-01-20'),
@@ -130,7 +130,7 @@ describe('layOutMonthWeek', () => {
     expect(bars.map((bar) => bar.rowIndex)).toEqual([0, 0]);
   });
 
-  it('draws or counts every multi-day event on each of its days', () => {
+  test('draws or counts every multi-day event on each of its days', () => {
     const spans = fc.array(fc.tuple(fc.integer({ min: -3, max: 6 }), fc.nat(8)), { maxLength: 8 });
 
     fc.assert(
@@ -152,7 +152,7 @@ describe('layOutMonthWeek', () => {
     );
   });
 
-  it('marks a birthday and an open task, but not a completed task', () => {
+  test('marks a birthday and an open task, but not a completed task', () => {
     const content = buildContent({
       birthdays: [buildBirthday({ name: 'Rosa', month: 1, day: 11 })],
       tasks: [
@@ -168,7 +168,7 @@ describe('layOutMonthWeek', () => {
 });
 
 describe('layOutWeek', () => {
-  it.each([
+  test.each([
     ['Berlin', '2027-10-30'],
     ['Los Angeles', '2027-11-06'],
     ['Auckland', '2027-04-03'],
@@ -180,14 +180,14 @@ describe('layOutWeek', () => {
     expect([saturday.blocks[0].startMinute, sunday.blocks[0].startMinute]).toEqual([600, 600]);
   });
 
-  it.each([
+  test.each([
     ['09:00-09:05', { startMinute: 540, endMinute: 570 }],
     ['23:50-23:55', { startMinute: 1410, endMinute: 1440 }],
   ])('gives %s a block of 30 minutes within the day', (time, expected) => {
     expect(layOutMonday(buildMondayEvents(time)).blocks).toMatchObject([expected]);
   });
 
-  it('divides the column only among the blocks that overlap', () => {
+  test('divides the column only among the blocks that overlap', () => {
     const events = buildMondayEvents('09:00-11:00', '09:00-10:00', '10:00-11:00', '11:00-12:00');
 
     expect(layOutMonday(events).blocks).toMatchObject([
@@ -198,7 +198,7 @@ describe('layOutWeek', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['11:30-13:00', 1],
     ['12:00-13:00', 2],
   ])('beside %s, gives the block of 11:00-13:00 %i of 2 columns', (otherTime, expectedSpan) => {
@@ -207,7 +207,7 @@ describe('layOutWeek', () => {
     expect(block.columnSpan).toBe(expectedSpan);
   });
 
-  it('counts the overlapping events that do not fit in three columns', () => {
+  test('counts the overlapping events that do not fit in three columns', () => {
     const events = buildMondayEvents('09:00-12:00', '09:00-11:00', '09:30-10:30', '10:00-11:00');
 
     expect(layOutMonday(events).overflowBlocks).toMatchObject([
@@ -215,7 +215,7 @@ describe('layOutWeek', () => {
     ]);
   });
 
-  it('draws or counts every timed event', () => {
+  test('draws or counts every timed event', () => {
     const minutePairs = fc.array(fc.tuple(fc.nat(1439), fc.nat(300)), { maxLength: 20 });
 
     fc.assert(
@@ -234,13 +234,13 @@ describe('layOutWeek', () => {
     );
   });
 
-  it('counts only the events that lie wholly above the visible hours', () => {
+  test('counts only the events that lie wholly above the visible hours', () => {
     const column = layOutMonday(buildMondayEvents('06:00-07:00', '07:30-08:30', '09:00-10:00'));
 
     expect(countEventsInRange(column, { startMinute: 0, endMinute: 480 })).toBe(1);
   });
 
-  it('counts the all-day items below the third row', () => {
+  test('counts the all-day items below the third row', () => {
     const events = ['A', 'B', 'C', 'D', 'E'].map((title) => buildAllDayEvent(title, '2027-01-11'));
 
     expect(layOutMonday(events).hiddenAllDayCount).toBe(2);
@@ -250,7 +250,7 @@ describe('layOutWeek', () => {
 describe('buildAgenda', () => {
   const year = { firstDay: MONDAY, lastDay: MONDAY + 364 };
 
-  it('keeps an empty first day and skips other empty days', () => {
+  test('keeps an empty first day and skips other empty days', () => {
     const events = [buildAllDayEvent('Trip', '2027-11-20')];
 
     const { rows } = buildAgenda(buildContent({ events }), year, 40);
@@ -263,7 +263,7 @@ describe('buildAgenda', () => {
     ]);
   });
 
-  it('stops expanding once it has enough rows', () => {
+  test('stops expanding once it has enough rows', () => {
     const events = [buildAllDayEvent('Walk', '2027-01-01', '2027-01-01', { repeat: 'daily' })];
 
     const agenda = buildAgenda(buildContent({ events }), year, 10);

@@ -6,7 +6,7 @@ function getHeight(weekStart) {
   return weekStart < ANCHOR.weekStart ? 150 : 100;
 }
 
-it.each([
+test.each([
   [1000, { weekStart: 700, top: 1000 }],
   [1099, { weekStart: 700, top: 1000 }],
   [1200, { weekStart: 714, top: 1200 }],
@@ -15,7 +15,7 @@ it.each([
   expect(findWeekAtOffset(ANCHOR, offset, getHeight)).toEqual(expected);
 });
 
-it('lists the weeks on both sides of the anchor with no gap between them', () => {
+test('lists the weeks on both sides of the anchor with no gap between them', () => {
   expect(listWeeksBetween(ANCHOR, { top: 900, bottom: 1200 }, getHeight)).toEqual([
     { weekStart: 693, top: 850 },
     { weekStart: 700, top: 1000 },

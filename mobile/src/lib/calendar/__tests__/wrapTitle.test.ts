@@ -1,6 +1,6 @@
 import { wrapTitle } from '../wrapTitle';
 
-it.each([
+test.each([
   ['Yoga', ['Yoga']],
   ['PE kit', ['PE kit']],
   ['Pizza night', ['Pizza', 'night']],

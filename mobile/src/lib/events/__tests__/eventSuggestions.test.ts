@@ -9,7 +9,7 @@ const events = [
 ];
 const draft = createNewEventDraft(buildUser(), new Date('2027-02-01T15:00Z'));
 
-it.each([
+test.each([
   ['c', []],
   ['ca', ['newCafe', 'camping']],
   [' CAFE', ['newCafe']],
@@ -18,7 +18,7 @@ it.each([
   expect(suggestEvents(events, typedTitle).map(({ id }) => id)).toEqual(expected);
 });
 
-it('keeps the start of the draft and takes the duration of the suggestion', () => {
+test('keeps the start of the draft and takes the duration of the suggestion', () => {
   const event = buildEvent({ start: '2027-01-01T10:00:00.000Z', end: '2027-01-01T10:45:00.000Z' });
 
   expect(applySuggestion(draft, event).times).toEqual({
@@ -27,7 +27,7 @@ it('keeps the start of the draft and takes the duration of the suggestion', () =
   });
 });
 
-it.each([
+test.each([
   ['personal', 'shared'],
   ['shared', 'personal'],
 ] as const)('a %s draft with a %s suggestion is personal', (draftVisibility, visibility) => {

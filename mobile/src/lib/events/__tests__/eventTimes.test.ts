@@ -17,7 +17,7 @@ function buildTimes(start: string, end: string, allDay = false) {
 }
 
 describe('moveEventStart from 14 January 16:00', () => {
-  it.each([
+  test.each([
     ['past the end shifts the end', '01-14 17:30', '01-14 19:00', '01-14 20:30'],
     ['onto the end shifts the end', '01-14 17:00', '01-14 17:00', '01-14 18:00'],
     ['within the event keeps the end', '01-14 17:30', '01-14 16:30', '01-14 17:30'],
@@ -30,7 +30,7 @@ describe('moveEventStart from 14 January 16:00', () => {
     expect(times).toEqual(buildTimes(newStart, expectedEnd));
   });
 
-  it('keeps the day count of an all-day event', () => {
+  test('keeps the day count of an all-day event', () => {
     const times = moveEventStart(
       buildTimes('01-14 16:00', '01-16 23:30', true),
       parseLocalTime('03-27 16:00'),
@@ -40,7 +40,7 @@ describe('moveEventStart from 14 January 16:00', () => {
   });
 });
 
-it.each([
+test.each([
   ['01-14 15:59', false, 'End must be after start'],
   ['01-14 16:00', false, undefined],
   ['01-14 09:00', true, undefined],
@@ -52,7 +52,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   ['2027-01-13', 'The repeat can’t end before the event starts'],
   ['2027-01-14', undefined],
 ])('validates repeatUntil %s of a series from 14 January', (repeatUntil, expected) => {
@@ -63,7 +63,7 @@ it.each([
   ).toBe(expected);
 });
 
-it('makes an event that ends at midnight an all-day event of one day', () => {
+test('makes an event that ends at midnight an all-day event of one day', () => {
   const times = setEventAllDay(buildTimes('01-14 23:00', '01-15 00:00'), true);
 
   expect(times).toEqual(buildTimes('01-14 23:00', '01-14 23:59', true));

@@ -28,7 +28,7 @@ const threeDays = {
   end: '2027-01-15T00:00:00.000Z',
 };
 
-it.each<[string, Partial<CalendarEvent>, string[]]>([
+test.each<[string, Partial<CalendarEvent>, string[]]>([
   ['a participant of an overlapping occurrence', {}, ['tom']],
   ['the owner of an event without participants', { participantIds: [] }, ['maya']],
   ['a participant of an all-day event', threeDays, ['tom']],
@@ -42,6 +42,6 @@ it.each<[string, Partial<CalendarEvent>, string[]]>([
   expect(clashes.flatMap(({ memberIds }) => memberIds)).toEqual(expected);
 });
 
-it('ignores the edited event', () => {
+test('ignores the edited event', () => {
   expect(findClashes(draft, [piano], ['piano'])).toEqual([]);
 });

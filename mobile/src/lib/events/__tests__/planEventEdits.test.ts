@@ -29,7 +29,7 @@ const exception = buildSeries('2027-01-26', {
 const twiceWeekly = buildSeries('2027-01-05', { repeatWeekdays: [2, 4] });
 
 describe('editing this event', () => {
-  it('moves only the opened occurrence', () => {
+  test('moves only the opened occurrence', () => {
     const edits = planUpdate(weekly, '2027-01-18', 'single', {
       times: buildTimes('2027-01-18', 17),
     });
@@ -42,7 +42,7 @@ describe('editing this event', () => {
     ]);
   });
 
-  it.each(['single', 'following'] as const)(
+  test.each(['single', 'following'] as const)(
     'creates first, with the inherited owner, for scope %s',
     (scope) => {
       const edits = planUpdate(weekly, '2027-01-18', scope, { title: 'Violin' });
@@ -56,7 +56,7 @@ describe('editing this event', () => {
 });
 
 describe('editing this and following events', () => {
-  it('leaves the earlier occurrences unchanged', () => {
+  test('leaves the earlier occurrences unchanged', () => {
     const edits = planUpdate(weekly, '2027-01-18', 'following', {
       times: buildTimes('2027-01-19', 17),
     });
@@ -69,7 +69,7 @@ describe('editing this and following events', () => {
     ]);
   });
 
-  it('renames a later occurrence that was edited alone, without duplicating it', () => {
+  test('renames a later occurrence that was edited alone, without duplicating it', () => {
     const events = [withException, exception];
 
     const edits = planUpdate(withException, '2027-01-18', 'following', { title: 'Violin' }, events);
@@ -80,7 +80,7 @@ describe('editing this and following events', () => {
     ]);
   });
 
-  it('updates the series itself from its first occurrence', () => {
+  test('updates the series itself from its first occurrence', () => {
     const edits = planUpdate(weekly, '2027-01-04', 'following', { title: 'Violin' });
 
     expect(edits).toEqual([
@@ -88,7 +88,7 @@ describe('editing this and following events', () => {
     ]);
   });
 
-  it('keeps the 31st when a monthly series is split on 28 February', () => {
+  test('keeps the 31st when a monthly series is split on 28 February', () => {
     const monthly = buildSeries('2027-01-31', { repeat: 'monthly' });
 
     const edits = planUpdate(monthly, '2027-02-28', 'following', { title: 'Violin' });
@@ -96,7 +96,7 @@ describe('editing this and following events', () => {
     expect(listDates([monthly], edits, '2027-04-30')).toEqual(['01-31', '02-28', '03-31', '04-30']);
   });
 
-  it('does not duplicate a weekday that the opened occurrence moves back across', () => {
+  test('does not duplicate a weekday that the opened occurrence moves back across', () => {
     const edits = planUpdate(twiceWeekly, '2027-01-14', 'following', {
       times: buildTimes('2027-01-11', 16),
     });
@@ -113,7 +113,7 @@ describe('editing this and following events', () => {
 });
 
 describe('editing all events', () => {
-  it('keeps the earlier occurrences when renamed from a later one', () => {
+  test('keeps the earlier occurrences when renamed from a later one', () => {
     const edits = planUpdate(weekly, '2027-01-18', 'all', { title: 'Violin' });
 
     expect(listOccurrences([weekly], edits, '2027-01-18')).toEqual([
@@ -123,13 +123,13 @@ describe('editing all events', () => {
     ]);
   });
 
-  it('applies a time chosen in summer to the winter occurrences', () => {
+  test('applies a time chosen in summer to the winter occurrences', () => {
     const edits = planUpdate(weekly, '2027-06-07', 'all', { times: buildTimes('2027-06-07', 17) });
 
     expect(listOccurrences([weekly], edits, '2027-01-04')).toEqual(['01-04 17h Piano']);
   });
 
-  it('keeps a cancelled week cancelled on the new weekday', () => {
+  test('keeps a cancelled week cancelled on the new weekday', () => {
     const edits = planUpdate(withException, '2027-01-18', 'all', {
       times: buildTimes('2027-01-20', 16),
     });
@@ -137,7 +137,7 @@ describe('editing all events', () => {
     expect(listDates([withException], edits)).toEqual(['01-06', '01-13', '01-20']);
   });
 
-  it('moves only the opened weekday of several', () => {
+  test('moves only the opened weekday of several', () => {
     const edits = planUpdate(twiceWeekly, '2027-01-14', 'all', {
       times: buildTimes('2027-01-15', 16),
     });
@@ -150,7 +150,7 @@ describe('editing all events', () => {
     ]);
   });
 
-  it('moves a monthly series to the chosen day of the month', () => {
+  test('moves a monthly series to the chosen day of the month', () => {
     const monthly = buildSeries('2027-02-15', { repeat: 'monthly' });
 
     const edits = planUpdate(monthly, '2027-03-15', 'all', { times: buildTimes('2027-03-31', 16) });
@@ -158,13 +158,13 @@ describe('editing all events', () => {
     expect(listDates([monthly], edits, '2027-04-30')).toEqual(['02-28', '03-31', '04-30']);
   });
 
-  it('keeps the opened occurrence when the repeat is removed', () => {
+  test('keeps the opened occurrence when the repeat is removed', () => {
     const edits = planUpdate(weekly, '2027-01-18', 'all', { rule: NO_REPEAT });
 
     expect(listDates([weekly], edits)).toEqual(['01-18']);
   });
 
-  it('does not copy the note of a personal series to its shared occurrence', () => {
+  test('does not copy the note of a personal series to its shared occurrence', () => {
     const personal = { ...withException, visibility: 'personal' as const };
 
     const edits = planUpdate(personal, '2027-01-18', 'all', { note: 'Secret' }, [
@@ -175,14 +175,14 @@ describe('editing all events', () => {
     expect(edits.map(({ id }) => id)).toEqual(['series']);
   });
 
-  it('sends repeatUntil without the times and the rule', () => {
+  test('sends repeatUntil without the times and the rule', () => {
     const edits = planUpdate(weekly, '2027-01-18', 'all', { repeatUntil: '2027-03-01' });
 
     expect(edits).toEqual([expect.objectContaining({ fields: { repeatUntil: '2027-03-01' } })]);
   });
 });
 
-it('moves no occurrence on a rename, for any rule, occurrence and scope', () => {
+test('moves no occurrence on a rename, for any rule, occurrence and scope', () => {
   const ruleArbitrary = fc.record({
     repeat: fc.constantFrom('daily' as const, 'weekly' as const, 'monthly' as const),
     repeatInterval: fc.integer({ min: 1, max: 3 }),
@@ -221,13 +221,13 @@ describe('editing an event that does not repeat', () => {
   });
   const june12 = parseIsoDate('2027-06-12');
 
-  it('sends only the changed fields, trimmed', () => {
+  test('sends only the changed fields, trimmed', () => {
     const edits = planUpdate(allDayEvent, '2027-06-12', 'single', { location: ' Park ' });
 
     expect(edits).toEqual([expect.objectContaining({ fields: { location: 'Park' } })]);
   });
 
-  it('removes the participants of an event that becomes personal', () => {
+  test('removes the participants of an event that becomes personal', () => {
     const event = buildEvent({ visibility: 'shared', participantIds: ['tom'] });
 
     const edits = planUpdate(event, '2027-06-12', 'single', { visibility: 'personal' });
@@ -237,7 +237,7 @@ describe('editing an event that does not repeat', () => {
     ]);
   });
 
-  it('makes an event personal in a separate edit, which a conflict on its title cannot refuse', () => {
+  test('makes an event personal in a separate edit, which a conflict on its title cannot refuse', () => {
     const changes = { visibility: 'personal' as const, title: 'Interview' };
 
     const edits = planUpdate(buildEvent({ visibility: 'shared' }), '2027-06-12', 'single', changes);
@@ -248,7 +248,7 @@ describe('editing an event that does not repeat', () => {
     ]);
   });
 
-  it('opens an all-day event on its own date in the zone of the device', () => {
+  test('opens an all-day event on its own date in the zone of the device', () => {
     const { times } = createOccurrenceDraft(allDayEvent, june12);
 
     expect(times).toEqual({
@@ -258,7 +258,7 @@ describe('editing an event that does not repeat', () => {
     });
   });
 
-  it('keeps the date of an all-day event that is opened and saved in the zone of the device', () => {
+  test('keeps the date of an all-day event that is opened and saved in the zone of the device', () => {
     const edits = planUpdate(
       allDayEvent,
       '2027-06-12',
@@ -273,7 +273,7 @@ describe('editing an event that does not repeat', () => {
 });
 
 describe('deleting', () => {
-  it.each<[EditScope, string[]]>([
+  test.each<[EditScope, string[]]>([
     ['single', ['01-04', '01-11', '01-26']],
     ['following', ['01-04', '01-11']],
     ['all', []],
@@ -285,14 +285,14 @@ describe('deleting', () => {
     expect(listDates(events, edits)).toEqual(expected);
   });
 
-  it('leaves the series when an occurrence that was edited alone is deleted', () => {
+  test('leaves the series when an occurrence that was edited alone is deleted', () => {
     const edits = planDeletion(exception, '2027-01-26', 'single', [withException, exception]);
 
     expect(edits).toEqual([{ action: 'delete', recordType: 'events', id: 'exception' }]);
   });
 });
 
-it.each<[Partial<EventDraft>, EditScope[]]>([
+test.each<[Partial<EventDraft>, EditScope[]]>([
   [{ title: 'Violin' }, ['single', 'following', 'all']],
   [{ rule: NO_REPEAT }, ['following', 'all']],
   [{ repeatUntil: '2027-03-01' }, ['all']],

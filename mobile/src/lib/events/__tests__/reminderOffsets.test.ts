@@ -1,6 +1,6 @@
 import { describeReminderOffsets, getReminderOffsetOptions } from '../reminderOffsets';
 
-it.each([
+test.each([
   [[], false, 'None'],
   [[0], false, 'At the start'],
   [[0, 5, 10, 15], false, '4 reminders'],
@@ -11,6 +11,6 @@ it.each([
   expect(describeReminderOffsets(offsets, allDay)).toBe(expected);
 });
 
-it('offers a selected offset that is not a preset', () => {
+test('offers a selected offset that is not a preset', () => {
   expect(getReminderOffsetOptions([45], true).slice(0, 3)).toEqual([0, 45, 1440]);
 });

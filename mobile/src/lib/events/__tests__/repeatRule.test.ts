@@ -2,7 +2,7 @@ import { describeRepeat } from '../../calendar/describeRepeat';
 import type { RepeatRule } from '../../calendar/recurrence';
 import { toggleRepeatWeekday } from '../repeatRule';
 
-it.each<[RepeatRule['repeat'], number, number[], string]>([
+test.each<[RepeatRule['repeat'], number, number[], string]>([
   ['none', 1, [], 'Never'],
   ['daily', 1, [], 'Every day'],
   ['weekly', 2, [], 'Every 2 weeks'],
@@ -18,7 +18,7 @@ it.each<[RepeatRule['repeat'], number, number[], string]>([
   },
 );
 
-it.each([
+test.each([
   [[], 4, [2, 4]],
   [[], 2, []],
   [[2, 4], 4, []],

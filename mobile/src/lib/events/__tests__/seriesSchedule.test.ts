@@ -7,7 +7,7 @@ import { buildSeries, buildTimes, listDates, listOccurrences, planUpdate } from 
 describe('moving a weekday of a fortnightly series', () => {
   const series = buildSeries('2027-01-05', { repeatInterval: 2, repeatWeekdays: [2, 7] });
 
-  it.each([
+  test.each([
     ['following', ['01-05', '01-10', '01-19', '01-25', '02-02', '02-08']],
     ['all', ['01-05', '01-11', '01-19', '01-25', '02-02', '02-08']],
   ])('into the next week with scope %s gives %j', (scope, expected) => {
@@ -16,7 +16,7 @@ describe('moving a weekday of a fortnightly series', () => {
     expect(listDates([series], edits, '2027-02-14')).toEqual(expected);
   });
 
-  it('creates the moved weekday before it removes that weekday from the series', () => {
+  test('creates the moved weekday before it removes that weekday from the series', () => {
     const edits = planUpdate(series, '2027-01-24', 'all', { times: buildTimes('2027-01-25', 16) });
 
     expect(edits).toMatchObject([
@@ -26,7 +26,7 @@ describe('moving a weekday of a fortnightly series', () => {
   });
 });
 
-it('moves exactly the occurrences on the opened weekday, for any weekly rule and scope', () => {
+test('moves exactly the occurrences on the opened weekday, for any weekly rule and scope', () => {
   const listDays = (series, edits) =>
     listDates([series], edits, '2027-12-31').map((date) => parseIsoDate(`2027-${date}`));
   const moveArbitrary = fc.record({
@@ -57,7 +57,7 @@ it('moves exactly the occurrences on the opened weekday, for any weekly rule and
   );
 });
 
-it.each([
+test.each([
   ['2027-01-18', '2027-01-12', ['01-05', '01-12', '01-19']],
   ['2027-01-24', '2027-01-10', ['01-03', '01-10', '01-17']],
 ])(
@@ -71,7 +71,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   [{ repeat: 'weekly', repeatInterval: 2 }, ['01-11', '01-25', '02-08', '02-22']],
   [{ repeat: 'monthly' }, ['01-08', '02-08']],
 ])('keeps the opened occurrence when all events take the rule %j', (rule, expected) => {
@@ -88,7 +88,7 @@ describe('a series that was split on 18 January', () => {
   const secondPart = buildSeries('2027-01-18', link);
   const parts = [firstPart, secondPart];
 
-  it('moves the earlier part too with scope all', () => {
+  test('moves the earlier part too with scope all', () => {
     const times = buildTimes('2027-01-26', 17);
 
     const edits = planUpdate(secondPart, '2027-01-25', 'all', { times }, parts);
@@ -101,7 +101,7 @@ describe('a series that was split on 18 January', () => {
     ]);
   });
 
-  it('moves the later part too with scope following', () => {
+  test('moves the later part too with scope following', () => {
     const times = buildTimes('2027-01-10', 17);
 
     const edits = planUpdate(firstPart, '2027-01-11', 'following', { times }, parts);
@@ -115,7 +115,7 @@ describe('a series that was split on 18 January', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [{ repeat: 'weekly', repeatInterval: 2 }, ['01-04', '01-11', '01-25', '02-08']],
     [{ repeat: 'none' }, ['01-04', '01-11']],
   ])('applies the rule %j to the later part too', (rule, expected) => {
@@ -126,7 +126,7 @@ describe('a series that was split on 18 January', () => {
     expect(listDates(parts, edits, '2027-02-14')).toEqual(expected);
   });
 
-  it('leaves the schedule of a part that is on other days', () => {
+  test('leaves the schedule of a part that is on other days', () => {
     const events = [firstPart, buildSeries('2027-01-20', link)];
     const times = buildTimes('2027-01-12', 17);
 

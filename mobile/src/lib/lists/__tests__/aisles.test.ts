@@ -4,7 +4,7 @@ import { detectAisle, getItemAisle } from '../aisles';
 import { groupItems } from '../groupItems';
 
 describe('detectAisle', () => {
-  it.each([
+  test.each([
     ['BANANAS', 'produce'],
     ['Strawberries', 'produce'],
     ['Tomatoes', 'produce'],
@@ -30,7 +30,7 @@ describe('detectAisle', () => {
     expect(detectAisle(name).id).toBe(aisleId);
   });
 
-  it.each(Object.entries(AISLE_KEYWORDS))(
+  test.each(Object.entries(AISLE_KEYWORDS))(
     'assigns every %s keyword to its own aisle',
     (aisleId, keywords) => {
       expect(keywords.split(',').filter((keyword) => detectAisle(keyword).id !== aisleId)).toEqual(
@@ -41,11 +41,11 @@ describe('detectAisle', () => {
 });
 
 describe('getItemAisle', () => {
-  it('prefers the aisle that a member chose', () => {
+  test('prefers the aisle that a member chose', () => {
     expect(getItemAisle({ name: 'Milk', category: 'drinks' }).id).toBe('drinks');
   });
 
-  it('ignores an unknown category', () => {
+  test('ignores an unknown category', () => {
     expect(getItemAisle({ name: 'Milk', category: 'garden' }).id).toBe('dairy');
   });
 });
@@ -58,7 +58,7 @@ describe('groupItems', () => {
     ]);
   }
 
-  it('orders items by aisle and then by position', () => {
+  test('orders items by aisle and then by position', () => {
     const items = [
       buildListItem({ name: 'String', position: 0 }),
       buildListItem({ name: 'Eggs', position: 3 }),
@@ -73,11 +73,11 @@ describe('groupItems', () => {
     ]);
   });
 
-  it('has no aisle headings when no item is recognised', () => {
+  test('has no aisle headings when no item is recognised', () => {
     expect(getAisleNames([buildListItem({ name: 'Screws' })])).toEqual([[undefined, ['Screws']]]);
   });
 
-  it('puts the latest bought item first', () => {
+  test('puts the latest bought item first', () => {
     const earlier = buildListItem({ bought: true, updatedAt: '2027-01-13T10:00:00.000Z' });
     const later = buildListItem({ bought: true, updatedAt: '2027-01-13T10:05:00.000Z' });
 

@@ -11,21 +11,21 @@ function previewText(text, ...earlierNames) {
 }
 
 describe('getItemPreview', () => {
-  it.each(['Omega 3', 'Coke 0', 'Lego 75192'])('offers %j as typed', (text) => {
+  test.each(['Omega 3', 'Coke 0', 'Lego 75192'])('offers %j as typed', (text) => {
     expect(previewText(text).literalItem).toEqual({ name: text, quantity: null, unit: null });
   });
 
-  it.each(['Milk', 'Milk 2\nEggs', 'a'.repeat(61)])('does not offer %j as typed', (text) => {
+  test.each(['Milk', 'Milk 2\nEggs', 'a'.repeat(61)])('does not offer %j as typed', (text) => {
     expect(previewText(text).literalItem).toBeUndefined();
   });
 
-  it('gives a suggestion the typed amount', () => {
+  test('gives a suggestion the typed amount', () => {
     expect(previewText('tom 500g', 'Tomatoes').suggestions).toEqual([
       { name: 'Tomatoes', quantity: 500, unit: 'g' },
     ]);
   });
 
-  it('does not turn a number in a suggested name into its amount', () => {
+  test('does not turn a number in a suggested name into its amount', () => {
     expect(previewText('Omega 3', 'Omega 3 capsules').suggestions).toEqual([
       { name: 'Omega 3 capsules', quantity: null, unit: null },
     ]);

@@ -14,7 +14,7 @@ function planChanges(changes, otherItem = PARTY_TOFU) {
 }
 
 describe('planItemFormEdits', () => {
-  it.each([
+  test.each([
     [{ name: ' Smoked  tofu ' }, { name: 'Smoked tofu' }],
     [
       { quantity: '1,5', unit: 'Kilos' },
@@ -26,20 +26,20 @@ describe('planItemFormEdits', () => {
     expect(planChanges(changes)).toEqual([[TOFU.id, fields]]);
   });
 
-  it('moves an item to the end of another list', () => {
+  test('moves an item to the end of another list', () => {
     const edits = planChanges({ listId: 'party' }, { ...PARTY_TOFU, name: 'Crisps' });
 
     expect(edits).toEqual([[TOFU.id, { listId: 'party', position: 6 }]]);
   });
 
-  it('replaces the item with the same name on the new list', () => {
+  test('replaces the item with the same name on the new list', () => {
     expect(planChanges({ listId: 'party' })).toEqual([
       [TOFU.id, expect.objectContaining({ listId: 'party' })],
       [PARTY_TOFU.id, 'delete'],
     ]);
   });
 
-  it.each([
+  test.each([
     ['', { quantity: 400, unit: 'g', bought: false }],
     ['2', { quantity: 2, unit: null, bought: false }],
   ])(
@@ -53,7 +53,7 @@ describe('planItemFormEdits', () => {
     },
   );
 
-  it('applies an aisle correction to every item with that name', () => {
+  test('applies an aisle correction to every item with that name', () => {
     expect(planChanges({ aisleId: 'produce' })).toEqual([
       [TOFU.id, { category: 'produce' }],
       [PARTY_TOFU.id, { category: 'produce' }],
@@ -62,7 +62,7 @@ describe('planItemFormEdits', () => {
 });
 
 describe('getQuantityTextError', () => {
-  it.each([
+  test.each([
     [' ', undefined],
     ['1½', undefined],
     ['lots', 'Enter a number such as 2, 1.5 or 1/2.'],

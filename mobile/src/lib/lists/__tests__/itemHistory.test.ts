@@ -16,11 +16,11 @@ function buildNumberedItems(prefix, count) {
 }
 
 describe('mergeItemHistory', () => {
-  it('keeps the name of a cleared item', () => {
+  test('keeps the name of a cleared item', () => {
     expect(buildHistory(buildItems('Milk'), [])).toMatchObject([{ name: 'Milk' }]);
   });
 
-  it('keeps the corrected aisle of a cleared item', () => {
+  test('keeps the corrected aisle of a cleared item', () => {
     const item = buildListItem({ name: 'Tofu' });
 
     const history = buildHistory([item], [{ ...item, category: 'produce' }], []);
@@ -28,31 +28,31 @@ describe('mergeItemHistory', () => {
     expect(history).toMatchObject([{ name: 'Tofu', category: 'produce' }]);
   });
 
-  it('counts each new item with the same name', () => {
+  test('counts each new item with the same name', () => {
     expect(buildHistory(buildItems('Milk'), buildItems('milk'))).toMatchObject([{ useCount: 2 }]);
   });
 
-  it('drops a name that was corrected', () => {
+  test('drops a name that was corrected', () => {
     const item = buildListItem({ name: 'Mlik' });
 
     expect(buildHistory([item], [{ ...item, name: 'Milk' }])).toMatchObject([{ name: 'Milk' }]);
   });
 
-  it('returns the same history after a tick', () => {
+  test('returns the same history after a tick', () => {
     const item = buildListItem();
     const history = buildHistory([item]);
 
     expect(mergeItemHistory(history, [{ ...item, bought: true }])).toBe(history);
   });
 
-  it('returns the same history for unchanged items that exceed its limit', () => {
+  test('returns the same history for unchanged items that exceed its limit', () => {
     const items = buildNumberedItems('Item', MAX_HISTORY_ENTRY_COUNT + 5);
     const history = buildHistory(items);
 
     expect(mergeItemHistory(history, items)).toBe(history);
   });
 
-  it('evicts the names that were removed first', () => {
+  test('evicts the names that were removed first', () => {
     const history = buildHistory(
       buildItems('Old'),
       buildNumberedItems('New', MAX_HISTORY_ENTRY_COUNT),
@@ -75,30 +75,30 @@ describe('suggestItemNames', () => {
     return suggestItemNames(typedName, { listId, listItems, history });
   }
 
-  it('ranks a match at the start above a match at a later word', () => {
+  test('ranks a match at the start above a match at a later word', () => {
     expect(suggestNames('tom')).toEqual(['Tomato purée', 'Cherry tomatoes']);
   });
 
-  it('ignores case and accents', () => {
+  test('ignores case and accents', () => {
     expect(suggestNames('PUREE')).toEqual(['Tomato purée']);
   });
 
-  it('starts with the most used name for empty text', () => {
+  test('starts with the most used name for empty text', () => {
     expect(suggestNames('')[0]).toBe('Tea');
   });
 
-  it.each([
+  test.each([
     ['', []],
     ['te', ['Tea']],
   ])('offers names from other lists only for typed text: %j', (typedName, expected) => {
     expect(suggestNames(typedName, [], 'hardware')).toEqual(expected);
   });
 
-  it('omits a name that is still to buy', () => {
+  test('omits a name that is still to buy', () => {
     expect(suggestNames('te', buildItems('tea'))).toEqual([]);
   });
 
-  it('offers a name that is already bought', () => {
+  test('offers a name that is already bought', () => {
     expect(suggestNames('te', [buildListItem({ name: 'Tea', bought: true })])).toEqual(['Tea']);
   });
 });

@@ -1,10 +1,10 @@
-import { createFormats } from '../../format/createFormats';
+import { formats } from '../../../../test/formats';
 import { formatReminderBadge, getReminderPresets, getUpcomingReminder } from '../listReminder';
 
 const WEDNESDAY_NOON = new Date(2027, 0, 13, 12);
 
 describe('getReminderPresets', () => {
-  it.each([
+  test.each([
     [
       'Wednesday noon',
       WEDNESDAY_NOON,
@@ -21,7 +21,7 @@ describe('getReminderPresets', () => {
 });
 
 describe('getUpcomingReminder', () => {
-  it('ignores a time that has passed', () => {
+  test('ignores a time that has passed', () => {
     expect(
       getUpcomingReminder({ reminderAt: '2027-01-01T09:00:00.000Z' }, WEDNESDAY_NOON),
     ).toBeNull();
@@ -29,9 +29,7 @@ describe('getUpcomingReminder', () => {
 });
 
 describe('formatReminderBadge', () => {
-  const formats = createFormats({ languageTag: 'en-GB', uses24HourClock: true });
-
-  it.each([
+  test.each([
     [new Date(2027, 0, 13, 17), '17:00'],
     [new Date(2027, 0, 16, 9), 'Sat 9:00'],
     [new Date(2027, 0, 20, 9), '20 Jan'],

@@ -9,13 +9,13 @@ const ITEMS = [
 ];
 
 describe('summarizeLists', () => {
-  it('counts the items and previews those to buy', () => {
+  test('counts the items and previews those to buy', () => {
     expect(summarizeLists([WEEKLY], ITEMS)).toEqual([
       { list: WEEKLY, boughtCount: 1, itemCount: 3, preview: 'Apples, Milk' },
     ]);
   });
 
-  it('orders by name, with completed lists last', () => {
+  test('orders by name, with completed lists last', () => {
     const completed = buildList({ name: 'Hardware' });
     const empty = buildList({ name: 'party' });
     const items = [...ITEMS, buildListItem({ listId: completed.id, bought: true })];
@@ -27,7 +27,7 @@ describe('summarizeLists', () => {
 });
 
 describe('formatListMessage', () => {
-  it('lists the items to buy with their amounts', () => {
+  test('lists the items to buy with their amounts', () => {
     expect(formatListMessage(WEEKLY, ITEMS)).toBe('Weekly shop\n• Apples\n• Milk 2 L');
   });
 });

@@ -4,7 +4,7 @@ import { parseItemLines } from '../parseItemLines';
 const EMPTY_HISTORY = indexItemHistory([]);
 
 describe('parseItemLines', () => {
-  it.each([
+  test.each([
     'Milk 2\nEggs',
     '\r\nMilk 2\r\n\r\n  Eggs  \r\n',
     '- Milk 2\n• Eggs',
@@ -19,13 +19,13 @@ describe('parseItemLines', () => {
     ]);
   });
 
-  it('does not read a leading decimal as numbering', () => {
+  test('does not read a leading decimal as numbering', () => {
     expect(parseItemLines('1.5 kg Potatoes', EMPTY_HISTORY).items).toEqual([
       { name: 'Potatoes', quantity: 1.5, unit: 'kg' },
     ]);
   });
 
-  it('never splits an earlier item name', () => {
+  test('never splits an earlier item name', () => {
     const history = indexItemHistory([
       { name: 'Omega 3', category: null, itemId: 'a', useCount: 1 },
     ]);
@@ -35,7 +35,7 @@ describe('parseItemLines', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['a long name', 'a'.repeat(61), 'Use at most 60 characters (now 61).'],
     ['a quantity of zero', 'Milk 0', 'The quantity must be more than 0.'],
     ['a large quantity', 'Milk 10000', 'The quantity can be at most 9999.'],
@@ -46,7 +46,7 @@ describe('parseItemLines', () => {
     expect(parseItemLines(text, EMPTY_HISTORY)).toEqual({ items: [], error });
   });
 
-  it('counts the length of a name in code points', () => {
+  test('counts the length of a name in code points', () => {
     expect(parseItemLines('🥕'.repeat(60), EMPTY_HISTORY).error).toBeUndefined();
   });
 });

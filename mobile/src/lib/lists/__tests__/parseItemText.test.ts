@@ -5,7 +5,7 @@ import { parseItemText } from '../parseItemText';
 const PROPERTY_OPTIONS = { seed: 20270113, numRuns: 300 };
 
 describe('parseItemText', () => {
-  it.each([
+  test.each([
     ['Milk 2', 'Milk', 2, null],
     ['Milk x2', 'Milk', 2, null],
     [' Milk  2 ', 'Milk', 2, null],
@@ -38,7 +38,7 @@ describe('parseItemText', () => {
     expect(parseItemText(text)).toEqual({ name, quantity, unit });
   });
 
-  it.each([
+  test.each([
     '7up',
     '5 spice mix',
     '5 spice',
@@ -59,7 +59,7 @@ describe('parseItemText', () => {
     expect(parseItemText(text)).toEqual({ name: text, quantity: null, unit: null });
   });
 
-  it('recovers name, quantity and unit whatever the order, spacing, case and decimal mark', () => {
+  test('recovers name, quantity and unit whatever the order, spacing, case and decimal mark', () => {
     const input = fc.record({
       name: fc.constantFrom('Milk', '7up', 'Vitamin B12', 'Crème fraîche', '5 spice mix', '豆腐'),
       quantity: fc.integer({ min: 1, max: 99_999 }).map((hundredths) => hundredths / 100),
@@ -84,7 +84,7 @@ describe('parseItemText', () => {
     );
   });
 
-  it('takes a non-empty name from any sequence of words, numbers and units', () => {
+  test('takes a non-empty name from any sequence of words, numbers and units', () => {
     const token = fc.constantFrom(
       'Milk',
       'x',

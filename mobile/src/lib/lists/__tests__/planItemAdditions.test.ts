@@ -22,7 +22,7 @@ function getEdits(additions) {
 }
 
 describe('planItemAdditions', () => {
-  it('creates new items after the last position', () => {
+  test('creates new items after the last position', () => {
     expect(getEdits(planLines(['Rice 1 kg', 'Jam']))).toMatchObject([
       {
         action: 'create',
@@ -32,7 +32,7 @@ describe('planItemAdditions', () => {
     ]);
   });
 
-  it('applies the aisle that is remembered for the name', () => {
+  test('applies the aisle that is remembered for the name', () => {
     const entry = { name: 'Tofu', category: 'produce', itemId: 'a', useCount: 1 };
 
     expect(getEdits(planLines(['tofu'], [entry]))).toMatchObject([
@@ -40,7 +40,7 @@ describe('planItemAdditions', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['milk 3 l', MILK, { quantity: 3, unit: 'l' }],
     ['EGGS', BOUGHT_EGGS, { bought: false }],
     ['Eggs 12', BOUGHT_EGGS, { bought: false, quantity: 12, unit: null }],
@@ -50,17 +50,17 @@ describe('planItemAdditions', () => {
     ]);
   });
 
-  it.each(['Milk', 'Milk 2 l'])('plans no edit for %j, which changes nothing', (line) => {
+  test.each(['Milk', 'Milk 2 l'])('plans no edit for %j, which changes nothing', (line) => {
     expect(getEdits(planLines([line]))).toEqual([]);
   });
 
-  it('creates one item for a name that is on several lines', () => {
+  test('creates one item for a name that is on several lines', () => {
     expect(getEdits(planLines(['Jam', 'jam 2', 'JAM']))).toMatchObject([
       { fields: { name: 'Jam', quantity: 2 } },
     ]);
   });
 
-  it('plans the reverse of each edit', () => {
+  test('plans the reverse of each edit', () => {
     const additions = planLines(['Jam', 'Eggs 12']);
 
     expect(additions.flatMap((addition) => addition.undoEdits)).toMatchObject([
@@ -71,7 +71,7 @@ describe('planItemAdditions', () => {
 });
 
 describe('describeAdditions', () => {
-  it.each([
+  test.each([
     [['Jam'], undefined],
     [['milk'], 'Milk: already on the list'],
     [['milk 3'], 'Changed the quantity of Milk'],

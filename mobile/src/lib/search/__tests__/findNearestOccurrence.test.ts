@@ -9,7 +9,7 @@ function buildHourEvent(start, overrides = {}) {
 }
 
 describe('findNearestOccurrence', () => {
-  it.each([
+  test.each([
     ['a past single event', '2020-05-01T09:00Z', {}, '2020-05-01T09:00Z'],
     ['a weekly series', '2026-01-05T16:00Z', { repeat: 'weekly' }, '2027-01-18T16:00Z'],
     ['an occurrence in progress', '2027-01-01T11:30Z', { repeat: 'daily' }, '2027-01-13T11:30Z'],
@@ -38,7 +38,7 @@ describe('findNearestOccurrence', () => {
     expect(occurrence?.start).toEqual(new Date(expectedStart));
   });
 
-  it('keeps the date of an all-day event from another zone', () => {
+  test('keeps the date of an all-day event from another zone', () => {
     const midnight = '2027-06-11T15:00:00.000Z';
     const event = buildEvent({
       allDay: true,
@@ -50,7 +50,7 @@ describe('findNearestOccurrence', () => {
     expect(findNearestOccurrence(event, NOW)?.start).toEqual(new Date(2027, 5, 12));
   });
 
-  it('returns undefined when every date of a series is excluded', () => {
+  test('returns undefined when every date of a series is excluded', () => {
     const event = buildHourEvent('2027-01-04T16:00Z', {
       repeat: 'weekly',
       repeatUntil: '2027-01-11',

@@ -28,7 +28,7 @@ function buildEventOn(date, overrides = {}) {
 }
 
 describe('searchRecords', () => {
-  it.each([
+  test.each([
     ['CAFE', 'Café supplies'],
     ['café', 'Cafe supplies'],
     ["rosa's", 'Rosa’s party'],
@@ -43,11 +43,11 @@ describe('searchRecords', () => {
     expect(findRecords(indexLists([list, buildList({ name: 'Zoo' })]), query)).toEqual([list]);
   });
 
-  it.each(['', '   ', 'party tom'])('finds nothing for %j', (query) => {
+  test.each(['', '   ', 'party tom'])('finds nothing for %j', (query) => {
     expect(findRecords(indexLists([buildList({ name: 'Rosa’s party' })]), query)).toEqual([]);
   });
 
-  it.each(['location', 'note'])('ranks a match in the title above a match in the %s', (field) => {
+  test.each(['location', 'note'])('ranks a match in the title above a match in the %s', (field) => {
     const detailMatch = buildEventOn('2027-02-01', {
       title: 'Check-up',
       [field]: 'At the dentist',
@@ -59,7 +59,7 @@ describe('searchRecords', () => {
     expect(records).toEqual([titleMatch, detailMatch]);
   });
 
-  it('orders upcoming events soonest first and then past events latest first', () => {
+  test('orders upcoming events soonest first and then past events latest first', () => {
     const dates = ['2026-01-01', '2027-06-01', '2026-12-01', '2027-02-01'];
     const events = dates.map((date) => buildEventOn(date));
 
@@ -68,7 +68,7 @@ describe('searchRecords', () => {
     expect(records).toEqual([events[3], events[1], events[2], events[0]]);
   });
 
-  it('orders tasks by due date, then those with none, then done ones', () => {
+  test('orders tasks by due date, then those with none, then done ones', () => {
     const done = buildTask({ title: 'Bins', status: 'done', dueAt: '2027-01-01T09:00:00.000Z' });
     const undated = buildTask({ title: 'Bins', dueAt: null });
     const due = buildTask({ title: 'Bins', dueAt: '2027-01-20T09:00:00.000Z' });
@@ -76,14 +76,14 @@ describe('searchRecords', () => {
     expect(findRecords(indexTasks([done, undated, due]), 'bins')).toEqual([due, undated, done]);
   });
 
-  it('orders items to buy before bought items', () => {
+  test('orders items to buy before bought items', () => {
     const bought = buildListItem({ name: 'Milk', bought: true, position: 0 });
     const toBuy = buildListItem({ name: 'Oat milk', position: 1 });
 
     expect(findRecords(indexListItems([bought, toBuy]), 'milk')).toEqual([toBuy, bought]);
   });
 
-  it('orders birthdays by next occurrence', () => {
+  test('orders birthdays by next occurrence', () => {
     const passed = buildBirthday({ name: 'Aunt Zoë', month: 1, day: 2 });
     const upcoming = buildBirthday({ name: 'Aunt Ann', month: 7, day: 1 });
 
@@ -107,21 +107,21 @@ describe('buildSearchRows', () => {
     return buildSearchRows(sections, [query], expandedTitles).map((row) => row.type);
   }
 
-  it('omits a section with no results', () => {
+  test('omits a section with no results', () => {
     expect(getRowTypes('hard', [])).toEqual(['heading', 'result']);
   });
 
-  it('collapses a long section', () => {
+  test('collapses a long section', () => {
     expect(getRowTypes('tea', [])).toEqual(['heading', ...Array(4).fill('result'), 'showAll']);
   });
 
-  it('lists every result of an expanded section', () => {
+  test('lists every result of an expanded section', () => {
     expect(getRowTypes('tea', ['Items'])).toEqual(['heading', ...Array(6).fill('result')]);
   });
 });
 
 describe('splitByMatches', () => {
-  it.each([
+  test.each([
     ['Crème fraîche', 'fraiche', 'Crème [fraîche]'],
     ['Große Straße', 'strasse', 'Große [Straße]'],
     ['🎂 Rosa’s party', 'par ros', '🎂 [Ros]a’s [par]ty'],
@@ -136,7 +136,7 @@ describe('splitByMatches', () => {
 });
 
 describe('getMatchExcerpt', () => {
-  it.each([
+  test.each([
     ['Bring goggles', 'Bring goggles'],
     ['Meet by the side entrance.\nBring the blue goggles', '…Bring the blue goggles'],
     ['No match here', ''],

@@ -3,6 +3,7 @@ import { buildMember, buildTask } from '../../../../test/records';
 import type { Task } from '../../../api/types';
 import { describeTask } from '../describeTask';
 import { isTaskOverdue } from '../taskStatus';
+import { getJanuaryInstant } from './getJanuaryInstant';
 
 const context = {
   members: [buildMember({ id: 'tom', displayName: 'Tom' })],
@@ -10,11 +11,7 @@ const context = {
   formats,
 };
 
-function getJanuaryInstant(day: number, hour: number) {
-  return new Date(2027, 0, day, hour).toISOString();
-}
-
-it.each<[string, Partial<Task>]>([
+test.each<[string, Partial<Task>]>([
   ['No due date', {}],
   ['Today, 18:00', { dueAt: getJanuaryInstant(13, 18) }],
   ['Fri 15 Jan', { dueAt: '2027-01-15T23:59:59.999Z', hasDueTime: false }],

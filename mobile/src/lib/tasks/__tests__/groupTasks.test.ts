@@ -2,6 +2,7 @@ import { buildTask } from '../../../../test/records';
 import type { Task } from '../../../api/types';
 import { groupTasks } from '../groupTasks';
 import type { TaskFilter, TaskGroupOptions } from '../groupTasks';
+import { getJanuaryInstant } from './getJanuaryInstant';
 
 const options: TaskGroupOptions = {
   filter: 'all',
@@ -16,11 +17,7 @@ function listTaskIds(tasks: Task[], overrides: Partial<TaskGroupOptions>) {
   );
 }
 
-function getJanuaryInstant(day: number, hour: number) {
-  return new Date(2027, 0, day, hour).toISOString();
-}
-
-it.each([
+test.each([
   ['maya', 'maya', true, 'Mine'],
   ['tom', 'maya', true, 'Mine'],
   ['maya', 'tom', true, 'Assigned by me'],
@@ -39,7 +36,7 @@ it.each([
   },
 );
 
-it('lists unassigned tasks first for the family owner', () => {
+test('lists unassigned tasks first for the family owner', () => {
   const tasks = [buildTask({ assigneeId: 'maya' }), buildTask({ assigneeId: null })];
 
   expect(groupTasks(tasks, options).map(({ title }) => title)).toEqual(['Unassigned', 'Mine']);
@@ -59,7 +56,7 @@ describe('filters', () => {
     }),
   ];
 
-  it.each<[TaskFilter, string[]]>([
+  test.each<[TaskFilter, string[]]>([
     ['all', ['overdue', 'doneToday', 'tomorrow', 'undated']],
     ['open', ['overdue', 'tomorrow', 'undated']],
     ['overdue', ['overdue']],
@@ -68,7 +65,7 @@ describe('filters', () => {
     expect(listTaskIds(tasks, { filter })).toEqual(expected);
   });
 
-  it('keeps a task that was just checked in its position', () => {
+  test('keeps a task that was just checked in its position', () => {
     const openVersion = buildTask({ id: 'doneToday', dueAt: getJanuaryInstant(13, 18) });
 
     const taskIds = listTaskIds(tasks, {

@@ -20,23 +20,29 @@ const weeklyTask = buildTask({
 });
 
 describe('planTaskToggle', () => {
-  it('only completes a task that does not repeat', () => {
+  test('only completes a task that does not repeat', () => {
     const edits = planTaskToggle({ ...weeklyTask, repeat: 'none' }, now);
 
     expect(edits).toMatchObject([{ id: 'bins', fields: { status: 'done' } }]);
   });
 
-  it('creates the successor with a derived id for the next member in the rotation', () => {
+  test('creates the successor with a derived id', () => {
     const [, successor] = planTaskToggle(weeklyTask, now);
 
     expect(successor).toMatchObject({
       action: 'create',
       id: getSuccessorId('bins'),
-      fields: { assigneeId: 'ivy', predecessorId: 'bins' },
+      fields: { predecessorId: 'bins' },
     });
   });
 
-  it.each<[string, Partial<Task>, string]>([
+  test('assigns the successor to the next member in the rotation', () => {
+    const [, successor] = planTaskToggle(weeklyTask, now);
+
+    expect(successor).toMatchObject({ fields: { assigneeId: 'ivy' } });
+  });
+
+  test.each<[string, Partial<Task>, string]>([
     ['keeps the wall-clock time across a clock change', {}, '2027-03-30T16:00:00.000Z'],
     [
       'skips the missed dates, but not today',
@@ -68,7 +74,7 @@ describe('planTaskToggle', () => {
     expect(successor).toMatchObject({ fields: { dueAt } });
   });
 
-  it('moves the reminder with the successor', () => {
+  test('moves the reminder with the successor', () => {
     const [, successor] = planTaskToggle(
       { ...weeklyTask, reminderAt: '2027-03-22T19:00:00.000Z' },
       now,
@@ -77,14 +83,14 @@ describe('planTaskToggle', () => {
     expect(successor).toMatchObject({ fields: { reminderAt: '2027-03-29T18:00:00.000Z' } });
   });
 
-  it('leaves the successor when a task is unchecked', () => {
+  test('leaves the successor when a task is unchecked', () => {
     const edits = planTaskToggle({ ...weeklyTask, status: 'done' }, now);
 
     expect(edits).toMatchObject([{ id: 'bins', fields: { status: 'open' } }]);
   });
 });
 
-it('skips a missed task to its next date without changing the assignee', () => {
+test('skips a missed task to its next date without changing the assignee', () => {
   const edits = planTaskSkip(weeklyTask, new Date('2027-04-01T10:00:00Z'));
 
   expect(edits).toEqual([
@@ -99,7 +105,7 @@ it('skips a missed task to its next date without changing the assignee', () => {
   ]);
 });
 
-it.each([
+test.each([
   ['ivy', ['leo', 'ivy'], 'leo'],
   ['tom', ['leo', 'ivy'], 'leo'],
   [null, ['leo', 'ivy'], 'leo'],
@@ -108,7 +114,7 @@ it.each([
   expect(getNextAssigneeId({ assigneeId, rotationIds })).toBe(expected);
 });
 
-it.each([
+test.each([
   ['creator', true],
   ['owner', true],
   ['assignee', false],

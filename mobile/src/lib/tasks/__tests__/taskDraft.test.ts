@@ -25,7 +25,7 @@ function planUpdate(changes: Partial<TaskDraft>, timeZone = 'Europe/Berlin') {
   );
 }
 
-it('stores a due date with no time as the end of that day', () => {
+test('stores a due date with no time as the end of that day', () => {
   const draft = {
     ...createNewTaskDraft('maya'),
     due: { date: new Date(2027, 1, 10), hasTime: false },
@@ -38,19 +38,19 @@ it('stores a due date with no time as the end of that day', () => {
   ]);
 });
 
-it('sends only the title when a task is renamed in another zone', () => {
+test('sends only the title when a task is renamed in another zone', () => {
   const edits = planUpdate({ title: ' Bins ' }, 'Pacific/Auckland');
 
   expect(edits).toEqual([expect.objectContaining({ fields: { title: 'Bins' } })]);
 });
 
-it('removes the repeat and the rotation with the due date', () => {
+test('removes the repeat and the rotation with the due date', () => {
   const edits = planUpdate({ due: null });
 
   expect(edits).toMatchObject([{ fields: { dueAt: null, repeat: 'none', rotationIds: [] } }]);
 });
 
-it('keeps a series on the 31st when its time changes in February', () => {
+test('keeps a series on the 31st when its time changes in February', () => {
   const edits = planUpdate({ due: { date: new Date(2027, 1, 28, 18), hasTime: true } });
 
   expect(edits).toMatchObject([
@@ -58,7 +58,7 @@ it('keeps a series on the 31st when its time changes in February', () => {
   ]);
 });
 
-it('restarts a series at a new due date', () => {
+test('restarts a series at a new due date', () => {
   const edits = planUpdate({ due: { date: new Date(2027, 1, 15), hasTime: false } });
 
   expect(edits).toMatchObject([{ fields: { repeatAnchorAt: '2027-02-15T22:59:59.999Z' } }]);

@@ -7,7 +7,7 @@ import {
 
 const wednesday = { date: new Date(2027, 1, 10), hasTime: false };
 
-it.each([
+test.each([
   [false, new Date(2027, 1, 11, 17)],
   [true, new Date(2027, 1, 11, 19)],
 ])('moves the reminder with the due date (hasTime %s)', (hasTime, expected) => {
@@ -17,7 +17,7 @@ it.each([
   expect(moveReminder(new Date(2027, 1, 9, 17), previousDue, due)).toEqual(expected);
 });
 
-it('moves the due date to the first weekday of the rule', () => {
+test('moves the due date to the first weekday of the rule', () => {
   const due = alignDueToRule(wednesday, {
     repeat: 'weekly',
     repeatInterval: 1,
@@ -27,7 +27,7 @@ it('moves the due date to the first weekday of the rule', () => {
   expect(due.date).toEqual(new Date(2027, 1, 12));
 });
 
-it.each([
+test.each([
   [8, new Date(2027, 1, 10, 18)],
   [19, new Date(2027, 1, 10, 20)],
   [23, new Date(2027, 1, 10, 23, 59)],
@@ -35,7 +35,7 @@ it.each([
   expect(addDefaultDueTime(wednesday, new Date(2027, 1, 10, hour, 30)).date).toEqual(expected);
 });
 
-it.each([
+test.each([
   [7, new Date(2027, 1, 10, 9)],
   [14, new Date(2027, 1, 10, 15)],
 ])('proposes a future reminder at %i:30 on the due day', (hour, expected) => {

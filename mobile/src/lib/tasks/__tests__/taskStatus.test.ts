@@ -7,25 +7,25 @@ const dateOnlyTask = buildTask({
   timeZone: 'Europe/Berlin',
 });
 
-it.each([
+test.each([
   ['2027-02-10T23:59:00+01:00', false],
   ['2027-02-11T00:00:00+01:00', true],
 ])('at %s, a task due on 10 February with no time is overdue: %s', (now, expected) => {
   expect(isTaskOverdue(dateOnlyTask, new Date(now))).toBe(expected);
 });
 
-it.each([{ status: 'done' as const }, { dueAt: null }])(
+test.each([{ status: 'done' as const }, { dueAt: null }])(
   'a task with %j is never overdue',
   (overrides) => {
     expect(isTaskOverdue({ ...dateOnlyTask, ...overrides }, new Date('2028-01-01'))).toBe(false);
   },
 );
 
-it('a task with no time is due on its own date in the zone of the device', () => {
+test('a task with no time is due on its own date in the zone of the device', () => {
   expect(getTaskDueDay(dateOnlyTask)).toEqual(new Date(2027, 1, 10));
 });
 
-it('a task with a time is due on the date that the device shows at that instant', () => {
+test('a task with a time is due on the date that the device shows at that instant', () => {
   const task = {
     ...dateOnlyTask,
     hasDueTime: true,

@@ -4,6 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { createTestEngine } from '../../../../test/createTestEngine';
 import { buildBirthday, buildEvent, buildTask, createId } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
+import { enableManualTimers } from '../../../../test/timers';
 import * as describeItems from '../../../lib/calendar/describeItems';
 import { CalendarScreen } from '../CalendarScreen';
 
@@ -34,10 +35,10 @@ function renameEvent(engine, { id }, title) {
   );
 }
 
-beforeEach(() => jest.useFakeTimers({ now: NOW, doNotFake: [], advanceTimers: false }));
+beforeEach(() => enableManualTimers({ now: NOW }));
 afterEach(() => jest.restoreAllMocks());
 
-it.each(['month', 'week', 'agenda'])(
+test.each(['month', 'week', 'agenda'])(
   'the %s view shows events, tasks and birthdays',
   async (view) => {
     await renderCalendar(view, {
@@ -50,7 +51,7 @@ it.each(['month', 'week', 'agenda'])(
   },
 );
 
-it('"+" starts an event at the next full hour of today', async () => {
+test('"+" starts an event at the next full hour of today', async () => {
   const { navigation } = await renderCalendar('agenda');
 
   await fireEventAsync.press(getButton('New event'));
@@ -61,7 +62,7 @@ it('"+" starts an event at the next full hour of today', async () => {
   });
 });
 
-it('"+" starts an event on the day that was tapped', async () => {
+test('"+" starts an event on the day that was tapped', async () => {
   const { navigation } = await renderCalendar('week');
   await fireEventAsync.press(screen.getByLabelText('Friday 15 January'));
 
@@ -70,7 +71,7 @@ it('"+" starts an event on the day that was tapped', async () => {
   expect(navigation.getCurrentRoute().params.start).toBe(new Date(2027, 0, 15, 9).toISOString());
 });
 
-it('Android back returns from the agenda of a tapped day', async () => {
+test('Android back returns from the agenda of a tapped day', async () => {
   await renderCalendar('month');
   jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -82,7 +83,7 @@ it('Android back returns from the agenda of a tapped day', async () => {
   expect(screen.getByLabelText('Month')).toBeChecked();
 });
 
-it('a long press on a day starts an event on that day', async () => {
+test('a long press on a day starts an event on that day', async () => {
   const { navigation } = await renderCalendar('month');
 
   await fireEventAsync(screen.getByLabelText('Friday 15 January'), 'longPress');
@@ -90,7 +91,7 @@ it('a long press on a day starts an event on that day', async () => {
   expect(navigation.getCurrentRoute().params.start).toBe(new Date(2027, 0, 15, 9).toISOString());
 });
 
-it('opens the tapped occurrence of a series', async () => {
+test('opens the tapped occurrence of a series', async () => {
   const event = buildVetVisit({ repeat: 'daily' });
   const { navigation } = await renderCalendar('week', { events: [event] });
 
@@ -103,7 +104,7 @@ it('opens the tapped occurrence of a series', async () => {
   });
 });
 
-it('marks an event that was edited offline as pending', async () => {
+test('marks an event that was edited offline as pending', async () => {
   const event = buildVetVisit();
   const { engine } = await renderCalendar('agenda', { events: [event] });
 
@@ -112,7 +113,7 @@ it('marks an event that was edited offline as pending', async () => {
   expect(screen.getByText('pending')).toBeOnTheScreen();
 });
 
-it('renders only the changed month cell after an edit', async () => {
+test('renders only the changed month cell after an edit', async () => {
   const event = buildVetVisit();
   const dailyEvent = buildVetVisit({ title: 'Walk', repeat: 'daily' });
   const { engine } = await renderCalendar('month', { events: [event, dailyEvent] });
@@ -123,7 +124,7 @@ it('renders only the changed month cell after an edit', async () => {
   expect(describeMonthCell).toHaveBeenCalledTimes(1);
 });
 
-it('"Show all plans" clears a filter that hides everything', async () => {
+test('"Show all plans" clears a filter that hides everything', async () => {
   const event = buildVetVisit();
   const { engine } = await renderCalendar('agenda', { events: [event] });
   await act(() => engine.familyValues.set('hiddenCalendarIds', [event.ownerId]));
@@ -133,7 +134,7 @@ it('"Show all plans" clears a filter that hides everything', async () => {
   expect(screen.getByText('Vet')).toBeOnTheScreen();
 });
 
-it('shows the event of a former member who was switched off', async () => {
+test('shows the event of a former member who was switched off', async () => {
   const event = buildVetVisit({ ownerId: createId() });
   const { engine } = await renderCalendar('agenda', { events: [event] });
 
@@ -142,7 +143,7 @@ it('shows the event of a former member who was switched off', async () => {
   expect(screen.getByLabelText('Vet, 11:00 to 12:00, Former member')).toBeOnTheScreen();
 });
 
-it('the filter sheet leads to the calendar sources', async () => {
+test('the filter sheet leads to the calendar sources', async () => {
   const { navigation } = await renderCalendar('agenda');
   await fireEventAsync.press(getButton('Filter'));
 

@@ -3,7 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { browserCalendarFiles } from '../../../../dev/standIns/calendarFiles';
 import { buildCalendarFile, buildLargeCalendar } from '../../../../test/calendarFiles';
-import { buildJsonResponse, createTestEngine } from '../../../../test/createTestEngine';
+import {
+  buildJsonResponse,
+  createTestEngine,
+  failRequest,
+} from '../../../../test/createTestEngine';
 import { enterText, pressControl } from '../../../../test/interactions';
 import { buildCalendarFeed, buildSyncPage } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
@@ -121,7 +125,7 @@ describe('downloadFeed', () => {
     ['serverError', async () => new Response('', { status: 503 })],
     ['notCalendar', async () => new Response('<html>')],
     ['tooLarge', async () => ({ ok: true, headers: new Headers(), body: createEndlessBody() })],
-    ['unreachable', () => Promise.reject(new TypeError('Network request failed'))],
+    ['unreachable', failRequest],
   ])('reports %s', async (code, respond) => {
     fetchFeed.mockImplementation(respond);
 

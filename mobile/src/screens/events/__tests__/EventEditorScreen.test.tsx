@@ -29,7 +29,7 @@ function renderExistingEvent(event: CalendarEvent) {
 }
 
 describe('a new event', () => {
-  it('takes the default visibility and reminder of the user', async () => {
+  test('takes the default visibility and reminder of the user', async () => {
     const user = buildUser({ defaultVisibility: 'personal', defaultReminderOffset: 15 });
     const { getEvents } = await renderNewEvent({ user });
     await enterText('Title', 'Yoga');
@@ -41,7 +41,7 @@ describe('a new event', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['  ', 'Give the event a title.'],
     ['x'.repeat(81), 'Use at most 80 characters (now 81).'],
   ])('keeps the invalid title "%s" and explains it', async (title, message) => {
@@ -54,7 +54,7 @@ describe('a new event', () => {
     expect(screen.getByLabelText('Title')).toHaveProp('value', title);
   });
 
-  it('can belong to a child', async () => {
+  test('can belong to a child', async () => {
     const { getEvents } = await renderNewEvent();
     await enterText('Title', 'Swim');
     await pressControl('button', /^Belongs to/);
@@ -65,7 +65,7 @@ describe('a new event', () => {
     expect(getEvents()).toMatchObject([{ ownerId: ivy.id }]);
   });
 
-  it('warns, without blocking, when a participant is busy', async () => {
+  test('warns, without blocking, when a participant is busy', async () => {
     await renderNewEvent({ events: [piano] });
 
     await pressControl('checkbox', 'Tom');
@@ -74,7 +74,7 @@ describe('a new event', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
   });
 
-  it('is filled in from an earlier event with one tap', async () => {
+  test('is filled in from an earlier event with one tap', async () => {
     await renderNewEvent({ events: [piano] });
     await enterText('Title', 'pi');
 
@@ -84,7 +84,7 @@ describe('a new event', () => {
     expect(screen.getByLabelText('Location')).toHaveDisplayValue('Music school');
   });
 
-  it('suggests no earlier event once another field is filled in', async () => {
+  test('suggests no earlier event once another field is filled in', async () => {
     await renderNewEvent({ events: [piano] });
     await enterText('Title', 'pi');
 
@@ -93,7 +93,7 @@ describe('a new event', () => {
     expect(screen.queryByRole('button', { name: 'Fill in from Piano' })).toBeNull();
   });
 
-  it('asks before a changed time is discarded', async () => {
+  test('asks before a changed time is discarded', async () => {
     await renderNewEvent();
     await pickDateTime('Start time', new Date(2027, 0, 14, 18));
 
@@ -104,7 +104,7 @@ describe('a new event', () => {
 });
 
 describe('an existing event', () => {
-  it('keeps the draft when a sync changes the event', async () => {
+  test('keeps the draft when a sync changes the event', async () => {
     const { getEvents, receiveSyncPage } = await renderExistingEvent(piano);
     await enterText('Title', 'Violin');
 
@@ -115,7 +115,7 @@ describe('an existing event', () => {
     expect(screen.getByLabelText('Location')).toHaveDisplayValue('Music school');
   });
 
-  it('does not revert a field that another member changed meanwhile', async () => {
+  test('does not revert a field that another member changed meanwhile', async () => {
     const { getEvents, receiveSyncPage } = await renderExistingEvent(piano);
     await enterText('Title', 'Violin');
     await receiveSyncPage({ events: [{ ...piano, location: 'Hall' }] });
@@ -125,7 +125,7 @@ describe('an existing event', () => {
     expect(getEvents()).toMatchObject([{ title: 'Violin', location: 'Hall' }]);
   });
 
-  it('saves the typed text as a new event after another member deleted it', async () => {
+  test('saves the typed text as a new event after another member deleted it', async () => {
     const { getEvents, receiveSyncPage } = await renderExistingEvent(piano);
     await enterText('Note', 'Bring the book');
     await receiveSyncPage({ removed: [{ recordType: 'events', id: piano.id }] });
@@ -137,14 +137,14 @@ describe('an existing event', () => {
     ]);
   });
 
-  it('offers no visibility control to a member who is not the owner', async () => {
+  test('offers no visibility control to a member who is not the owner', async () => {
     await renderExistingEvent(piano);
 
     expect(screen.getByText('Shared by Tom')).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: 'Personal' })).toBeNull();
   });
 
-  it('allows at most five reminders', async () => {
+  test('allows at most five reminders', async () => {
     await renderExistingEvent({ ...piano, reminderOffsets: [0, 5, 10, 15, 30] });
 
     await pressControl('button', /^Remind/);
@@ -152,7 +152,7 @@ describe('an existing event', () => {
     expect(screen.getByRole('checkbox', { name: '1 day before' })).toBeDisabled();
   });
 
-  it('is duplicated as an event of the user', async () => {
+  test('is duplicated as an event of the user', async () => {
     const { getEvents } = await renderExistingEvent(piano);
     await pressControl('button', 'Duplicate');
 
@@ -163,7 +163,7 @@ describe('an existing event', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['Delete', 0],
     ['Cancel', 1],
   ])('after "%s" in the delete confirmation, %i events remain', async (answer, expectedCount) => {

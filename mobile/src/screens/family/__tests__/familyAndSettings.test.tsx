@@ -111,10 +111,15 @@ describe('membership', () => {
 });
 
 describe('adding a child', () => {
-  test('marks the colours in use and selects an unused one', async () => {
+  test('marks a colour that is in use', async () => {
     await renderScreens({ ChildEditor: ChildEditorScreen });
 
     expect(screen.getByRole('radio', { name: 'Orange, used by Sam' })).not.toBeChecked();
+  });
+
+  test('selects an unused colour', async () => {
+    await renderScreens({ ChildEditor: ChildEditorScreen });
+
     expect(screen.getByRole('radio', { name: 'Green' })).toBeChecked();
   });
 

@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createTestEngine } from '../../../../test/createTestEngine';
+import { enterText } from '../../../../test/interactions';
 import {
   buildBirthday,
   buildEvent,
@@ -9,6 +10,7 @@ import {
   buildTask,
 } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
+import { enableManualTimers } from '../../../../test/timers';
 import { SearchScreen } from '../SearchScreen';
 
 const EVENT = buildEvent({
@@ -33,21 +35,17 @@ const RECORDS = {
 async function renderSearch(query, { params, records = RECORDS } = {}) {
   const engine = await createTestEngine(records);
   const app = await renderApp({ screens: { Search: SearchScreen }, params, engine });
-  await fireEventAsync.changeText(screen.getByLabelText('Search'), query);
+  await enterText('Search', query);
   await act(() => jest.advanceTimersByTimeAsync(100));
   return app;
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({
-    now: new Date('2027-01-13T12:00:00Z'),
-    doNotFake: [],
-    advanceTimers: false,
-  });
+  enableManualTimers({ now: new Date('2027-01-13T12:00:00Z') });
 });
 
 describe('SearchScreen', () => {
-  it.each([
+  test.each([
     [
       /^Rosa swims/,
       'EventEditor',
@@ -65,19 +63,19 @@ describe('SearchScreen', () => {
     expect(navigation.getCurrentRoute()).toMatchObject({ name, params });
   });
 
-  it('lists only birthdays in the birthday scope', async () => {
+  test('lists only birthdays in the birthday scope', async () => {
     await renderSearch('rosa', { params: { scope: 'birthdays' } });
 
     expect(screen.getByLabelText(/Rosa/)).toHaveAccessibleName(/^Grandma Rosa/);
   });
 
-  it('says when nothing matches', async () => {
+  test('says when nothing matches', async () => {
     await renderSearch('zebra');
 
     expect(screen.getByText('Nothing found')).toBeOnTheScreen();
   });
 
-  it('expands a long section', async () => {
+  test('expands a long section', async () => {
     const tasks = Array.from({ length: 7 }, () => buildTask({ title: 'Bins' }));
     await renderSearch('bins', { records: { tasks } });
 

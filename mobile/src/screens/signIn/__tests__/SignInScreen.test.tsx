@@ -1,12 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeSignInServer } from '../../../../dev/standIns/signInServer';
-import { createTestEngine } from '../../../../test/createTestEngine';
+import { createTestEngine, failRequest } from '../../../../test/createTestEngine';
 import { buildUser } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
+import { advanceTime, enableManualTimers } from '../../../../test/timers';
 import { SignInScreen } from '../SignInScreen';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: [], advanceTimers: false }));
+beforeEach(() => enableManualTimers());
 
 async function requestCode(fetch = createFakeSignInServer(buildUser({ familyId: null })).fetch) {
   const engine = await createTestEngine({ isSignedIn: false, fetch });
@@ -15,10 +16,6 @@ async function requestCode(fetch = createFakeSignInServer(buildUser({ familyId: 
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
   await advanceTime(100);
   return engine;
-}
-
-function advanceTime(milliseconds) {
-  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
 function enterCode(text) {
@@ -50,7 +47,7 @@ test('a wrong code shows "Code invalid or expired"', async () => {
 });
 
 test('an unreachable server shows a retry message and keeps the address', async () => {
-  await requestCode(() => Promise.reject(new TypeError('Network request failed')));
+  await requestCode(failRequest);
 
   expect(screen.getByText(/Check your connection and try again/)).toBeVisible();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('noor@example.com');

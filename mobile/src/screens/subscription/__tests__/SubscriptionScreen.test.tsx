@@ -4,7 +4,7 @@ import {
   buildFirstSyncPage,
   buildJsonResponse,
   createTestEngine,
-  rejectRequest,
+  failRequest,
 } from '../../../../test/createTestEngine';
 import { pressControl } from '../../../../test/interactions';
 import { buildFamily, buildList, buildMember, createId, USER_ID } from '../../../../test/records';
@@ -114,7 +114,7 @@ test.each([
   ['succeeds', {}, /whole family now has Plus/],
   ['is cancelled', { billing: { purchase: async () => null } }, /Purchase cancelled/],
   ['fails', { billing: { purchase: rejectStoreRequest } }, /didn’t go through/],
-  ['cannot be verified yet', { answerPurchase: rejectRequest }, /couldn’t confirm it yet/],
+  ['cannot be verified yet', { answerPurchase: failRequest }, /couldn’t confirm it yet/],
   [
     'has a forged receipt',
     { answerPurchase: refuseReceipt(400, 'invalid_receipt') },
@@ -193,8 +193,8 @@ describe('useRequireCapacity', () => {
   }
 
   test.each([
-    ['under the cap', { lists: [buildList()] }],
-    ['at the cap during the grace period', { ...TWO_LISTS, subscriptionStatus: 'grace' }],
+    ['under the free limit', { lists: [buildList()] }],
+    ['at the free limit during the grace period', { ...TWO_LISTS, subscriptionStatus: 'grace' }],
   ])('continues at once %s', async (_, familyData) => {
     const onResult = await requestCapacity(await createTestEngine(familyData), 'lists');
 

@@ -36,14 +36,14 @@ async function renderTasks(data: FamilyData = { tasks: [bins] }) {
 }
 
 describe('Tasks', () => {
-  it('describes a row with its status, assignee and rotation', async () => {
+  test('describes a row with its status, assignee and rotation', async () => {
     await renderTasks();
 
     const name = 'Bins, Overdue · yesterday, for Tom, Every week, Ivy is next';
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('creates one successor when a task is checked, unchecked and checked again', async () => {
+  test('creates one successor when a task is checked, unchecked and checked again', async () => {
     const { getOpenTasks } = await renderTasks();
     await pressControl('radio', 'Overdue · 1');
     await pressControl('checkbox', 'Bins');
@@ -54,7 +54,7 @@ describe('Tasks', () => {
     expect(getOpenTasks()).toMatchObject([{ assigneeId: ivy.id, dueAt: getEndOfDay(6) }]);
   });
 
-  it('skips a missed task to its next date', async () => {
+  test('skips a missed task to its next date', async () => {
     const { getOpenTasks } = await renderTasks();
 
     await pressControl('button', 'Skip Bins');
@@ -62,7 +62,7 @@ describe('Tasks', () => {
     expect(getOpenTasks()).toMatchObject([{ id: bins.id, dueAt: getEndOfDay(6) }]);
   });
 
-  it('undoes a skip', async () => {
+  test('undoes a skip', async () => {
     const { getOpenTasks } = await renderTasks();
     await pressControl('button', 'Skip Bins');
 
@@ -71,7 +71,7 @@ describe('Tasks', () => {
     expect(getOpenTasks()).toMatchObject([{ dueAt: bins.dueAt }]);
   });
 
-  it('assigns an unassigned task', async () => {
+  test('assigns an unassigned task', async () => {
     const { getOpenTasks } = await renderTasks({ tasks: [{ ...bins, assigneeId: null }] });
     await pressControl('button', 'Assign Bins');
 
@@ -80,7 +80,7 @@ describe('Tasks', () => {
     expect(getOpenTasks()).toMatchObject([{ assigneeId: ivy.id }]);
   });
 
-  it('explains an empty filter', async () => {
+  test('explains an empty filter', async () => {
     await renderTasks();
 
     await pressControl('radio', 'Done');
@@ -90,7 +90,7 @@ describe('Tasks', () => {
 });
 
 describe('Task Editor', () => {
-  it('starts a repeating task today and rotates it among the chosen members', async () => {
+  test('starts a repeating task today and rotates it among the chosen members', async () => {
     const { getOpenTasks } = await renderTasks({});
     await pressControl('button', 'New task');
     await enterText('Title', 'Dishes');
@@ -106,7 +106,7 @@ describe('Task Editor', () => {
     ]);
   });
 
-  it('stores the typed text before it completes the task', async () => {
+  test('stores the typed text before it completes the task', async () => {
     const { engine } = await renderTasks();
     await pressControl('button', /^Bins,/);
     await enterText('Title', 'Recycling');
@@ -119,7 +119,7 @@ describe('Task Editor', () => {
     ]);
   });
 
-  it('saves the typed text as a new task after another member deleted it', async () => {
+  test('saves the typed text as a new task after another member deleted it', async () => {
     const { getOpenTasks, receiveSyncPage } = await renderTasks();
     await pressControl('button', /^Bins,/);
     await enterText('Note', 'Glass too');
@@ -130,7 +130,7 @@ describe('Task Editor', () => {
     expect(getOpenTasks()).toMatchObject([{ title: 'Bins', note: 'Glass too' }]);
   });
 
-  it('offers no Delete to a member who is neither the creator nor the family owner', async () => {
+  test('offers no Delete to a member who is neither the creator nor the family owner', async () => {
     await renderTasks({
       family: buildFamily({ ownerId: tom.id }),
       tasks: [{ ...bins, creatorId: tom.id }],
@@ -142,7 +142,7 @@ describe('Task Editor', () => {
     expect(screen.queryByRole('button', { name: 'Delete task' })).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['the user', USER_ID],
     ['a child', ivy.id],
   ])('offers no reminder to %s', async (_name, assigneeId) => {
