@@ -1,6 +1,6 @@
 from collections import deque
 
-from kinweek.schemas.auth import normalise_email
+from kinweek.schemas.auth import normalize_email
 from kinweek.services.mail import Mail
 
 MAX_MAIL_COUNT = 1000
@@ -18,4 +18,4 @@ class MailLog:
 
     def list_mails(self, to: str | None = None) -> list[Mail]:
         """Return the mails sent to `to`, or to anyone, newest first."""
-        return [mail for mail in self.mails if not to or mail.to == normalise_email(to)]
+        return [mail for mail in self.mails if not to or mail.to == normalize_email(to)]

@@ -8,7 +8,7 @@ from kinweek.clock import format_instant
 from kinweek.config import DatabaseSettings, load_settings
 from kinweek.database import open_database
 from kinweek.errors import NotFoundError
-from kinweek.schemas.auth import normalise_email
+from kinweek.schemas.auth import normalize_email
 from kinweek.services import billing
 
 MAX_DAY_COUNT = 3650
@@ -25,7 +25,7 @@ async def run_grant(settings: DatabaseSettings, email: str, duration: timedelta)
 
 def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m kinweek.grant_premium", description=__doc__)
-    parser.add_argument("email", type=normalise_email, help="e-mail address of any member")
+    parser.add_argument("email", type=normalize_email, help="e-mail address of any member")
     parser.add_argument("--days", type=int, default=365, help="default: %(default)s")
     arguments = parser.parse_args()
     if not 1 <= arguments.days <= MAX_DAY_COUNT:

@@ -37,5 +37,7 @@ export function usePurchaseRecovery(): void {
     queryKey: ['purchaseRecovery', status],
     queryFn: () => recoverPurchase(engine, billing),
     enabled: isOwner && isOnline,
+    // The result is unused, so it causes no render.
+    notifyOnChangeProps: [],
   });
 }

@@ -34,7 +34,7 @@ async def create_family(
     body: FamilyCreate, caller: CallerDep, context: ContextDep, session: WriteSessionDep
 ) -> Family:
     family = await families.create_family(session, caller.user_id, body)
-    return await families.describe_family(session, context.settings, family)
+    return await families.load_family_details(session, context.settings, family)
 
 
 @router.post("/families/join")
@@ -48,13 +48,13 @@ async def join_family(
     family = await families.join_family(
         session, context.settings, body, user_id=caller.user_id, client_address=address
     )
-    return await families.describe_family(session, context.settings, family)
+    return await families.load_family_details(session, context.settings, family)
 
 
 @router.patch("/family")
 async def rename_family(body: FamilyUpdate, write: OwnerWriteDep, context: ContextDep) -> Family:
     write.family.name = body.name
-    return await families.describe_family(write.session, context.settings, write.family)
+    return await families.load_family_details(write.session, context.settings, write.family)
 
 
 @router.delete("/family", status_code=204)
@@ -67,7 +67,7 @@ async def delete_family(
 @router.post("/family/invite-code")
 async def regenerate_invite_code(write: OwnerWriteDep, context: ContextDep) -> Family:
     await invites.assign_invite_code(write.session, write.family)
-    return await families.describe_family(write.session, context.settings, write.family)
+    return await families.load_family_details(write.session, context.settings, write.family)
 
 
 @router.put("/family/owner")
@@ -75,7 +75,7 @@ async def transfer_ownership(
     body: OwnerTransfer, write: OwnerWriteDep, context: ContextDep
 ) -> Family:
     await families.transfer_ownership(write, body.user_id)
-    return await families.describe_family(write.session, context.settings, write.family)
+    return await families.load_family_details(write.session, context.settings, write.family)
 
 
 @router.post("/family/children")
@@ -110,4 +110,4 @@ async def get_member_photo(
 @router.post("/billing/purchases")
 async def verify_purchase(body: Purchase, write: OwnerWriteDep, context: ContextDep) -> Family:
     await billing.apply_purchase(write, billing.verify_receipt(context.settings, body.receipt))
-    return await families.describe_family(write.session, context.settings, write.family)
+    return await families.load_family_details(write.session, context.settings, write.family)

@@ -6,7 +6,7 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
 from kinweek.errors import NotFoundError
-from kinweek.schemas.auth import normalise_code
+from kinweek.schemas.auth import normalize_code
 from kinweek.services.invites import INVITE_CODE_LENGTH
 
 router = APIRouter(tags=["family"])
@@ -22,7 +22,7 @@ PAGE_HEADERS = {
 @router.get("/invite/{code}", response_class=HTMLResponse)
 async def get_invite_page(code: str) -> HTMLResponse:
     """Shows `code` without looking it up, so the page reveals nothing about any family."""
-    code = normalise_code(code)
+    code = normalize_code(code)
     if len(code) != INVITE_CODE_LENGTH:
         raise NotFoundError(f"code must have {INVITE_CODE_LENGTH} characters")
     return HTMLResponse(PAGE_TEMPLATE.substitute(code=html.escape(code)), headers=PAGE_HEADERS)

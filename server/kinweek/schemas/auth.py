@@ -9,7 +9,7 @@ from kinweek.schemas.fields import NO_NUL, limit_text
 from kinweek.schemas.users import User
 
 
-def normalise_email(email: str) -> str:
+def normalize_email(email: str) -> str:
     return email.strip().lower()
 
 
@@ -20,13 +20,13 @@ def reject_encoded_word(email: str) -> str:
     return email
 
 
-def normalise_code(code: str) -> str:
+def normalize_code(code: str) -> str:
     """Return `code` in upper case, without spaces, hyphens and other separators."""
     return re.sub(r"\W", "", unicodedata.normalize("NFKC", code)).upper()
 
 
-Email = Annotated[EmailStr, AfterValidator(normalise_email), AfterValidator(reject_encoded_word)]
-TypedCode = Annotated[str, limit_text(40, min_length=0), NO_NUL, AfterValidator(normalise_code)]
+Email = Annotated[EmailStr, AfterValidator(normalize_email), AfterValidator(reject_encoded_word)]
+TypedCode = Annotated[str, limit_text(40, min_length=0), NO_NUL, AfterValidator(normalize_code)]
 
 
 class CodeRequest(Schema):

@@ -46,7 +46,7 @@ async def check_free_limit(write: FamilyWrite, limit_name: LimitName) -> None:
 async def check_record_limit(write: FamilyWrite, added_count: int = 1) -> None:
     """Raise PayloadTooLargeError if the records just added put the family over the limit."""
     family = write.family
-    # The lock statement has counted the first one, which spares a single create an UPDATE.
+    # The lock statement has counted the first one, so one create needs no second UPDATE.
     if added_count > 1:
         family.record_count_bound += added_count - 1
     if family.record_count_bound <= MAX_RECORD_COUNT:

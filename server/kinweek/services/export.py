@@ -10,7 +10,7 @@ from kinweek.config import Settings
 from kinweek.models import Family, SyncedRecord
 from kinweek.schemas.sync import ExportHeader
 from kinweek.schemas.users import User
-from kinweek.services.families import describe_family
+from kinweek.services.families import load_family_details
 from kinweek.services.json_queries import MEMBERS_JSON, build_records_json, merge_json
 from kinweek.services.parameters import FAMILY_ID, USER_ID
 from kinweek.services.records.registry import RECORD_TYPES
@@ -40,7 +40,7 @@ async def export_account(session: AsyncSession, settings: Settings, user_id: UUI
     header = ExportHeader(
         exported_at=get_current_time(),
         user=User.model_validate(user),
-        family=await describe_family(session, settings, family) if family else None,
+        family=await load_family_details(session, settings, family) if family else None,
     )
     result = await session.execute(
         SELECT_COLLECTIONS, {"user_id": user.id, "family_id": user.family_id}

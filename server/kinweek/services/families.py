@@ -38,7 +38,7 @@ def serialize_family(
     )
 
 
-async def describe_family(
+async def load_family_details(
     session: AsyncSession, settings: Settings, family: Family
 ) -> schemas.Family:
     return serialize_family(settings, family, await get_usage(session, family))
@@ -96,7 +96,7 @@ async def transfer_ownership(write: FamilyWrite, new_owner_id: UUID) -> None:
     write.family.owner_id = new_owner_id
 
 
-def normalise_name(name: str) -> str:
+def normalize_name(name: str) -> str:
     """Return `name` without what keyboards vary: case, spacing and apostrophe style."""
     text = unicodedata.normalize("NFKC", name).replace("\N{RIGHT SINGLE QUOTATION MARK}", "'")
     return " ".join(text.casefold().split())
@@ -105,7 +105,7 @@ def normalise_name(name: str) -> str:
 async def delete_family(write: FamilyWrite, confirm_name: str) -> None:
     """Delete the family and its records. The other members keep their private records."""
     session, family = write.session, write.family
-    if normalise_name(confirm_name) != normalise_name(family.name):
+    if normalize_name(confirm_name) != normalize_name(family.name):
         raise InvalidFieldError("confirm_name", "value must equal the name of the family")
     for member_id in omit_id(family.member_ids, family.owner_id):
         await detach_private_records(write, member_id)

@@ -30,7 +30,7 @@ def change_audience(
     private_owner_id: UUID | None,
     hidden_from_id: UUID | None = None,
 ) -> None:
-    """Set who may see an existing `record`, and remember who loses access to it."""
+    """Set who may see an existing `record`, and store who loses access to it."""
     user_ids = write.family.member_ids + write.family.former_member_ids
     viewer_ids = record.former_viewer_ids + list(filter(record.is_visible_to, user_ids))
     record.private_owner_id = private_owner_id
