@@ -51,6 +51,13 @@ module.exports = defineConfig([
     ignores: ['**/__tests__/**', 'e2e/**', 'test/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
+  {
+    files: ['{src,dev}/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   forbidImports(['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'], []),
   forbidImports(['src/{components,hooks,store}/**/*.{ts,tsx}'], ['screens']),

@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { callApi, createFamily, createRecord, joinFamily } from './support/accounts';
-import { expect, getVisibleText, openTab, pressButton, test } from './support/fixtures';
+import { getVisibleText, openTab, pressButton } from './support/controls';
+import { expect, test } from './support/fixtures';
 
 const now = '2027-01-01T10:00:00+01:00';
 
 async function chooseAddAction(page: Page, action: string) {
   await openTab(page, 'Birthdays');
-  await pressButton(page, 'Add birthday');
+  await pressButton(page, 'New birthday');
   await page.getByRole('dialog').getByRole('button', { name: action }).click();
 }
 
@@ -62,7 +63,7 @@ test('a calendar import stores each person once, with no birth year', async ({ o
     );
 });
 
-test('an import past the cap continues after a purchase', async ({ openApp }) => {
+test('an import past the free limit continues after a purchase', async ({ openApp }) => {
   const { owner } = await createFamily();
   for (let day = 1; day <= 29; day++) {
     await createRecord(owner, 'birthdays', { name: `Cousin ${day}`, month: 12, day });

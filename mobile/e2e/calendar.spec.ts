@@ -8,7 +8,8 @@ import {
   scrollList,
   showView,
 } from './support/calendar';
-import { expect, getVisibleText, pressButton, test, type OpenApp } from './support/fixtures';
+import { getVisibleText, pressButton } from './support/controls';
+import { expect, test, type OpenApp } from './support/fixtures';
 
 const LONG_PRESS = { delay: 700 };
 

@@ -10,15 +10,9 @@ import {
   openSource,
   SCHOOL_CALENDAR,
 } from './support/calendarSources';
-import { answerDialog, getRow, openFamilyRow } from './support/familyPages';
-import {
-  expect,
-  getVisibleText,
-  openTab,
-  pressButton,
-  test,
-  type OpenApp,
-} from './support/fixtures';
+import { answerDialog, getRow, getVisibleText, openTab, pressButton } from './support/controls';
+import { openFamilyRow } from './support/familyPages';
+import { expect, test, type OpenApp } from './support/fixtures';
 import { getNotifications } from './support/notifications';
 
 const GOOGLE_EXPORT = readFileSync('src/lib/ics/__tests__/fixtures/google.ics', 'utf8');

@@ -1,5 +1,6 @@
 import { createAccount, createEmail, createFamily, joinFamily } from './support/accounts';
-import { expect, getVisibleText, openTab, pressButton, test } from './support/fixtures';
+import { getVisibleText, openTab, pressButton } from './support/controls';
+import { expect, test } from './support/fixtures';
 import { submitMailedCode } from './support/signIn';
 
 test('a new user signs in with the mailed code and reaches Family Setup', async ({ openApp }) => {

@@ -5,7 +5,8 @@ import { LIGHT_PALETTE, MEMBER_COLOURS } from '../src/theme/palettes';
 import { getChipTint } from '../src/theme/tint';
 import { callApi, createFamily, createRecord, joinFamily } from './support/accounts';
 import { createTimedEvent, getDayButton, LAUNCH_TIME, showView } from './support/calendar';
-import { expect, getVisibleText, pressButton, test, type OpenApp } from './support/fixtures';
+import { getVisibleText, pressButton } from './support/controls';
+import { expect, test, type OpenApp } from './support/fixtures';
 
 async function openTwoDevices(openApp: OpenApp) {
   const { family, owner } = await createFamily();

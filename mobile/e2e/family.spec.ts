@@ -6,15 +6,9 @@ import {
   createRecord,
   joinFamily,
 } from './support/accounts';
-import { answerDialog, openFamilyRow, pressRow } from './support/familyPages';
-import {
-  expect,
-  getVisibleText,
-  openTab,
-  pressButton,
-  readDeviceStorage,
-  test,
-} from './support/fixtures';
+import { answerDialog, getVisibleText, openTab, pressButton, pressRow } from './support/controls';
+import { openFamilyRow } from './support/familyPages';
+import { expect, readDeviceStorage, test } from './support/fixtures';
 import { submitMailedCode } from './support/signIn';
 
 test('an invite link survives sign-in and joins the family', async ({ openApp }) => {

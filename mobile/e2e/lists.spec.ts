@@ -1,15 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { createFamily, createRecord, joinFamily, type Account } from './support/accounts';
-import {
-  expect,
-  getCheckbox,
-  getVisibleText,
-  openTab,
-  pressButton,
-  test,
-  type OpenApp,
-} from './support/fixtures';
+import { getCheckbox, getVisibleText, openTab, pressButton } from './support/controls';
+import { expect, test, type OpenApp } from './support/fixtures';
 
 /** Creates Maya, Tom and the list "Weekly shop" with Eggs, Jam and Bread. */
 async function createFamilyWithList() {

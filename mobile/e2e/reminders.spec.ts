@@ -1,15 +1,8 @@
 import { createFamily, createRecord, joinFamily, updateRecord } from './support/accounts';
 import { createTimedEvent, LAUNCH_TIME } from './support/calendar';
+import { getVisibleText, openTab, pressButton } from './support/controls';
 import { openFamilyRow } from './support/familyPages';
-import {
-  expect,
-  getVisibleText,
-  openTab,
-  pressButton,
-  test,
-  updateStandIns,
-  type OpenApp,
-} from './support/fixtures';
+import { expect, test, updateStandIns, type OpenApp } from './support/fixtures';
 import { getNotifications, waitUntilRemindersAreScheduled } from './support/notifications';
 
 const WARNING = 'Notifications are off, so reminders won’t alert you.';

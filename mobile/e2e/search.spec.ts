@@ -1,5 +1,6 @@
 import { createFamily, createRecord, joinFamily, type Account } from './support/accounts';
-import { expect, pressButton, test, type OpenApp } from './support/fixtures';
+import { pressButton } from './support/controls';
+import { expect, test, type OpenApp } from './support/fixtures';
 
 const LESSON = {
   start: '2027-01-04T15:00:00Z',

@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import { callApi, createFamily, createRecord, joinFamily } from './support/accounts';
 import { API_URL } from './support/addresses';
-import { answerDialog, openSettings, pressRow, selectPhoto } from './support/familyPages';
-import { expect, openTab, pressButton, readDeviceStorage, test } from './support/fixtures';
+import { answerDialog, openTab, pressButton, pressRow } from './support/controls';
+import { openSettings, selectPhoto } from './support/familyPages';
+import { expect, readDeviceStorage, test } from './support/fixtures';
 
 test('an uploaded photo shows in the member list, also after an offline launch', async ({
   openApp,

@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
 
 import { addChild, callApi, createFamily, createRecord } from './support/accounts';
+import { getVisibleText, openTab, pressButton } from './support/controls';
 import { openFamilyRow } from './support/familyPages';
-import { expect, getVisibleText, openTab, pressButton, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 async function createFullFamily() {
   const { family, owner } = await createFamily();

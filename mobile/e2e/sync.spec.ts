@@ -3,15 +3,9 @@ import type { Page } from '@playwright/test';
 import { createFamily, joinFamily, updateRecord, type Account } from './support/accounts';
 import { API_URL } from './support/addresses';
 import { createTimedEvent, LAUNCH_TIME, showView } from './support/calendar';
+import { getVisibleText, pressButton } from './support/controls';
 import { openSettings } from './support/familyPages';
-import {
-  expect,
-  getVisibleText,
-  pressButton,
-  readDeviceStorage,
-  test,
-  type OpenApp,
-} from './support/fixtures';
+import { expect, readDeviceStorage, test, type OpenApp } from './support/fixtures';
 import { submitMailedCode } from './support/signIn';
 
 async function openAgenda(openApp: OpenApp, account: Account) {

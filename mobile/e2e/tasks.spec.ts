@@ -1,14 +1,7 @@
 import { toTimestamp, toWallClockTime } from '../src/lib/calendar/timeZones';
 import { callApi, createFamily, createRecord, joinFamily, type Account } from './support/accounts';
-import {
-  expect,
-  getCheckbox,
-  getVisibleText,
-  openTab,
-  pressButton,
-  test,
-  type OpenApp,
-} from './support/fixtures';
+import { getCheckbox, getVisibleText, openTab, pressButton } from './support/controls';
+import { expect, test, type OpenApp } from './support/fixtures';
 
 function buildDueYesterday() {
   const timeZone = 'Europe/Berlin';

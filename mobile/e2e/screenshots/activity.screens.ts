@@ -3,8 +3,9 @@ import type { Route } from '@playwright/test';
 import { createFamily, createRecord, joinFamily, updateRecord } from '../support/accounts';
 import { createTimedEvent } from '../support/calendar';
 import { captureScreen } from '../support/captureScreen';
+import { getVisibleText, openTab, pressButton } from '../support/controls';
 import { openFamilyRow } from '../support/familyPages';
-import { getVisibleText, openTab, pressButton, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { createCrowdedFamily, LONGEST_TITLE } from '../support/sampleFamilies';
 
 test('activity', async ({ openApp }) => {

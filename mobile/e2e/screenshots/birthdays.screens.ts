@@ -2,11 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { PAGE_LATENCY_STORAGE_KEY } from '../../dev/standIns/contacts';
 import { createFamily, createRecord, joinFamily } from '../support/accounts';
+import { LAUNCH_TIME } from '../support/calendar';
 import { captureScreen } from '../support/captureScreen';
-import { getVisibleText, openTab, pressButton, test, updateStandIns } from '../support/fixtures';
+import { getVisibleText, openTab, pressButton } from '../support/controls';
+import { test, updateStandIns } from '../support/fixtures';
 import { createCrowdedFamily } from '../support/sampleFamilies';
 
-const now = '2027-01-13T09:41:00+01:00';
 const LONGEST_NAME =
   'Great-aunt Wilhelmina Konstantinopoulou-Featherstonehaugh from Newcastle-on-Tyne';
 
@@ -52,10 +53,10 @@ async function captureWithText(page: Page, text: string | RegExp, name: string) 
 }
 
 test('list and editor', async ({ openApp }) => {
-  const page = await openApp(await createBirthdayFamily(), { now });
+  const page = await openApp(await createBirthdayFamily(), { now: LAUNCH_TIME });
   await openTab(page, 'Birthdays');
   await captureWithText(page, 'turning 70', 'list');
-  await pressButton(page, 'Add birthday');
+  await pressButton(page, 'New birthday');
   await captureWithText(page, 'Add manually', 'add-sheet');
   await pressButton(page, 'Add manually');
   await captureWithText(page, 'New birthday', 'editor-new');
@@ -74,7 +75,7 @@ test('list and editor', async ({ openApp }) => {
 });
 
 test('detail and gift ideas', async ({ openApp }) => {
-  const page = await openApp(await createBirthdayFamily(), { now });
+  const page = await openApp(await createBirthdayFamily(), { now: LAUNCH_TIME });
   await openTab(page, 'Birthdays');
   await pressButton(page, /^Grandma Rosa, 16 Jan/);
   await captureWithText(page, 'Photo book', 'detail');
@@ -94,7 +95,7 @@ test('detail and gift ideas', async ({ openApp }) => {
 });
 
 test('member link', async ({ openApp }) => {
-  const page = await openApp(await createBirthdayFamily(), { now });
+  const page = await openApp(await createBirthdayFamily(), { now: LAUNCH_TIME });
   await openTab(page, 'Birthdays');
   await pressButton(page, /^Maya, 2 Feb/);
   await captureWithText(page, 'No peeking', 'detail-own');
@@ -134,7 +135,7 @@ test('crowded', async ({ openApp }) => {
     });
     await createRecord(owner, 'giftIdeas', { birthdayId: birthday.id, text });
   }
-  const page = await openApp(owner, { now });
+  const page = await openApp(owner, { now: LAUNCH_TIME });
   await openTab(page, 'Birthdays');
   await captureWithText(page, 'turning 103', 'list-crowded');
   await pressButton(page, /14 Jan, turning 103/);
@@ -143,7 +144,10 @@ test('crowded', async ({ openApp }) => {
 
 test('import states', async ({ openApp }) => {
   const { owner } = await createFamily();
-  const page = await openApp(owner, { now, standIns: { permissionPromptAnswer: 'denied' } });
+  const page = await openApp(owner, {
+    now: LAUNCH_TIME,
+    standIns: { permissionPromptAnswer: 'denied' },
+  });
   await openTab(page, 'Birthdays');
   await captureWithText(page, 'No birthdays yet', 'empty');
   await pressButton(page, 'Import from Contacts');
@@ -160,17 +164,17 @@ test('import states', async ({ openApp }) => {
 
 test('import picker', async ({ openApp }) => {
   const page = await openApp(await createBirthdayFamily(), {
-    now,
+    now: LAUNCH_TIME,
     standIns: { contactsPermission: 'granted' },
   });
   await openTab(page, 'Birthdays');
-  await pressButton(page, 'Add birthday');
+  await pressButton(page, 'New birthday');
   await pressButton(page, 'Import from Contacts');
   await captureWithText(page, 'Already added', 'import-picker');
   await page.getByLabel('Search by name').fill('Quentin');
   await captureWithText(page, 'Clear search', 'import-no-match');
   await pressButton(page, 'Back');
-  await pressButton(page, 'Add birthday');
+  await pressButton(page, 'New birthday');
   await pressButton(page, 'Import from Calendar');
   await pressButton(page, 'Continue');
   await captureWithText(page, 'Grandpa Joe', 'import-calendar');
@@ -182,7 +186,7 @@ const LARGE_ADDRESS_BOOK = { contactsPermission: 'granted', contactsSample: 'lar
 
 test('import progress', async ({ openApp }) => {
   const { owner } = await createFamily();
-  const page = await openApp(owner, { now, standIns: LARGE_ADDRESS_BOOK });
+  const page = await openApp(owner, { now: LAUNCH_TIME, standIns: LARGE_ADDRESS_BOOK });
   await page.evaluate((key) => localStorage.setItem(key, '600000'), PAGE_LATENCY_STORAGE_KEY);
   await openTab(page, 'Birthdays');
   await pressButton(page, 'Import from Contacts');
@@ -191,7 +195,7 @@ test('import progress', async ({ openApp }) => {
 
 test('import over the cap', async ({ openApp }) => {
   const { owner } = await createFamily();
-  const page = await openApp(owner, { now, standIns: LARGE_ADDRESS_BOOK });
+  const page = await openApp(owner, { now: LAUNCH_TIME, standIns: LARGE_ADDRESS_BOOK });
   await openTab(page, 'Birthdays');
   await pressButton(page, 'Import from Contacts');
   await captureWithText(page, /^Import 1,?000 birthdays/, 'import-over-cap');

@@ -17,7 +17,8 @@ import {
   showView,
 } from '../support/calendar';
 import { captureScreen } from '../support/captureScreen';
-import { getVisibleText, pressButton, test } from '../support/fixtures';
+import { getVisibleText, pressButton } from '../support/controls';
+import { test } from '../support/fixtures';
 import { createCrowdedFamily, LONGEST_TITLE } from '../support/sampleFamilies';
 
 const CROWDED_TITLES = [

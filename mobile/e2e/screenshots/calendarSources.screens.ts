@@ -10,8 +10,9 @@ import {
   SCHOOL_CALENDAR,
 } from '../support/calendarSources';
 import { captureScreen } from '../support/captureScreen';
-import { openFamilyRow, pressRow } from '../support/familyPages';
-import { getVisibleText, pressButton, test, updateStandIns } from '../support/fixtures';
+import { getVisibleText, pressButton, pressRow } from '../support/controls';
+import { openFamilyRow } from '../support/familyPages';
+import { test, updateStandIns } from '../support/fixtures';
 import { LONGEST_TITLE } from '../support/sampleFamilies';
 
 const IRREGULAR_CALENDAR = buildCalendarFile(

@@ -1,6 +1,7 @@
 import { createAccount, createEmail, createFamily } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { getVisibleText, pressButton, test } from '../support/fixtures';
+import { getVisibleText, pressButton } from '../support/controls';
+import { test } from '../support/fixtures';
 
 test('sign-in', async ({ openApp }) => {
   const page = await openApp(null);

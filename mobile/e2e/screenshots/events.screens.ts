@@ -1,7 +1,8 @@
 import { callApi } from '../support/accounts';
 import { createTimedEvent, LAUNCH_TIME, showView } from '../support/calendar';
 import { captureScreen } from '../support/captureScreen';
-import { getVisibleText, pressButton, test } from '../support/fixtures';
+import { getVisibleText, pressButton } from '../support/controls';
+import { test } from '../support/fixtures';
 import { createCrowdedFamily, LONGEST_TITLE, signInDemoOwner } from '../support/sampleFamilies';
 
 test('a new event', async ({ openApp }) => {

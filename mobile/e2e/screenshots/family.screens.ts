@@ -2,8 +2,9 @@ import { addDays } from 'date-fns/addDays';
 
 import { addChild, createFamily, createRecord, joinFamily } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { answerDialog, openFamilyRow, pressRow } from '../support/familyPages';
-import { getVisibleText, openTab, pressButton, test } from '../support/fixtures';
+import { answerDialog, getVisibleText, openTab, pressButton, pressRow } from '../support/controls';
+import { openFamilyRow } from '../support/familyPages';
+import { test } from '../support/fixtures';
 import { createCrowdedFamily, LONGEST_TITLE, signInDemoOwner } from '../support/sampleFamilies';
 
 test('family tab and members', async ({ openApp }) => {

@@ -3,7 +3,8 @@ import { addDays } from 'date-fns/addDays';
 
 import { createFamily, createRecord } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { getVisibleText, openTab, pressButton, test } from '../support/fixtures';
+import { getVisibleText, openTab, pressButton } from '../support/controls';
+import { test } from '../support/fixtures';
 import { createCrowdedFamily, signInDemoOwner } from '../support/sampleFamilies';
 
 const LONGEST_LIST_NAME = 'Camping weekend with all of the cousins!';

@@ -2,7 +2,8 @@ import { addDays } from 'date-fns/addDays';
 
 import { createRecord } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { getVisibleText, pressButton, test } from '../support/fixtures';
+import { getVisibleText, pressButton } from '../support/controls';
+import { test } from '../support/fixtures';
 import { createCrowdedFamily, signInDemoOwner, LONGEST_TITLE } from '../support/sampleFamilies';
 
 test('search in the demo family', async ({ openApp }) => {

@@ -1,7 +1,8 @@
 import { createFamily, createRecord, joinFamily } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { answerDialog, openSettings, pressRow, selectPhoto } from '../support/familyPages';
-import { openTab, pressButton, test } from '../support/fixtures';
+import { answerDialog, openTab, pressButton, pressRow } from '../support/controls';
+import { openSettings, selectPhoto } from '../support/familyPages';
+import { test } from '../support/fixtures';
 
 test('the owner’s settings', async ({ openApp }) => {
   const { family, owner } = await createFamily();

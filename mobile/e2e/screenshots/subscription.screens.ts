@@ -3,8 +3,9 @@ import { subDays } from 'date-fns/subDays';
 
 import { createFamily, createRecord, grantPremium, joinFamily } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { openTab, pressButton } from '../support/controls';
 import { openFamilyRow } from '../support/familyPages';
-import { openTab, pressButton, test, updateStandIns } from '../support/fixtures';
+import { test, updateStandIns } from '../support/fixtures';
 
 const BUY_LABEL = /^Get Plus/;
 

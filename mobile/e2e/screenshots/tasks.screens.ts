@@ -1,7 +1,8 @@
 import { createFamily, createRecord } from '../support/accounts';
 import { LAUNCH_TIME } from '../support/calendar';
 import { captureScreen } from '../support/captureScreen';
-import { getVisibleText, openTab, pressButton, test } from '../support/fixtures';
+import { getVisibleText, openTab, pressButton } from '../support/controls';
+import { test } from '../support/fixtures';
 import { createCrowdedFamily, LONGEST_TITLE, signInDemoOwner } from '../support/sampleFamilies';
 
 test('tasks of the demo family', async ({ openApp }) => {

@@ -2,8 +2,8 @@ import type { Page, Route } from '@playwright/test';
 
 import { buildCalendarFile } from '../../test/calendarFiles';
 import { createRecord, type Account } from './accounts';
-import { openFamilyRow, pressRow } from './familyPages';
-import { pressButton } from './fixtures';
+import { pressButton, pressRow } from './controls';
+import { openFamilyRow } from './familyPages';
 
 export const FEED_URL = 'https://school.example/term.ics';
 

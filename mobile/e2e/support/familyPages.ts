@@ -1,15 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, pressButton } from './fixtures';
-
-/** Finds the row whose title is `title`, whatever its subtitle and value are. */
-export function getRow(page: Page, title: string) {
-  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
-}
-
-export async function pressRow(page: Page, title: string) {
-  await getRow(page, title).click();
-}
+import { openTab, pressButton, pressRow } from './controls';
 
 export async function openFamilyRow(page: Page, title: string) {
   await openTab(page, 'Family');
@@ -19,10 +10,6 @@ export async function openFamilyRow(page: Page, title: string) {
 export async function openSettings(page: Page) {
   await openTab(page, 'Family');
   await pressButton(page, 'Settings');
-}
-
-export async function answerDialog(page: Page, name: string) {
-  await page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
 }
 
 /** Selects a profile photo in Settings. */

@@ -3,7 +3,6 @@ import { test as baseTest, expect, type BrowserContext, type Page } from '@playw
 import { API_URL_STORAGE_KEY, TOOLBAR_HIDDEN_STORAGE_KEY } from '../../dev/previewControls';
 import { STAND_IN_STORAGE_KEY, type StandInState } from '../../dev/standIns/standInState';
 import { TOKEN_STORAGE_KEY } from '../../dev/standIns/tokenStorage';
-import type { TabParamList } from '../../src/navigation/types';
 import type { Account } from './accounts';
 import { API_URL, PREVIEW_URL } from './addresses';
 
@@ -63,19 +62,6 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
 
 export { expect };
 
-export async function openTab(page: Page, name: keyof TabParamList) {
-  await page.getByRole('tab', { name }).click();
-}
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Finds text on the screen in front. Screens behind it stay in the document. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
 /** Changes stand-ins while the app is in the background, then brings the app to the foreground. */
 export async function updateStandIns(page: Page, changes: Partial<StandInState>) {
   await page.evaluate(
@@ -85,10 +71,6 @@ export async function updateStandIns(page: Page, changes: Partial<StandInState>)
     },
     { key: STAND_IN_STORAGE_KEY, changes },
   );
-}
-
-export function getCheckbox(page: Page, name: string) {
-  return page.getByRole('checkbox', { name });
 }
 
 export function readDeviceStorage(page: Page) {

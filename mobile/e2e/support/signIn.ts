@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { fetchLatestCode } from '../../dev/devMail';
 import { API_URL } from './addresses';
-import { pressButton } from './fixtures';
+import { pressButton } from './controls';
 
 /** Requests a code for the typed address, and enters the one that was mailed to `email`. */
 export async function submitMailedCode(page: Page, email: string) {

@@ -72,7 +72,7 @@ function parseFields(values: BirthdayFormValues): BirthdayOptions & BirthDate & 
   return { ...values.options, ...parseBirthDate(values), name: values.name.trim() };
 }
 
-export function planBirthdayCreate(id: string, values: BirthdayFormValues): RecordEdit {
+export function planBirthdayCreation(id: string, values: BirthdayFormValues): RecordEdit {
   return {
     action: 'create',
     recordType: 'birthdays',

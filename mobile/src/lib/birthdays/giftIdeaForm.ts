@@ -53,7 +53,7 @@ function parseFields({
   return { text: text.trim(), priceEstimate: parsePrice(price), status };
 }
 
-export function planGiftIdeaCreate(
+export function planGiftIdeaCreation(
   id: string,
   birthdayId: string,
   values: GiftIdeaFormValues,

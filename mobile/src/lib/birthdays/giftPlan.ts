@@ -1,6 +1,7 @@
 import type { Birthday, GiftIdea, Member } from '../../api/types';
 import { groupByKey } from '../records/groupByKey';
 import { formatCount } from '../text/formatCount';
+import { joinNames } from '../text/joinNames';
 import { sortByText } from '../text/sortByText';
 
 export interface GiftPlan {
@@ -54,10 +55,7 @@ export function describeGiftAudience(
   const viewerNames = otherUsers
     .filter((member) => member !== linkedUser)
     .map(({ displayName }) => displayName);
-  const lastViewerName = viewerNames.pop();
-  const viewers = lastViewerName
-    ? `${['You', ...viewerNames].join(', ')} and ${lastViewerName}`
-    : 'Only you';
+  const viewers = viewerNames.length > 0 ? joinNames(['You', ...viewerNames]) : 'Only you';
   const exclusion = linkedUser ? `Hidden from ${linkedUser.displayName}. ` : '';
   return `${exclusion}${viewers} can see these gift ideas.`;
 }

@@ -1,5 +1,6 @@
 import type { Birthday } from '../../api/types';
 import type { RecordEdit } from '../records/recordEdit';
+import { getSearchTerms } from '../search/searchRecords';
 import { normalizeText } from '../text/normalizeText';
 import { sortByText } from '../text/sortByText';
 import { MAX_LENGTHS } from '../text/textLimits';
@@ -63,9 +64,9 @@ export function filterImportCandidates(
   candidates: ImportCandidate[],
   query: string,
 ): ImportCandidate[] {
-  const words = normalizeText(query).split(' ');
+  const terms = getSearchTerms(query);
   return candidates.filter(({ normalizedName }) =>
-    words.every((word) => normalizedName.includes(word)),
+    terms.every((term) => normalizedName.includes(term)),
   );
 }
 

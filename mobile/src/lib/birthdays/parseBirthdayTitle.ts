@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '../text/collapseWhitespace';
+
 const CAKE_EMOJI = '🎂';
 const DECORATIONS = /🎂|🎉|🎈|🎁|🥳|\ufe0f|!/g;
 
@@ -17,7 +19,7 @@ const TITLE_PATTERNS = [
 
 /** Returns the person's name, or null if `title` does not mark a person's birthday. */
 export function parseBirthdayTitle(title: string): string | null {
-  const plainTitle = title.replace(DECORATIONS, ' ').replace(/\s+/g, ' ').trim();
+  const plainTitle = collapseWhitespace(title.replace(DECORATIONS, ' '));
   if (plainTitle === '' || NAMELESS_TITLE_PATTERN.test(plainTitle)) {
     return null;
   }

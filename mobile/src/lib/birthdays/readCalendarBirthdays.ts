@@ -30,9 +30,10 @@ function findPersonName(event: DeviceEvent, isInBirthdayCalendar: boolean): stri
 /** Of the entries that share a date and have matching names, keeps the one with the longest name. */
 function deduplicatePeople(birthdays: DeviceBirthday[]): DeviceBirthday[] {
   const birthdaysByDate = new Map<string, DeviceBirthday[]>();
-  for (const birthday of [...birthdays].sort(
+  const longestNameFirst = [...birthdays].sort(
     (first, second) => second.name.length - first.name.length,
-  )) {
+  );
+  for (const birthday of longestNameFirst) {
     const dateKey = `${birthday.month}-${birthday.day}`;
     const sameDateBirthdays = birthdaysByDate.get(dateKey) ?? [];
     if (!sameDateBirthdays.some(({ name }) => isMatchingName(name, birthday.name))) {

@@ -13,7 +13,7 @@ import { useRequireCapacity } from '../../hooks/useRequireCapacity';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
 import {
   getBirthdayFormValues,
-  planBirthdayCreate,
+  planBirthdayCreation,
   planBirthdayUpdate,
   type BirthdayFormValues,
 } from '../../lib/birthdays/birthdayForm';
@@ -35,11 +35,11 @@ export function BirthdayForm({ birthday }: { birthday: Birthday | undefined }): 
   const leaveEditor = useDiscardGuard(form.formState.isDirty);
 
   async function saveBirthday(values: BirthdayFormValues): Promise<void> {
-    // Another member can reach the cap while this editor is open.
+    // Another member can reach the free limit while this editor is open.
     if (!birthday && !(await requireCapacity('birthdays'))) return;
     const edit = birthday
       ? planBirthdayUpdate(birthday.id, initialValues, values)
-      : planBirthdayCreate(randomUUID(), values);
+      : planBirthdayCreation(randomUUID(), values);
     if (await saveEdits([edit])) leaveEditor();
   }
 

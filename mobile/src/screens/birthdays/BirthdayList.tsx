@@ -9,10 +9,7 @@ import { useContentPadding } from '../../hooks/useContentPadding';
 import { useRecords } from '../../hooks/useRecords';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useToday } from '../../hooks/useToday';
-import {
-  buildBirthdayListItems,
-  type BirthdayListItem,
-} from '../../lib/birthdays/birthdayListItems';
+import { buildBirthdayRows, type BirthdayListRow } from '../../lib/birthdays/birthdayRows';
 import { summarizeGiftPlans } from '../../lib/birthdays/giftPlan';
 import { BirthdayRow } from './BirthdayRow';
 import { FeaturedBirthdayCard } from './FeaturedBirthdayCard';
@@ -23,20 +20,20 @@ export function BirthdayList({ emptyState }: { emptyState: ReactNode }): ReactNo
   const today = useToday();
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl();
-  const listRef = useRef<FlashListRef<BirthdayListItem>>(null);
+  const listRef = useRef<FlashListRef<BirthdayListRow>>(null);
   useScrollToTop(listRef);
 
-  const items = useMemo(() => buildBirthdayListItems(birthdays, today), [birthdays, today]);
+  const rows = useMemo(() => buildBirthdayRows(birthdays, today), [birthdays, today]);
   const giftSummaries = useMemo(() => summarizeGiftPlans(giftIdeas), [giftIdeas]);
 
-  function renderItem({ item }: { item: BirthdayListItem }): ReactElement {
-    if (item.type === 'month') return <SectionLabel title={item.title} />;
-    const { birthday } = item;
+  function renderRow({ item: row }: { item: BirthdayListRow }): ReactElement {
+    if (row.type === 'month') return <SectionLabel title={row.title} />;
+    const { birthday } = row;
     const giftSummary = giftSummaries.get(birthday.id);
-    if (item.type === 'featured')
+    if (row.type === 'featured')
       return <FeaturedBirthdayCard birthday={birthday} giftSummary={giftSummary} />;
     return (
-      <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+      <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
         <BirthdayRow birthday={birthday} giftSummary={giftSummary} />
       </CardSegment>
     );
@@ -45,10 +42,10 @@ export function BirthdayList({ emptyState }: { emptyState: ReactNode }): ReactNo
   return (
     <FlashList
       ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
       // Otherwise a new first birthday is inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={<LoadGate>{emptyState}</LoadGate>}

@@ -13,6 +13,7 @@ import { useCurrentUser, useMember, useMembers } from '../../hooks/useFamily';
 import type { BirthdayOptions } from '../../lib/birthdays/birthdayForm';
 import { findMatchingMember } from '../../lib/birthdays/matchNames';
 import { listBirthdayReminderOptions } from '../../lib/birthdays/reminderOptions';
+import { getMemberName } from '../../lib/family/members';
 import { spacing } from '../../theme';
 
 interface Props {
@@ -35,20 +36,20 @@ export function BirthdayOptionRows({ savedBirthday, values, onChange }: Props): 
   const requestConfirmation = useConfirm();
 
   const isOwner = !savedBirthday || savedBirthday.ownerId === user.id;
-  const ownerName = useMember(savedBirthday?.ownerId)?.displayName;
+  const ownerName = getMemberName(useMember(savedBirthday?.ownerId));
   const suggestedMember = values.linkedUserId
     ? undefined
     : findMatchingMember(values.name, members);
 
   async function linkMember(linkedUserId: string | null): Promise<void> {
-    const mayLink =
+    const canLink =
       linkedUserId !== user.id ||
       (await requestConfirmation({
         title: 'Link this birthday to you?',
         message: 'You won’t see its gift ideas, and only another member can remove the link.',
         confirmLabel: 'Link to me',
       }));
-    if (mayLink) onChange({ linkedUserId });
+    if (canLink) onChange({ linkedUserId });
   }
 
   const memberOptions = members.map((member) => ({
@@ -64,7 +65,7 @@ export function BirthdayOptionRows({ savedBirthday, values, onChange }: Props): 
         <SwitchRow
           icon="people-outline"
           title="Shared with family"
-          subtitle={isOwner ? undefined : `Added by ${ownerName ?? 'a former member'}`}
+          subtitle={isOwner ? undefined : `Added by ${ownerName}`}
           value={values.shared}
           isDisabled={!isOwner}
           onChange={(shared) => onChange({ shared })}

@@ -36,7 +36,7 @@ export function BirthdaysScreen(): ReactNode {
             />
             <RoundButton
               icon="add"
-              label="Add birthday"
+              label="New birthday"
               isPrimary
               onPress={() => setIsAddSheetOpen(true)}
             />

@@ -13,7 +13,7 @@ import { useSaveEdits } from '../../hooks/useSaveEdits';
 import {
   getGiftIdeaFormValues,
   getPriceError,
-  planGiftIdeaCreate,
+  planGiftIdeaCreation,
   planGiftIdeaUpdate,
   type GiftIdeaFormValues,
 } from '../../lib/birthdays/giftIdeaForm';
@@ -38,7 +38,7 @@ export function GiftIdeaForm({ birthday, giftIdea }: Props): ReactNode {
   async function saveGiftIdea(values: GiftIdeaFormValues): Promise<void> {
     const edit = giftIdea
       ? planGiftIdeaUpdate(giftIdea.id, initialValues, values)
-      : planGiftIdeaCreate(randomUUID(), birthday.id, values);
+      : planGiftIdeaCreation(randomUUID(), birthday.id, values);
     if (await saveEdits([edit])) leaveEditor();
   }
 

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useFormats } from '../../hooks/useFormats';
 import { formatBirthDate } from '../../lib/birthdays/birthDate';
 import type { ImportCandidate } from '../../lib/birthdays/importCandidates';
+import { joinLabelParts } from '../../lib/text/joinLabelParts';
 import { spacing } from '../../theme';
 
 const DUPLICATE_LABELS = { birthday: 'Already added', candidate: 'Listed twice' };
@@ -28,7 +29,7 @@ export const ImportCandidateRow = memo(function ImportCandidateRow({
   return (
     <OptionRow
       isMultiple
-      aria-label={[candidate.name, dateText, duplicateLabel].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts([candidate.name, dateText, duplicateLabel])}
       title={candidate.name}
       subtitle={
         <View style={styles.details}>

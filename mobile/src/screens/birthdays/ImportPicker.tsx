@@ -18,7 +18,7 @@ import {
   type ImportSource,
 } from '../../lib/birthdays/importCandidates';
 import { spacing } from '../../theme';
-import { ImportBar } from './ImportBar';
+import { BirthdayImportBar } from './BirthdayImportBar';
 import { ImportCandidateRow } from './ImportCandidateRow';
 
 interface Props {
@@ -75,7 +75,7 @@ export function ImportPicker({ source, deviceBirthdays }: Props): ReactNode {
           <SwitchRow
             icon="people-outline"
             title="Shared with family"
-            subtitle={isShared ? 'Everyone will see them.' : 'Only you will see them.'}
+            subtitle={isShared ? 'Your family will see them' : 'Only you will see them'}
             value={isShared}
             onChange={setIsShared}
           />
@@ -126,7 +126,7 @@ export function ImportPicker({ source, deviceBirthdays }: Props): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <ImportBar source={source} selection={selection} isShared={isShared} />
+      <BirthdayImportBar source={source} selection={selection} isShared={isShared} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import {
   getUpcomingBirthday,
   type UpcomingBirthday,
 } from '../../lib/birthdays/upcomingBirthdays';
+import { joinLabelParts } from '../../lib/text/joinLabelParts';
 import { useDeleteBirthday } from './useDeleteBirthday';
 
 export interface BirthdayItemProps {
@@ -44,7 +45,7 @@ export function useBirthdayButton({ birthday, giftSummary }: BirthdayItemProps):
     ...upcoming,
     requestDelete,
     buttonProps: {
-      'aria-label': labelParts.filter(Boolean).join(', '),
+      'aria-label': joinLabelParts(labelParts),
       onPress: () => navigation.navigate('BirthdayDetail', { birthdayId: birthday.id }),
       ...getDeleteActionProps(requestDelete),
     },

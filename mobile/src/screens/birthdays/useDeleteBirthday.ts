@@ -1,5 +1,5 @@
 import type { Birthday } from '../../api/types';
-import { useConfirm } from '../../hooks/useConfirm';
+import { buildDeleteDialog, useConfirm } from '../../hooks/useConfirm';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
 
 /** Returns a function that asks for confirmation, calls `onConfirm` and deletes the birthday. */
@@ -8,12 +8,8 @@ export function useDeleteBirthday(): (birthday: Birthday, onConfirm?: () => void
   const saveEdits = useSaveEdits();
 
   return async ({ id, name, shared }, onConfirm) => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this birthday?',
-      message: `${name}’s birthday and any gift ideas will be deleted${shared ? ' for the whole family' : ''}.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
+    const message = `${name}’s birthday and any gift ideas will be deleted${shared ? ' for everyone' : ''}.`;
+    const isConfirmed = await requestConfirmation(buildDeleteDialog('birthday', message));
     if (!isConfirmed) return;
     onConfirm?.();
     await saveEdits([{ action: 'delete', recordType: 'birthdays', id }]);

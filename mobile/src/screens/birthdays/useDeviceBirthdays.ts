@@ -28,8 +28,6 @@ export function useDeviceBirthdays(source: ImportSource): DeviceBirthdayRead {
       source === 'contacts'
         ? readContactBirthdays(contacts, { now: today, signal, onProgress: setProgress })
         : readCalendarBirthdays(deviceCalendar, today),
-    networkMode: 'always',
-    retry: false,
     staleTime: Infinity,
     gcTime: 0,
   });

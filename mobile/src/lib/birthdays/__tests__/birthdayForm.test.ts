@@ -3,7 +3,7 @@ import {
   getBirthdayFormValues,
   getDayError,
   getYearError,
-  planBirthdayCreate,
+  planBirthdayCreation,
   planBirthdayUpdate,
 } from '../birthdayForm';
 
@@ -26,7 +26,7 @@ test.each([
 test('stores 29 February with no year unchanged', () => {
   const values = { ...getBirthdayFormValues(undefined), name: 'Leo', month: 2, day: '29' };
 
-  expect(planBirthdayCreate('id', values)).toMatchObject({
+  expect(planBirthdayCreation('id', values)).toMatchObject({
     fields: { month: 2, day: 29, year: null },
   });
 });

@@ -8,7 +8,7 @@ import {
   type StandInState,
 } from '../../../../dev/standIns/standInState';
 import { createTestEngine, type FamilyData } from '../../../../test/createTestEngine';
-import { pressControl } from '../../../../test/interactions';
+import { pressControl, resumeApp } from '../../../../test/interactions';
 import { buildBirthday, buildFamily, buildGiftIdea } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
 import type { ContactsService } from '../../../services/contacts';
@@ -40,10 +40,7 @@ async function renderImport({ standIns, contacts = fakeContacts, ...data }: Opti
 
 async function returnFromSettings(changes: Partial<StandInState>) {
   setStandInState(changes);
-  await act(async () => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-      listener('active');
-  });
+  await resumeApp();
 }
 
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
@@ -184,13 +181,13 @@ describe('selection', () => {
 });
 
 describe('free plan', () => {
-  test('says before the import that the selection passes the cap', async () => {
+  test('says before the import that the selection passes the free limit', async () => {
     await renderImport({ family: ALMOST_FULL_FAMILY });
 
     expect(await screen.findByText(/the free plan has room for 1 more/)).toBeVisible();
   });
 
-  test('opens Subscription instead of importing past the cap', async () => {
+  test('opens Subscription instead of importing past the free limit', async () => {
     const { engine, navigation } = await renderImport({ family: ALMOST_FULL_FAMILY });
 
     await pressControl('button', 'Import 2 birthdays');

@@ -88,7 +88,7 @@ describe('editor', () => {
     expect(screen.queryByText('That month has no day 31.')).toBeNull();
   });
 
-  test('adding at the cap opens Subscription', async () => {
+  test('adding at the free limit opens Subscription', async () => {
     const { navigation } = await renderTab({
       family: buildFamily({ usage: { members: 1, lists: 0, birthdays: 30 } }),
     });

@@ -1,26 +1,26 @@
 import { buildBirthday } from '../../../../test/records';
 import type { Birthday } from '../../../api/types';
-import { buildBirthdayListItems } from '../birthdayListItems';
+import { buildBirthdayRows } from '../birthdayRows';
 
 const NOW = new Date('2027-01-13T22:30');
 
-function describeItems(birthdays: Partial<Birthday>[]) {
-  return buildBirthdayListItems(birthdays.map(buildBirthday), NOW).map(
-    (item) => `${item.type}: ${item.type === 'month' ? item.title : item.birthday.name}`,
+function describeRows(birthdays: Partial<Birthday>[]) {
+  return buildBirthdayRows(birthdays.map(buildBirthday), NOW).map(
+    (row) => `${row.type}: ${row.type === 'month' ? row.title : row.birthday.name}`,
   );
 }
 
 test("today's birthday is first at 22:30", () => {
-  const items = describeItems([
+  const rows = describeRows([
     { name: 'Ada', month: 1, day: 14 },
     { name: 'Ben', month: 1, day: 13 },
   ]);
 
-  expect(items[0]).toBe('featured: Ben');
+  expect(rows[0]).toBe('featured: Ben');
 });
 
 test('groups by the month of the next occurrence', () => {
-  const items = describeItems([
+  const rows = describeRows([
     { name: 'Ada', month: 1, day: 12 },
     { name: 'Ben', month: 2, day: 29 },
     { name: 'Cleo', month: 2, day: 9 },
@@ -28,7 +28,7 @@ test('groups by the month of the next occurrence', () => {
     { name: 'Eli', month: 1, day: 16 },
   ]);
 
-  expect(items).toEqual([
+  expect(rows).toEqual([
     'featured: Eli',
     'month: January',
     'row: Dev',
@@ -41,10 +41,10 @@ test('groups by the month of the next occurrence', () => {
 });
 
 test('features everyone on the nearest day, in name order', () => {
-  const items = describeItems([
+  const rows = describeRows([
     { name: 'Zara', month: 1, day: 16 },
     { name: 'Émile', month: 1, day: 16 },
   ]);
 
-  expect(items).toEqual(['featured: Émile', 'featured: Zara']);
+  expect(rows).toEqual(['featured: Émile', 'featured: Zara']);
 });

@@ -26,14 +26,14 @@ interface Props {
   isShared: boolean;
 }
 
-export function ImportBar({ source, selection, isShared }: Props): ReactNode {
+export function BirthdayImportBar({ source, selection, isShared }: Props): ReactNode {
   const navigation = useNavigation();
   const saveEdits = useSaveEdits();
   const showToast = useToast();
   const requireCapacity = useRequireCapacity();
   const capacity = useCapacity('birthdays');
   const selectedCount = selection.length;
-  const isWithinCap = useEngineValue((engine) => hasCapacity(engine, 'birthdays', selectedCount));
+  const isWithinLimit = useEngineValue((engine) => hasCapacity(engine, 'birthdays', selectedCount));
   const [isImporting, setIsImporting] = useState(false);
   const countText = formatCount(selectedCount, 'birthday');
 
@@ -50,7 +50,7 @@ export function ImportBar({ source, selection, isShared }: Props): ReactNode {
 
   return (
     <BottomBar>
-      {selectedCount > 0 && !isWithinCap && (
+      {selectedCount > 0 && !isWithinLimit && (
         <Banner
           icon="sparkles"
           tone="warning"

@@ -5,35 +5,32 @@ import { isSameYear } from 'date-fns/isSameYear';
 import type { Birthday } from '../../api/types';
 import { listUpcomingBirthdays } from './upcomingBirthdays';
 
-export type BirthdayListItem = { key: string } & (
+export type BirthdayListRow = { key: string } & (
   | { type: 'featured'; birthday: Birthday }
   | { type: 'month'; title: string }
   | { type: 'row'; birthday: Birthday; isFirst: boolean; isLast: boolean }
 );
 
 /** Features everyone whose birthday is on the nearest day, and groups the others by month. */
-export function buildBirthdayListItems(
-  birthdays: readonly Birthday[],
-  now: Date,
-): BirthdayListItem[] {
+export function buildBirthdayRows(birthdays: readonly Birthday[], now: Date): BirthdayListRow[] {
   const upcomingBirthdays = listUpcomingBirthdays(birthdays, now);
   const minDaysUntil = upcomingBirthdays[0]?.daysUntil;
-  const items: BirthdayListItem[] = [];
+  const rows: BirthdayListRow[] = [];
   let isFirst = true;
 
   upcomingBirthdays.forEach(({ birthday, date, daysUntil }, index) => {
     if (daysUntil === minDaysUntil) {
-      items.push({ type: 'featured', key: birthday.id, birthday });
+      rows.push({ type: 'featured', key: birthday.id, birthday });
       return;
     }
     if (isFirst) {
       const title = format(date, isSameYear(date, now) ? 'MMMM' : 'MMMM y');
-      items.push({ type: 'month', key: title, title });
+      rows.push({ type: 'month', key: title, title });
     }
     const next = upcomingBirthdays[index + 1];
     const isLast = !next || !isSameMonth(next.date, date);
-    items.push({ type: 'row', key: birthday.id, birthday, isFirst, isLast });
+    rows.push({ type: 'row', key: birthday.id, birthday, isFirst, isLast });
     isFirst = isLast;
   });
-  return items;
+  return rows;
 }

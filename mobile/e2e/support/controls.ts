@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+
+import type { TabParamList } from '../../src/navigation/types';
+
+/** Finds text on the screen in front. Screens behind it stay in the document. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function getCheckbox(page: Page, name: string) {
+  return page.getByRole('checkbox', { name });
+}
+
+export async function openTab(page: Page, name: keyof TabParamList) {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Finds the row whose title is `title`, whatever its subtitle and value are. */
+export function getRow(page: Page, title: string) {
+  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
+}
+
+export async function pressRow(page: Page, title: string) {
+  await getRow(page, title).click();
+}
+
+export async function answerDialog(page: Page, name: string) {
+  await page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
+}
