@@ -85,7 +85,15 @@ export function planBirthdayUpdate(
   id: string,
   initialValues: BirthdayFormValues,
   values: BirthdayFormValues,
-): RecordEdit {
-  const fields = pickChangedFields(parseFields(initialValues), parseFields(values));
-  return { action: 'update', recordType: 'birthdays', id, fields };
+): RecordEdit[] {
+  const initialFields = parseFields(initialValues);
+  const editedFields = parseFields(values);
+  // A conflict on one field refuses the whole write, so a restriction of the audience is its own.
+  const restriction = pickChangedFields(initialFields, {
+    shared: initialFields.shared && editedFields.shared,
+    linkedUserId: initialFields.linkedUserId ?? editedFields.linkedUserId,
+  });
+  return [restriction, pickChangedFields({ ...initialFields, ...restriction }, editedFields)]
+    .filter((fields) => Object.keys(fields).length > 0)
+    .map((fields) => ({ action: 'update', recordType: 'birthdays', id, fields }));
 }

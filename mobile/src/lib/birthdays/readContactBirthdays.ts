@@ -22,8 +22,8 @@ function extractBirthday({ id, name, birthDate }: DeviceContact, now: Date): Dev
     return null;
   }
   const { month, day, year } = birthDate;
-  // Address books store an unknown year as a placeholder, such as 1604 on iOS.
-  const isYearKnown = year !== null && year >= MIN_BIRTH_YEAR && year <= now.getFullYear();
+  // Address books store an unknown year as a placeholder, such as 1604 or 1900.
+  const isYearKnown = year !== null && year > MIN_BIRTH_YEAR && year <= now.getFullYear();
   const birthday = {
     sourceRef: id,
     name: name.trim(),

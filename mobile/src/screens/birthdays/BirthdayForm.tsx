@@ -37,10 +37,10 @@ export function BirthdayForm({ birthday }: { birthday: Birthday | undefined }): 
   async function saveBirthday(values: BirthdayFormValues): Promise<void> {
     // Another member can reach the free limit while this editor is open.
     if (!birthday && !(await requireCapacity('birthdays'))) return;
-    const edit = birthday
+    const edits = birthday
       ? planBirthdayUpdate(birthday.id, initialValues, values)
-      : planBirthdayCreation(randomUUID(), values);
-    if (await saveEdits([edit])) leaveEditor();
+      : [planBirthdayCreation(randomUUID(), values)];
+    if (await saveEdits(edits)) leaveEditor();
   }
 
   function leaveEditorAndDetail(): void {

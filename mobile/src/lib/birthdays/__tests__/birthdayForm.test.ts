@@ -34,12 +34,30 @@ test('stores 29 February with no year unchanged', () => {
 test('an update holds only the fields that the user changed', () => {
   const initialValues = getBirthdayFormValues(buildBirthday({ name: 'Leo', year: 2012 }));
 
-  const edit = planBirthdayUpdate('id', initialValues, { ...initialValues, name: ' Leon ' });
+  const edits = planBirthdayUpdate('id', initialValues, { ...initialValues, name: ' Leon ' });
 
-  expect(edit).toEqual({
-    action: 'update',
-    recordType: 'birthdays',
-    id: 'id',
-    fields: { name: 'Leon' },
-  });
+  expect(edits).toEqual([
+    {
+      action: 'update',
+      recordType: 'birthdays',
+      id: 'id',
+      fields: { name: 'Leon' },
+    },
+  ]);
 });
+
+test.each([{ shared: false }, { linkedUserId: 'tom' }])(
+  'the restriction %j is a separate edit, which a conflict on the name cannot refuse',
+  (restriction) => {
+    const initialValues = getBirthdayFormValues(buildBirthday({ name: 'Leo' }));
+    const options = { ...initialValues.options, ...restriction };
+
+    const edits = planBirthdayUpdate('id', initialValues, {
+      ...initialValues,
+      name: 'Tom',
+      options,
+    });
+
+    expect(edits.map(({ fields }) => fields)).toEqual([restriction, { name: 'Tom' }]);
+  },
+);

@@ -19,6 +19,7 @@ function createService(birthDates: DeviceContact['birthDate'][]) {
 
 test.each([
   [1604, null],
+  [1900, null],
   [0, null],
   [2101, null],
   [null, null],
