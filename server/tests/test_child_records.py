@@ -43,6 +43,14 @@ def test_create_under_a_deleted_parent_is_refused(owner, record_type, record, pa
     assert read_error(owner.post_record(record_type, **parent_reference)) == (409, "record_deleted")
 
 
+def test_replayed_create_under_a_deleted_parent_succeeds(owner, record_type, record):
+    delete_parent(owner, record_type, record)
+
+    replayed = owner.create_record(record_type, **record)
+
+    assert replayed["id"] == record["id"]
+
+
 def test_create_under_a_parent_of_another_family_is_refused(
     other_owner, record_type, parent_reference
 ):

@@ -44,23 +44,32 @@ def test_read_of_every_record_type_costs_two_queries(owner, path):
     assert len(statements) == 2
 
 
-def test_create_costs_four_queries(owner, member):
+def test_create_costs_two_queries(owner, member):
     with capture_queries() as statements:
         owner.create_record("events", participantIds=[owner.id, member.id])
 
-    assert len(statements) == 4
+    assert len(statements) == 2
 
 
 @pytest.mark.parametrize(
     ("record_type", "changes"), [("events", {"title": "Renamed"}), ("listItems", {"bought": True})]
 )
-def test_update_costs_four_queries(owner, record_type, changes):
+def test_update_costs_three_queries(owner, record_type, changes):
     record = owner.create_record(record_type)
 
     with capture_queries() as statements:
         read_json(owner.patch_record(record_type, record, **changes))
 
-    assert len(statements) == 4
+    assert len(statements) == 3
+
+
+def test_delete_costs_three_queries(owner):
+    task = owner.create_record("tasks")
+
+    with capture_queries() as statements:
+        owner.delete_record("tasks", task)
+
+    assert len(statements) == 3
 
 
 def test_query_count_of_a_batch_is_independent_of_its_size(owner):

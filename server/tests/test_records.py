@@ -58,6 +58,16 @@ def test_replayed_create_changes_nothing(owner, record_type):
     assert owner.fetch_page()[record_type] == [replayed] == [edited]
 
 
+def test_replayed_create_adds_no_activity_entry(owner, record_type):
+    body = owner.build_body(record_type)
+    owner.create_record(record_type, **body)
+    entries = owner.fetch_activity()
+
+    owner.create_record(record_type, **body)
+
+    assert owner.fetch_activity() == entries
+
+
 def test_replayed_create_does_not_restore_a_deleted_record(owner, record_type):
     body = owner.build_body(record_type)
     owner.delete_record(record_type, owner.create_record(record_type, **body))

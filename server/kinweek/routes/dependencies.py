@@ -75,14 +75,17 @@ async def load_caller(context: AppContext, claims: TokenClaims) -> Caller:
         return await authenticate_caller(connection, claims)
 
 
-async def get_caller(context: ContextDep, credentials: CredentialsDep) -> Caller:
+# The dependencies of syncs and writes call each other, which is cheaper than nesting Depends.
+async def get_caller(request: Request, credentials: CredentialsDep) -> Caller:
+    context = await get_context(request)
     return await load_caller(context, read_claims(context, credentials))
 
 
 CallerDep = Annotated[Caller, Depends(get_caller)]
 
 
-async def get_membership(request: Request, caller: CallerDep) -> Membership:
+async def get_membership(request: Request, credentials: CredentialsDep) -> Membership:
+    caller = await get_caller(request, credentials)
     membership = caller.require_membership()
     check_family_header(request, membership.family_id)
     return membership
@@ -104,15 +107,18 @@ ReadSessionDep = Annotated[AsyncSession, Depends(open_read_session, scope="funct
 WriteSessionDep = Annotated[AsyncSession, Depends(open_write_session, scope="function")]
 
 
-async def get_family_write(
-    request: Request, context: ContextDep, credentials: CredentialsDep, session: WriteSessionDep
-) -> FamilyWrite:
-    write = await begin_family_write(session, read_claims(context, credentials))
-    check_family_header(request, write.family.id)
-    return write
+async def open_family_write(
+    request: Request, credentials: CredentialsDep
+) -> AsyncIterator[FamilyWrite]:
+    context = await get_context(request)
+    async with context.database.open_write_session() as session:
+        write = await begin_family_write(session, read_claims(context, credentials))
+        check_family_header(request, write.family.id)
+        yield write
+        await session.commit()
 
 
-FamilyWriteDep = Annotated[FamilyWrite, Depends(get_family_write)]
+FamilyWriteDep = Annotated[FamilyWrite, Depends(open_family_write, scope="function")]
 
 
 async def get_owner_write(write: FamilyWriteDep) -> FamilyWrite:

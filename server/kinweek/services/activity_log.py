@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
@@ -26,16 +26,22 @@ class ActivitySubject:
     time_zone: str | None = None
 
 
-def log_activity(write: FamilyWrite, action: Action, subject: ActivitySubject) -> Activity:
-    entry = Activity(
+def build_activity(write: FamilyWrite, action: Action, subject: ActivitySubject) -> Activity:
+    return Activity(
+        id=uuid4(),
         family_id=write.family.id,
         created_at=write.cursor,
         server_updated_at=write.cursor,
         author_id=write.user_id,
         actor_id=write.user_id,
         action=action,
+        count=1,
         **vars(subject),
     )
+
+
+def log_activity(write: FamilyWrite, action: Action, subject: ActivitySubject) -> Activity:
+    entry = build_activity(write, action, subject)
     write.session.add(entry)
     return entry
 

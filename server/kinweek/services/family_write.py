@@ -55,13 +55,14 @@ def build_lock_statement(*criteria: ColumnElement[bool]) -> Executable:
         func.clock_timestamp(), Family.server_updated_at + timedelta(microseconds=1)
     )
     payload = func.concat(Family.id, " ", func.to_char(Family.server_updated_at, SQL_CURSOR_FORMAT))
-    return (
+    statement = (
         update(Family)
         .where(*criteria)
         .values(server_updated_at=next_cursor, record_count_bound=Family.record_count_bound + 1)
         .returning(Family, func.pg_notify(CHANGE_CHANNEL, payload))
-        .execution_options(synchronize_session=False, populate_existing=True)
     )
+    # The ORM would copy a bare UPDATE, and recompute its cache key, on each execution.
+    return select(Family).from_statement(statement).execution_options(populate_existing=True)
 
 
 LOCK_CALLER_FAMILY = build_lock_statement(

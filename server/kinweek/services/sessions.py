@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -17,6 +18,7 @@ from kinweek.services.live import CloseCode, notify_access_ended
 TOKEN_ALGORITHM = "HS256"
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USED_RESOLUTION = timedelta(hours=1)
+MAX_CACHED_TOKEN_COUNT = 10_000
 
 IS_ACTIVE_SESSION = and_(
     AuthSession.id == bindparam("session_id"), AuthSession.last_used_at > bindparam("idle_cutoff")
@@ -70,8 +72,14 @@ def encode_token(settings: Settings, claims: TokenClaims) -> str:
 
 
 def decode_token(settings: Settings, token: str) -> TokenClaims:
+    return verify_signature(token, settings.secret_key.get_secret_value())
+
+
+# A token has no expiry claim, so the result never changes. Each request still checks the session.
+@lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
+def verify_signature(token: str, secret_key: str) -> TokenClaims:
     try:
-        payload = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+        payload = jwt.decode(token, secret_key, [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
     return TokenClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))

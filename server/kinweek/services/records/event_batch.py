@@ -11,7 +11,7 @@ from kinweek.services.caps import check_record_limit
 from kinweek.services.family_write import FamilyWrite
 from kinweek.services.records.events import EVENTS
 from kinweek.services.records.lookup import get_record, list_records
-from kinweek.services.records.writes import add_record
+from kinweek.services.records.writes import build_record
 
 
 async def import_events(write: FamilyWrite, bodies: list[EventCreate]) -> EventBatchResult:
@@ -49,7 +49,9 @@ async def import_events(write: FamilyWrite, bodies: list[EventCreate]) -> EventB
             # So does a personal one, which cannot inherit another member as its owner.
             if body.visibility == "personal" and body.series_id in unowned_ids:
                 body.series_id = None
-            new_events.append(await add_record(write, EVENTS, body))
+            new_event = await build_record(write, EVENTS, body)
+            write.session.add(new_event)
+            new_events.append(new_event)
             used_ids.add(body.id)
             series_ids[body.id] = ids_by_source_ref[body.source_ref] = body.id
 

@@ -70,6 +70,7 @@ class EventType(RecordType[Event]):
 
     async def prepare_create(self, write: FamilyWrite, record: Event) -> None:
         default_owner_id = write.user_id
+        record.is_personal_override = False
         if record.series_id:
             series = await get_undeleted_record(write, Event, record.series_id)
             default_owner_id = series.owner_id

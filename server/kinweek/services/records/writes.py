@@ -6,10 +6,11 @@ from uuid import UUID
 from pydantic import ValidationError
 
 from kinweek.clock import get_current_time
-from kinweek.errors import EditConflictError, InvalidFieldError, RecordDeletedError
+from kinweek.errors import ApiError, EditConflictError, InvalidFieldError, RecordDeletedError
+from kinweek.models import Activity
 from kinweek.schemas.activity import Action
 from kinweek.schemas.records import Record, RecordCreate, RecordUpdate
-from kinweek.services.activity_log import log_activity, log_import
+from kinweek.services.activity_log import build_activity, log_import
 from kinweek.services.caps import check_record_limit
 from kinweek.services.erasure import DELETED_CONTENT_RETENTION
 from kinweek.services.family_write import FamilyWrite
@@ -20,6 +21,7 @@ from kinweek.services.records.conflicts import (
 )
 from kinweek.services.records.lookup import ModelT, find_record, get_record, get_undeleted_record
 from kinweek.services.records.record_type import RecordType
+from kinweek.services.records.storage import insert_row, update_row
 
 
 def cap_edit_time(updated_at: datetime) -> datetime:
@@ -44,28 +46,48 @@ def build_conflict_error(
     return EditConflictError("updatedAt is older than a stored edit", record=winning_record)
 
 
-async def log_record_activity(
+def build_record_activity(
     write: FamilyWrite, record_type: RecordType[ModelT], record: ModelT, action: Action | None
-) -> None:
+) -> Activity | None:
     if action is None or record.private_owner_id:
-        return
-    if action == "imported":
-        await log_import(write, record_type.name, record_count=1)
-    else:
-        log_activity(write, action, record_type.describe_record(record))
+        return None
+    return build_activity(write, action, record_type.describe_record(record))
 
 
-async def add_record(
+async def build_record(
     write: FamilyWrite, record_type: RecordType[ModelT], body: RecordCreate
 ) -> ModelT:
-    """Add a record whose id is known to be unused."""
-    record = record_type.model(**dict(body))
+    """Return a new record that has passed the checks of `record_type` and is not yet stored."""
+    record = record_type.model(**dict(body), field_edits={}, former_viewer_ids=[])
     record.family_id = write.family.id
     record.created_at = record.updated_at = cap_edit_time(body.updated_at)
     record.updated_by = write.user_id
     write.mark_changed(record)
     await record_type.prepare_create(write, record)
-    write.session.add(record)
+    return record
+
+
+async def insert_record(
+    write: FamilyWrite, record_type: RecordType[ModelT], body: RecordCreate
+) -> ModelT | None:
+    """Return the new record, or None if `body.id` is in use."""
+    try:
+        record = await build_record(write, record_type, body)
+    except ApiError:
+        # A replay succeeds even if a new record would now be refused.
+        if await find_record(write, record_type.model, body.id):
+            return None
+        raise
+
+    action = record_type.get_create_action(record)
+    entry = build_record_activity(write, record_type, record, action)
+    # The records of an import share one entry.
+    is_import = action == "imported"
+    if not await insert_row(write, record, None if is_import else entry):
+        return None
+    await check_record_limit(write)
+    if entry and is_import:
+        await log_import(write, record_type.name, record_count=1)
     return record
 
 
@@ -73,12 +95,9 @@ async def create_record(
     write: FamilyWrite, record_type: RecordType[ModelT], body: RecordCreate
 ) -> Record:
     """Create a record. If `body.id` exists, return that record unchanged."""
-    if await find_record(write, record_type.model, body.id):
-        return serialize_record(record_type, await get_record(write, record_type.model, body.id))
-
-    record = await add_record(write, record_type, body)
-    await check_record_limit(write)
-    await log_record_activity(write, record_type, record, record_type.get_create_action(record))
+    record = await insert_record(write, record_type, body)
+    if record is None:
+        record = await get_record(write, record_type.model, body.id)
     return serialize_record(record_type, record)
 
 
@@ -94,11 +113,14 @@ async def update_record(
 
     edit = apply_changes(record, changes, edited_at, write.user_id)
     write.mark_changed(record)
+    entry = None
     if edit.changed_fields:
         await record_type.finish_update(write, record, edit)
         action = record_type.get_update_action(record, edit.changed_fields)
-        await log_record_activity(write, record_type, record, action)
-    return serialize_record(record_type, record)
+        entry = build_record_activity(write, record_type, record, action)
+    response = serialize_record(record_type, record)
+    await update_row(write, record, entry)
+    return response
 
 
 async def delete_record(
@@ -116,7 +138,7 @@ async def delete_record(
 
     record.updated_at = edited_at
     write.mark_deleted(record)
-    await log_record_activity(write, record_type, record, "deleted")
+    await update_row(write, record, build_record_activity(write, record_type, record, "deleted"))
 
 
 async def restore_record(
@@ -140,6 +162,6 @@ async def restore_record(
     record.updated_at = edited_at
     record.updated_by = write.user_id
     write.mark_changed(record)
+    await update_row(write, record, build_record_activity(write, record_type, record, "created"))
     await check_record_limit(write)
-    await log_record_activity(write, record_type, record, "created")
     return serialize_record(record_type, record)

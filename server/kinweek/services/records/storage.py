@@ -1,0 +1,82 @@
+"""Stores a record and its activity entry with one statement.
+
+Each row is one JSON parameter, which takes a fraction of the CPU time of an ORM flush.
+The models' column defaults do not apply, so the caller sets every required attribute.
+"""
+
+from functools import cache
+
+from pydantic_core import to_json
+from sqlalchemy import (
+    CTE,
+    JSON,
+    Executable,
+    Table,
+    TableValuedAlias,
+    Text,
+    bindparam,
+    cast,
+    exists,
+    func,
+    literal_column,
+    select,
+    update,
+)
+from sqlalchemy.dialects.postgresql import insert
+
+from kinweek.models import Activity, Base, SyncedRecord
+from kinweek.services.family_write import FamilyWrite
+
+ACTIVITY_TABLE = Base.metadata.tables[Activity.__tablename__]
+
+
+def encode_row(row: Base) -> str:
+    values = {column.key: getattr(row, column.key) for column in row.__table__.columns}
+    return to_json(values).decode()
+
+
+def build_decoded_row(table: Table, parameter_name: str) -> TableValuedAlias:
+    """Return a FROM clause with the row that `encode_row` put in `parameter_name`."""
+    row_type = literal_column(f"NULL::{table.name}", Text)
+    row_json = cast(bindparam(parameter_name, type_=Text), JSON)
+    return func.json_populate_record(row_type, row_json).table_valued(*table.columns.keys())
+
+
+def add_activity_insert(stored_id: CTE) -> Executable:
+    """Return a statement that selects `stored_id` and, if it has a row, inserts the entry."""
+    entry = build_decoded_row(ACTIVITY_TABLE, "entry")
+    source = select(entry).where(entry.c.id.is_not(None), exists(select(stored_id)))
+    entry_insert = insert(ACTIVITY_TABLE).from_select(entry.c.keys(), source)
+    return select(stored_id).add_cte(entry_insert.cte())
+
+
+@cache
+def build_insert_statement(table: Table) -> Executable:
+    row = build_decoded_row(table, "record")
+    statement = insert(table).from_select(row.c.keys(), select(row)).on_conflict_do_nothing()
+    return add_activity_insert(statement.returning(table.c.id).cte())
+
+
+@cache
+def build_update_statement(table: Table) -> Executable:
+    row = build_decoded_row(table, "record")
+    statement = update(table).where(table.c.id == row.c.id).values(dict(row.c.items()))
+    return add_activity_insert(statement.returning(table.c.id).cte())
+
+
+def build_parameters(record: SyncedRecord, entry: Activity | None) -> dict[str, str | None]:
+    return {"record": encode_row(record), "entry": encode_row(entry) if entry else None}
+
+
+async def insert_row(write: FamilyWrite, record: SyncedRecord, entry: Activity | None) -> bool:
+    """Return False, having stored nothing, if a row already has `record.id`."""
+    statement = build_insert_statement(record.__table__)
+    return await write.session.scalar(statement, build_parameters(record, entry)) is not None
+
+
+async def update_row(write: FamilyWrite, record: SyncedRecord, entry: Activity | None) -> None:
+    """Overwrite the row of `record`, which must have been read under the lock of `write`."""
+    statement = build_update_statement(record.__table__)
+    # Otherwise the session would flush the same changes.
+    write.session.expunge(record)
+    await write.session.execute(statement, build_parameters(record, entry))
