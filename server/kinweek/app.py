@@ -49,7 +49,7 @@ def build_api() -> FastAPI:
         max_bytes=MAX_BODY_BYTES,
         max_bytes_by_path={"/me/photo": MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES},
     )
-    app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=4)
+    app.add_middleware(GZipMiddleware, minimum_size=sync.MIN_GZIP_BYTES, compresslevel=4)
     app.add_middleware(RequestContextMiddleware)
     return app
 

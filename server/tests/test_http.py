@@ -47,12 +47,21 @@ def test_production_app_has_no_development_routes(server, path):
     assert read_error(server.http.get(path)) == (404, "not_found")
 
 
-def test_large_response_is_compressed(owner):
+@pytest.mark.parametrize("path", ["/sync", "/me/export"])
+def test_large_response_is_compressed(owner, path):
     owner.import_events(100)
 
-    response = owner.get("/sync")
+    response = owner.get(path)
 
     assert int(response.headers["Content-Length"]) < len(response.content) / 10
+
+
+def test_sync_page_is_not_compressed_for_a_client_without_gzip(owner):
+    owner.import_events(10)
+
+    response = owner.request("GET", "/sync", headers={"Accept-Encoding": "identity"})
+
+    assert "Content-Encoding" not in response.headers
 
 
 @pytest.mark.parametrize("is_chunked", [False, True])
