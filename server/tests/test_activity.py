@@ -118,6 +118,20 @@ def test_entry_names_the_parent(owner, record_type):
     assert owner.fetch_activity()[0]["parentId"] == record[parent_field]
 
 
+@pytest.mark.parametrize(
+    ("repeat", "expected_actions"),
+    [("none", ["deleted", "updated", "created"]), ("weekly", ["created"])],
+)
+def test_start_is_omitted_only_for_a_change_to_a_series(owner, repeat, expected_actions):
+    event = owner.create_record("events", repeat=repeat)
+    read_json(owner.patch_record("events", event, title="Renamed"))
+    owner.delete_record("events", event)
+
+    entries = owner.fetch_activity()
+
+    assert [entry["action"] for entry in entries if entry["startsAt"]] == expected_actions
+
+
 def test_refused_write_is_not_logged(owner):
     event = owner.create_record("events")
 

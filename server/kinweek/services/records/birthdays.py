@@ -81,7 +81,7 @@ class BirthdayType(RecordType[Birthday]):
         for gift_idea in await list_records(write, GiftIdea, GiftIdea.birthday_id == record.id):
             write.mark_deleted(gift_idea)
 
-    def describe_record(self, record: Birthday) -> ActivitySubject:
+    def describe_record(self, record: Birthday, action: Action) -> ActivitySubject:
         return ActivitySubject(record.name, self.name, record.id)
 
     def get_create_action(self, record: Birthday) -> Action:
@@ -109,7 +109,7 @@ class GiftIdeaType(RecordType[GiftIdea]):
         birthday = await get_undeleted_record(write, Birthday, record.birthday_id)
         inherit_audience(write, record, birthday)
 
-    def describe_record(self, record: GiftIdea) -> ActivitySubject:
+    def describe_record(self, record: GiftIdea, action: Action) -> ActivitySubject:
         return ActivitySubject(record.text, self.name, record.id, parent_id=record.birthday_id)
 
     def get_update_action(self, record: GiftIdea, changed_fields: set[str]) -> Action:

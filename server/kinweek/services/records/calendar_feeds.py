@@ -1,5 +1,6 @@
 from kinweek.models import CalendarFeed
 from kinweek.schemas import calendar_feeds as schemas
+from kinweek.schemas.activity import Action
 from kinweek.services.activity_log import ActivitySubject
 from kinweek.services.family_write import FamilyWrite
 from kinweek.services.records.record_type import RecordType
@@ -17,7 +18,7 @@ class CalendarFeedType(RecordType[CalendarFeed]):
     async def prepare_create(self, write: FamilyWrite, record: CalendarFeed) -> None:
         record.created_by = write.user_id
 
-    def describe_record(self, record: CalendarFeed) -> ActivitySubject:
+    def describe_record(self, record: CalendarFeed, action: Action) -> ActivitySubject:
         return ActivitySubject(record.name, self.name, record.id)
 
 

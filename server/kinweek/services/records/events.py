@@ -108,12 +108,14 @@ class EventType(RecordType[Event]):
         for occurrence in await list_edited_occurrences(write, record):
             write.mark_deleted(occurrence)
 
-    def describe_record(self, record: Event) -> ActivitySubject:
+    def describe_record(self, record: Event, action: Action) -> ActivitySubject:
+        # The first occurrence of a series is rarely the one that a later change concerns.
+        has_date = record.repeat == "none" or action == "created"
         return ActivitySubject(
             record.title,
             self.name,
             record.id,
-            starts_at=record.start,
+            starts_at=record.start if has_date else None,
             all_day=record.all_day,
             time_zone=record.time_zone,
         )

@@ -25,7 +25,7 @@ class ShoppingListType(RecordType[ShoppingList]):
         for item in await list_records(write, ListItem, ListItem.list_id == record.id):
             write.mark_deleted(item)
 
-    def describe_record(self, record: ShoppingList) -> ActivitySubject:
+    def describe_record(self, record: ShoppingList, action: Action) -> ActivitySubject:
         return ActivitySubject(record.name, self.name, record.id)
 
 
@@ -51,7 +51,7 @@ class ListItemType(RecordType[ListItem]):
     async def prepare_restore(self, write: FamilyWrite, record: ListItem) -> None:
         await get_undeleted_record(write, ShoppingList, record.list_id)
 
-    def describe_record(self, record: ListItem) -> ActivitySubject:
+    def describe_record(self, record: ListItem, action: Action) -> ActivitySubject:
         return ActivitySubject(record.name, self.name, record.id, parent_id=record.list_id)
 
     def get_update_action(self, record: ListItem, changed_fields: set[str]) -> Action | None:

@@ -45,8 +45,8 @@ class RecordType(ABC, Generic[ModelT]):
         """Check that a deleted `record` can be restored."""
 
     @abstractmethod
-    def describe_record(self, record: ModelT) -> ActivitySubject:
-        """Return what an activity entry says about `record`."""
+    def describe_record(self, record: ModelT, action: Action) -> ActivitySubject:
+        """Return what the activity entry for `action` says about `record`."""
 
     def get_create_action(self, record: ModelT) -> Action | None:
         """Return the action of the activity entry for a new `record`, or None for no entry."""

@@ -61,7 +61,7 @@ class TaskType(RecordType[Task]):
         if write.user_id not in (record.creator_id, write.family.owner_id):
             raise ForbiddenError("Only its creator or the owner of the family may delete a task")
 
-    def describe_record(self, record: Task) -> ActivitySubject:
+    def describe_record(self, record: Task, action: Action) -> ActivitySubject:
         return ActivitySubject(
             record.title,
             self.name,
@@ -88,5 +88,5 @@ async def send_task_reminder(write: FamilyWrite, task_id: UUID, recipient_ids: l
     if not set(recipient_ids) <= set(write.family.member_ids):
         raise ForbiddenError("userIds must all be members of the caller's family")
     task = await get_undeleted_record(write, Task, task_id)
-    entry = log_activity(write, "reminded", TASKS.describe_record(task))
+    entry = log_activity(write, "reminded", TASKS.describe_record(task, "reminded"))
     entry.recipient_ids = recipient_ids

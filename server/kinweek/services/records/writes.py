@@ -51,7 +51,7 @@ def build_record_activity(
 ) -> Activity | None:
     if action is None or record.private_owner_id:
         return None
-    return build_activity(write, action, record_type.describe_record(record))
+    return build_activity(write, action, record_type.describe_record(record, action))
 
 
 async def build_record(
