@@ -8,8 +8,9 @@ import { createServerPush } from '../src/services/push';
 import { createSyncEngine } from '../src/sync/createSyncEngine';
 import { createStandInServices } from './createStandInServices';
 import { emulatePhoneRendering } from './emulatePhoneRendering';
-import { API_URL_STORAGE_KEY } from './previewControls';
+import { API_URL_STORAGE_KEY, LARGE_STORAGE_KEY } from './previewControls';
 import { createFakeBilling } from './standIns/billing';
+import { indexedDbStorage } from './standIns/largeStorage';
 import { browserNetwork } from './standIns/network';
 import { browserTokenStorage } from './standIns/tokenStorage';
 
@@ -29,7 +30,7 @@ export function createPreviewDependencies(): AppDependencies {
     localStorage.getItem(API_URL_STORAGE_KEY) ?? `http://${location.hostname}:${DEV_SERVER_PORT}`;
   const engine = createSyncEngine({
     apiUrl,
-    storage: AsyncStorage,
+    storage: localStorage.getItem(LARGE_STORAGE_KEY) ? indexedDbStorage : AsyncStorage,
     tokenStorage: browserTokenStorage,
     network: browserNetwork,
   });
