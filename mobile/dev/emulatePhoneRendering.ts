@@ -5,8 +5,8 @@ const PHONE_CSS = `
   #root { flex-direction: column }
   input, textarea { outline: none }
   textarea { field-sizing: content }
-  /* A covered screen keeps its layout. Without one, FlashList measures every row as 0 high. */
-  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden }
+  /* A hidden screen or tab keeps its layout. Without one, FlashList measures every row as 0 high. */
+  div[style*='display: none'] { display: flex !important; content-visibility: hidden }
 `;
 
 /** Removes the browser's differences from a phone that would affect layout or screenshots. */
