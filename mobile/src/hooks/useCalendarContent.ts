@@ -14,13 +14,13 @@ export function useCalendarContent(): CalendarContent {
   const feeds = useRecords('calendarFeeds');
   const members = useMembers();
 
+  const events = useMemo(() => familyEvents.concat(feedEvents), [familyEvents, feedEvents]);
+  const coloursById = useMemo(
+    () => new Map([...members, ...feeds].map(({ id, colour }) => [id, colour])),
+    [members, feeds],
+  );
   return useMemo(
-    () => ({
-      events: familyEvents.concat(feedEvents),
-      tasks,
-      birthdays,
-      coloursById: new Map([...members, ...feeds].map(({ id, colour }) => [id, colour])),
-    }),
-    [familyEvents, feedEvents, tasks, birthdays, members, feeds],
+    () => ({ events, tasks, birthdays, coloursById }),
+    [events, tasks, birthdays, coloursById],
   );
 }

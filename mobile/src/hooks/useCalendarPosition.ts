@@ -71,10 +71,13 @@ export function useCalendarPosition(): CalendarPosition {
     [viewKey],
   );
 
-  function showView(nextView: CalendarViewName): void {
-    showDay(selectedDay);
-    setView(nextView);
-  }
+  const showView = useCallback(
+    (nextView: CalendarViewName) => {
+      showDay(selectedDay);
+      setView(nextView);
+    },
+    [showDay, selectedDay, setView],
+  );
 
   return {
     view,

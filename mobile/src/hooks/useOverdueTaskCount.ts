@@ -1,17 +1,23 @@
 import { useMemo } from 'react';
 
+import type { Task } from '../api/types';
+import { memoizeByIdentity } from '../lib/records/memoizeByIdentity';
 import { isTaskOverdue } from '../lib/tasks/taskStatus';
+import { useEngineValue } from './useEngineValue';
 import { useCurrentUser } from './useFamily';
 import { useNow } from './useNow';
-import { useRecords } from './useRecords';
 
-/** Returns the number of overdue tasks that are assigned to the current user. */
+/** Counts the current user's overdue tasks. An edit that keeps the count causes no render. */
 export function useOverdueTaskCount(): number {
-  const tasks = useRecords('tasks');
   const userId = useCurrentUser().id;
   const now = useNow();
-  return useMemo(
-    () => tasks.filter((task) => task.assigneeId === userId && isTaskOverdue(task, now)).length,
-    [tasks, userId, now],
+  const countTasks = useMemo(
+    () =>
+      memoizeByIdentity(
+        (tasks: readonly Task[]) =>
+          tasks.filter((task) => task.assigneeId === userId && isTaskOverdue(task, now)).length,
+      ),
+    [userId, now],
   );
+  return useEngineValue((engine) => countTasks(engine.getRecords('tasks')));
 }

@@ -32,7 +32,7 @@ import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { SubscriptionScreen } from '../screens/subscription/SubscriptionScreen';
 import { TaskEditorScreen } from '../screens/tasks/TaskEditorScreen';
 import { ScreenLayout } from './ScreenLayout';
-import { TabNavigator } from './TabNavigator';
+import { TabsScreen } from './TabsScreen';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -54,7 +54,7 @@ export function RootStack(): ReactNode {
     }
     return (
       <>
-        <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Tabs" component={TabsScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="EventEditor" component={EventEditorScreen} />
         <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />

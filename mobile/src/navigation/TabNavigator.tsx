@@ -2,19 +2,18 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Icon } from '../components/Icon';
-import { useOverdueTaskCount } from '../hooks/useOverdueTaskCount';
 import { BirthdaysScreen } from '../screens/birthdays/BirthdaysScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { AreaContext, fontFamilies, textStyles, usePalette } from '../theme';
-import { FamilyEffects } from './FamilyEffects';
+import { TabUpdateProvider } from './TabUpdateProvider';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -28,10 +27,13 @@ const TABS = {
   Family: { area: 'family', icon: 'people' },
 } as const;
 
-export function TabNavigator(): ReactNode {
+export const TabNavigator = memo(function TabNavigator({
+  overdueTaskCount,
+}: {
+  overdueTaskCount: number;
+}): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const overdueTaskCount = useOverdueTaskCount();
 
   function getTabOptions(name: keyof TabParamList): BottomTabNavigationOptions {
     const { area, icon } = TABS[name];
@@ -65,26 +67,25 @@ export function TabNavigator(): ReactNode {
   };
 
   return (
-    <>
-      <FamilyEffects />
-      <Tab.Navigator
-        screenOptions={({ route }) => getTabOptions(route.name)}
-        screenLayout={({ route, children }) => (
-          <AreaContext value={TABS[route.name].area}>
+    <Tab.Navigator
+      screenOptions={({ route }) => getTabOptions(route.name)}
+      screenLayout={({ route, children }) => (
+        <AreaContext value={TABS[route.name].area}>
+          <TabUpdateProvider>
             <ErrorBoundary>{children}</ErrorBoundary>
-          </AreaContext>
-        )}
-      >
-        <Tab.Screen name="Calendar" component={CalendarScreen} />
-        <Tab.Screen
-          name="Tasks"
-          component={TasksScreen}
-          options={overdueTaskCount > 0 ? overdueOptions : {}}
-        />
-        <Tab.Screen name="Lists" component={ListsScreen} />
-        <Tab.Screen name="Birthdays" component={BirthdaysScreen} />
-        <Tab.Screen name="Family" component={FamilyScreen} />
-      </Tab.Navigator>
-    </>
+          </TabUpdateProvider>
+        </AreaContext>
+      )}
+    >
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen
+        name="Tasks"
+        component={TasksScreen}
+        options={overdueTaskCount > 0 ? overdueOptions : {}}
+      />
+      <Tab.Screen name="Lists" component={ListsScreen} />
+      <Tab.Screen name="Birthdays" component={BirthdaysScreen} />
+      <Tab.Screen name="Family" component={FamilyScreen} />
+    </Tab.Navigator>
   );
-}
+});

@@ -1,5 +1,6 @@
 import type { paths } from '../api/schema';
 import type { RecordOf, RecordType } from '../api/types';
+import { haveSameElements } from '../lib/records/haveSameElements';
 
 export type AnyRecord = RecordOf<RecordType>;
 export type Fields = Readonly<Record<string, unknown>>;
@@ -73,10 +74,9 @@ export function getParentId(recordType: RecordType, fields: Fields): string | un
 
 /** Compares two field values. A value is a JSON primitive or an array of them. */
 export function isSameValue(left: unknown, right: unknown): boolean {
-  if (Array.isArray(left) && Array.isArray(right)) {
-    return left.length === right.length && left.every((value, index) => value === right[index]);
-  }
-  return left === right;
+  return Array.isArray(left) && Array.isArray(right)
+    ? haveSameElements(left, right)
+    : left === right;
 }
 
 /** Returns the names of the defined `fields` whose value differs in `record`. */

@@ -7,7 +7,7 @@ import type { FeedEvent } from '../ics/feedEvent';
 import { getTaskDueDay } from '../tasks/taskStatus';
 import { getIsoBounds, getLocalDate, getLocalDay, isDayInRange, listDays } from './epochDays';
 import type { DayRange, EpochDay } from './epochDays';
-import { expandOccurrences, getOccurrenceDays } from './expandOccurrences';
+import { expandOccurrences, getOccurrenceDays, selectNearbyEvents } from './expandOccurrences';
 
 /** Everything that the calendar views draw. */
 export interface CalendarContent {
@@ -89,11 +89,23 @@ function listEventItems(content: CalendarContent, range: DayRange): EventItem[] 
     .sort((first, second) => first.start - second.start || compareRecordIds(first, second));
 }
 
-function listTaskItems(tasks: readonly Task[], range: DayRange): TaskItem[] {
+function selectNearbyTasks(tasks: readonly Task[], range: DayRange): Task[] {
   const { lowerBound, upperBound } = getIsoBounds(range);
+  return tasks.filter(({ dueAt }) => dueAt !== null && dueAt > lowerBound && dueAt < upperBound);
+}
+
+/** Returns a small part of `content` that has the same items in `range`. */
+export function selectNearbyContent(content: CalendarContent, range: DayRange): CalendarContent {
+  return {
+    ...content,
+    events: selectNearbyEvents(content.events, range),
+    tasks: selectNearbyTasks(content.tasks, range),
+  };
+}
+
+function listTaskItems(tasks: readonly Task[], range: DayRange): TaskItem[] {
   const getDueTime = (item: TaskItem): number => Date.parse(item.record.dueAt ?? '');
-  return tasks
-    .filter(({ dueAt }) => dueAt !== null && dueAt > lowerBound && dueAt < upperBound)
+  return selectNearbyTasks(tasks, range)
     .flatMap((task): TaskItem[] => {
       const dueDate = getTaskDueDay(task);
       const day = dueDate && getLocalDay(dueDate);

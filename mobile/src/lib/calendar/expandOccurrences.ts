@@ -109,6 +109,17 @@ function expandTimedEvent<Event extends EventSchedule>(
   return occurrences;
 }
 
+/** Omits most of the `events` that have no occurrence in `range`, without expanding any. */
+export function selectNearbyEvents<Event extends EventSchedule>(
+  events: readonly Event[],
+  range: DayRange,
+): Event[] {
+  const { lowerBound, upperBound } = getIsoBounds(range);
+  return events.filter(
+    (event) => (event.repeat !== 'none' || event.end > lowerBound) && event.start < upperBound,
+  );
+}
+
 /**
  * Returns the occurrences that overlap `range`, in the order of `events` and then by start.
  * A series keeps its wall-clock time in the event's zone, and its duration.
@@ -118,14 +129,9 @@ export function expandOccurrences<Event extends EventSchedule>(
   range: TimeRange,
 ): Occurrence<Event>[] {
   const rangeDays = getCoveredDays(range);
-  const { lowerBound, upperBound } = getIsoBounds(rangeDays);
-  return events
-    .filter(
-      (event) => event.start < upperBound && (event.repeat !== 'none' || event.end > lowerBound),
-    )
-    .flatMap((event) =>
-      event.allDay
-        ? expandAllDayEvent(event, rangeDays)
-        : expandTimedEvent(event, range.start.getTime(), range.end.getTime()),
-    );
+  return selectNearbyEvents(events, rangeDays).flatMap((event) =>
+    event.allDay
+      ? expandAllDayEvent(event, rangeDays)
+      : expandTimedEvent(event, range.start.getTime(), range.end.getTime()),
+  );
 }

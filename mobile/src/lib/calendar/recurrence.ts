@@ -1,5 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { CalendarEvent } from '../../api/types';
 import { DAYS_PER_WEEK, getLocalDate, getLocalDay, getWeekStart, isDayInRange } from './epochDays';
@@ -33,15 +33,21 @@ function listWeeklyDays(rule: RepeatRule, startDay: EpochDay, range: DayRange): 
     .sort((first, second) => first - second);
 }
 
+/** Returns the number of months from January of the year 0 to the month of `day`. */
+function getMonthIndex(day: EpochDay): number {
+  const date = new Date(day * millisecondsInDay);
+  return date.getUTCFullYear() * MONTHS_PER_YEAR + date.getUTCMonth();
+}
+
 function listEveryNthMonth(startDay: EpochDay, monthStep: number, range: DayRange): EpochDay[] {
-  const startDate = getLocalDate(startDay);
-  const firstMonth = differenceInCalendarMonths(getLocalDate(range.firstDay), startDate);
-  const lastMonth = differenceInCalendarMonths(getLocalDate(range.lastDay), startDate);
+  const startMonth = getMonthIndex(startDay);
+  const firstMonth = getMonthIndex(range.firstDay) - startMonth;
+  const lastMonth = getMonthIndex(range.lastDay) - startMonth;
   const firstStep = Math.max(0, Math.ceil(firstMonth / monthStep));
   const days: EpochDay[] = [];
   for (let month = firstStep * monthStep; month <= lastMonth; month += monthStep) {
     // Adding to the start date, not to the previous occurrence, restores the 31st after February.
-    days.push(getLocalDay(addMonths(startDate, month)));
+    days.push(getLocalDay(addMonths(getLocalDate(startDay), month)));
   }
   return days.filter((day) => isDayInRange(day, range));
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -26,13 +26,21 @@ const VIEW_OPTIONS = [
 // "September 2027" fits beside the buttons from this screen width on.
 const MIN_REGULAR_WIDTH = 375;
 
-interface Props {
-  position: CalendarPosition;
+interface Props extends Pick<
+  CalendarPosition,
+  'view' | 'selectedDay' | 'today' | 'showDay' | 'showView'
+> {
   onAddEvent: () => void;
 }
 
-export function CalendarHeader({ position, onAddEvent }: Props): ReactNode {
-  const { view, selectedDay, today, showDay, showView } = position;
+export const CalendarHeader = memo(function CalendarHeader({
+  view,
+  selectedDay,
+  today,
+  showDay,
+  showView,
+  onAddEvent,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const [openSheet, setOpenSheet] = useState<'monthPicker' | 'filter'>();
@@ -97,7 +105,7 @@ export function CalendarHeader({ position, onAddEvent }: Props): ReactNode {
       <FilterSheet isOpen={openSheet === 'filter'} onClose={closeSheet} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   title: {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
@@ -26,24 +26,25 @@ export function CalendarScreen(): ReactNode {
   const position = useCalendarPosition();
   const { hiddenIds, clearFilter } = useCalendarFilter();
   const { openNewEvent } = useCalendarActions();
-
-  // An edit on another screen does not wait for the hidden calendar to be laid out again.
-  const latestContent = useCalendarContent();
-  const [content, setContent] = useState(latestContent);
-  if (isFocused && content !== latestContent) setContent(latestContent);
+  const content = useCalendarContent();
   const filteredContent = useMemo(() => filterContent(content, hiddenIds), [content, hiddenIds]);
 
-  const { view, previousView = view } = position;
+  const { view, selectedDay, previousView = view } = position;
   useAndroidBack(isFocused && previousView !== view, () => position.showView(previousView));
 
-  function addEvent(): void {
-    openNewEvent(position.selectedDay);
-  }
+  const addEvent = useCallback(() => openNewEvent(selectedDay), [openNewEvent, selectedDay]);
 
   const CalendarView = VIEWS[view];
   return (
     <Screen>
-      <CalendarHeader position={position} onAddEvent={addEvent} />
+      <CalendarHeader
+        view={view}
+        selectedDay={selectedDay}
+        today={position.today}
+        showDay={position.showDay}
+        showView={position.showView}
+        onAddEvent={addEvent}
+      />
       <CalendarView
         key={`${position.viewKey},${width}`}
         content={filteredContent}

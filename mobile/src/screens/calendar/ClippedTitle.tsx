@@ -1,32 +1,28 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '../../components/Text';
 
-// Text breaks a word that is wider than its box, so the box is wider than the longest title.
-const TEXT_BOX_WIDTH = 1400;
+// Text breaks a word that is wider than its parent, unless a negative margin makes room for it.
+const MAX_TITLE_WIDTH = 1400;
 
 interface Props {
   lines: string[];
   colour: string;
 }
 
-/** Draws each of `lines` unbroken and clips it at the right edge. */
+/**
+ * Draws each of `lines` unbroken. The parent clips them, and must not stretch its children: iOS
+ * allocates a bitmap for the whole frame of a Text.
+ */
 export function ClippedTitle({ lines, colour }: Props): ReactNode {
   return (
-    <View style={styles.clip}>
-      <View style={styles.textBox}>
-        <Text variant="chip" colour={colour} isInGrid style={styles.text}>
-          {lines.join('\n')}
-        </Text>
-      </View>
-    </View>
+    <Text variant="chip" colour={colour} isInGrid style={styles.text}>
+      {lines.join('\n')}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  clip: { overflow: 'hidden' },
-  // iOS allocates a bitmap for a Text's whole frame, so the Text does not fill the box.
-  textBox: { width: TEXT_BOX_WIDTH, alignItems: 'flex-start' },
-  text: { letterSpacing: -0.2 },
+  text: { marginRight: -MAX_TITLE_WIDTH, letterSpacing: -0.2 },
 });

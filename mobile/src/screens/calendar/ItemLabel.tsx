@@ -17,14 +17,18 @@ export function ItemLabel({ item, style }: Props): ReactNode {
   return (
     <View style={[styles.label, style]}>
       <ItemIcon item={item} colour={tint.text} />
-      <View style={styles.title}>
-        <ClippedTitle lines={[getItemTitle(item)]} colour={tint.text} />
-      </View>
+      <ClippedTitle lines={[getItemTitle(item)]} colour={tint.text} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 3, paddingRight: 1 },
-  title: { flex: 1 },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: 3,
+    marginRight: 1,
+    overflow: 'hidden',
+  },
 });

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 
@@ -8,15 +8,11 @@ import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useContentPadding } from '../../hooks/useContentPadding';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useRecords } from '../../hooks/useRecords';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useRequireCapacity } from '../../hooks/useRequireCapacity';
 import { summarizeLists } from '../../lib/lists/listSummaries';
 import { ListCard } from './ListCard';
-
-// This screen stays mounted behind a list, where it must not delay a tick.
-const BACKGROUND_DEBOUNCE_MS = 400;
 
 export function ListsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -24,9 +20,7 @@ export function ListsScreen(): ReactNode {
   const refreshControl = useRefreshControl();
   const requireCapacity = useRequireCapacity();
   const lists = useRecords('lists');
-  const currentItems = useRecords('listItems');
-  const debouncedItems = useDebouncedValue(currentItems, BACKGROUND_DEBOUNCE_MS);
-  const items = useIsFocused() ? currentItems : debouncedItems;
+  const items = useRecords('listItems');
   const summaries = useMemo(() => summarizeLists(lists, items), [lists, items]);
 
   async function addList(): Promise<void> {

@@ -13,6 +13,7 @@ import { useCurrentUser, useFamily } from '../../hooks/useFamily';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useStableArray } from '../../hooks/useStableArray';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { groupTasks } from '../../lib/tasks/groupTasks';
 import type { TaskFilter, TaskGroup } from '../../lib/tasks/groupTasks';
@@ -21,10 +22,11 @@ import { isTaskOverdue } from '../../lib/tasks/taskStatus';
 import { AssignTaskSheet } from './AssignTaskSheet';
 import { TaskRow } from './TaskRow';
 
-/** A group's heading, or one of its tasks. */
-interface ListRow {
-  group: TaskGroup;
-  task?: Task;
+/** A group's heading, or a task. FlashList skips a row that keeps its identity. */
+type ListRow = TaskGroup | Task;
+
+function isHeading(row: ListRow): row is TaskGroup {
+  return 'tasks' in row;
 }
 
 interface Props {
@@ -48,38 +50,43 @@ export function TaskList({ filter, emptyState }: Props): ReactNode {
   useScrollToTop(listRef);
   useFocusEffect(useCallback(() => () => setTasksBeforeToggle(undefined), []));
 
-  const rows = useMemo(
-    () =>
-      groupTasks(tasks, { filter, userId, isFamilyOwner, now, tasksBeforeToggle }).flatMap(
-        (group): ListRow[] => [{ group }, ...group.tasks.map((task) => ({ group, task }))],
-      ),
+  const groups = useMemo(
+    () => groupTasks(tasks, { filter, userId, isFamilyOwner, now, tasksBeforeToggle }),
     [tasks, filter, userId, isFamilyOwner, now, tasksBeforeToggle],
   );
+  const rows = useMemo(() => groups.flatMap((group) => [group, ...group.tasks]), [groups]);
+  const firstTaskIds = useStableArray(groups.map((group) => group.tasks[0]?.id));
+  const lastTaskIds = useStableArray(groups.map((group) => group.tasks.at(-1)?.id));
 
   const handleToggle = useCallback(
     (task: Task) => {
-      setTasksBeforeToggle((previous) =>
-        previous?.has(task.id) ? previous : new Map(previous).set(task.id, task),
-      );
+      if (filter !== 'all') {
+        setTasksBeforeToggle((previous) =>
+          previous?.has(task.id) ? previous : new Map(previous).set(task.id, task),
+        );
+      }
       void toggleTask(task);
     },
-    [toggleTask],
+    [filter, toggleTask],
   );
 
-  function renderRow({ item: { group, task } }: { item: ListRow }): ReactElement {
-    if (!task) return <SectionLabel title={group.title} detail={group.tasks.length} />;
-    return (
-      <CardSegment isFirst={task === group.tasks[0]} isLast={task === group.tasks.at(-1)}>
-        <TaskRow
-          task={task}
-          isOverdue={isTaskOverdue(task, now)}
-          canDelete={canDeleteTask(task, userId, family)}
-          onToggle={handleToggle}
-          onAssign={setTaskToAssign}
-        />
-      </CardSegment>
-    );
-  }
+  const renderRow = useCallback(
+    ({ item: row }: { item: ListRow }): ReactElement => {
+      if (isHeading(row)) return <SectionLabel title={row.title} detail={row.tasks.length} />;
+      return (
+        <CardSegment isFirst={firstTaskIds.includes(row.id)} isLast={lastTaskIds.includes(row.id)}>
+          <TaskRow
+            task={row}
+            isOverdue={isTaskOverdue(row, now)}
+            canDelete={canDeleteTask(row, userId, family)}
+            onToggle={handleToggle}
+            onAssign={setTaskToAssign}
+          />
+        </CardSegment>
+      );
+    },
+    [firstTaskIds, lastTaskIds, now, userId, family, handleToggle],
+  );
 
   return (
     <>
@@ -87,8 +94,8 @@ export function TaskList({ filter, emptyState }: Props): ReactNode {
         ref={listRef}
         data={rows}
         renderItem={renderRow}
-        keyExtractor={({ group, task }) => task?.id ?? group.title}
-        getItemType={({ task }) => (task ? 'task' : 'heading')}
+        keyExtractor={(row) => (isHeading(row) ? row.title : row.id)}
+        getItemType={(row) => (isHeading(row) ? 'heading' : 'task')}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentPadding}
         refreshControl={refreshControl}

@@ -45,8 +45,8 @@ export function MonthChip({ item, day, metrics }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   chip: {
+    alignItems: 'flex-start',
     paddingLeft: CHIP_PADDING.left,
-    paddingRight: 1,
     paddingTop: CHIP_PADDING.top,
     paddingBottom: CHIP_PADDING.bottom,
     borderRadius: radii.chip,

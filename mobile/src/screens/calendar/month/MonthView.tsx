@@ -14,6 +14,7 @@ import { findWeekAtOffset, listWeeksBetween } from '../../../lib/calendar/weekPo
 import { spacing, usePalette } from '../../../theme';
 import type { CalendarViewProps } from '../calendarViewProps';
 import { useGridFontScale } from '../useGridFontScale';
+import { useWeekLayouts } from '../useWeekLayouts';
 import { WeekdayInitial } from '../WeekdayInitial';
 import { getWeekHeight } from './monthMetrics';
 import { MonthWeekRow } from './MonthWeekRow';
@@ -46,10 +47,7 @@ export const MonthView = memo(function MonthView({
 
   const width = (screen.width - 2 * spacing.xs) / DAYS_PER_WEEK;
   const metrics = useMemo(() => ({ width, fontScale }), [width, fontScale]);
-  const getLayout = useMemo(
-    () => memoizeByDay((weekStart) => layOutMonthWeek(content, weekStart)),
-    [content],
-  );
+  const getLayout = useWeekLayouts(content, layOutMonthWeek);
   const getHeight = useMemo(
     () => memoizeByDay((weekStart) => getWeekHeight(getLayout(weekStart), metrics)),
     [getLayout, metrics],

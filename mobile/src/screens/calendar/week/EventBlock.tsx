@@ -72,6 +72,7 @@ export function EventBlock({ block, day, dateLabel, dayWidth, onPress }: Props):
 const styles = StyleSheet.create({
   block: {
     position: 'absolute',
+    alignItems: 'flex-start',
     paddingTop: 2,
     paddingLeft: TEXT_INSET - STRIPE_WIDTH,
     borderLeftWidth: STRIPE_WIDTH,

@@ -6,9 +6,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useFormats } from '../../../hooks/useFormats';
 import { listScrollableWeeks, SCROLLABLE_WEEK_COUNT } from '../../../lib/calendar/calendarPosition';
 import { DAYS_PER_WEEK, getWeekRange, getWeekStart } from '../../../lib/calendar/epochDays';
-import { memoizeByDay } from '../../../lib/calendar/memoizeByDay';
 import { layOutWeek } from '../../../lib/calendar/weekLayout';
 import type { CalendarViewProps } from '../calendarViewProps';
+import { useWeekLayouts } from '../useWeekLayouts';
 import { NowLine } from './NowLine';
 import { WeekDayColumn } from './WeekDayColumn';
 import { WeekHeader } from './WeekHeader';
@@ -24,10 +24,7 @@ export const WeekView = memo(function WeekView({
 }: CalendarViewProps): ReactNode {
   const initialWeek = getWeekStart(initialDay, useFormats().weekStartsOn);
   const weeks = useMemo(() => listScrollableWeeks(initialWeek), [initialWeek]);
-  const getWeekLayout = useMemo(
-    () => memoizeByDay((weekStart) => layOutWeek(content, weekStart)),
-    [content],
-  );
+  const getWeekLayout = useWeekLayouts(content, layOutWeek);
   // Android pages by whole pixels, so a fractional width would add up to a visible offset.
   const pageWidth = PixelRatio.roundToNearestPixel(useWindowDimensions().width - HOUR_AXIS_WIDTH);
   const columnWidth = pageWidth / DAYS_PER_WEEK;

@@ -8,6 +8,7 @@ import { pickDateTime, renderApp } from '../../../../test/renderApp';
 import { CheckCircle } from '../../../components/CheckCircle';
 import { SETTLE_DELAY_MS } from '../../../hooks/useSettledValue';
 import { planItemDeletion, planItemUpdate } from '../../../lib/lists/itemEdits';
+import { AnimatedCell } from '../AnimatedCell';
 import { ItemEditorScreen } from '../ItemEditorScreen';
 import { ListDetailScreen } from '../ListDetailScreen';
 import { ListEditorScreen } from '../ListEditorScreen';
@@ -25,6 +26,11 @@ jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('../../../components/CheckCircle', () => ({
   CheckCircle: jest.fn(jest.requireActual('../../../components/CheckCircle').CheckCircle),
 }));
+
+jest.mock('../AnimatedCell', () => {
+  const actual = jest.requireActual('../AnimatedCell');
+  return { ...actual, AnimatedCell: jest.fn(actual.AnimatedCell) };
+});
 
 const SCREENS = {
   Tabs: ListsScreen,
@@ -354,5 +360,15 @@ describe.each(['ListDetail', 'ShoppingMode'])('%s with 500 items', (routeName) =
     await pressControl('Part 3');
 
     expect(CheckCircle.mock.calls.map(([props]) => props.isChecked)).toEqual([true]);
+  });
+
+  it('ticking an item re-renders no cell of the list', async () => {
+    await renderRoute(routeName, { listItems });
+    await advanceTime(100);
+    AnimatedCell.mockClear();
+
+    await pressControl('Part 3');
+
+    expect(AnimatedCell).not.toHaveBeenCalled();
   });
 });

@@ -7,8 +7,14 @@ import type { FamilyData } from '../../../../test/createTestEngine';
 import { enterText, pressControl } from '../../../../test/interactions';
 import { buildFamily, buildMember, buildTask, USER_ID } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
+import { CardSegment } from '../../../components/CardSegment';
 import { TaskEditorScreen } from '../TaskEditorScreen';
 import { TasksScreen } from '../TasksScreen';
+
+// Every task row renders one CardSegment, so its calls count the row renders.
+jest.mock('../../../components/CardSegment', () => ({
+  CardSegment: jest.fn(jest.requireActual('../../../components/CardSegment').CardSegment),
+}));
 
 const tom = buildMember({ displayName: 'Tom' });
 const ivy = buildMember({ displayName: 'Ivy', isChild: true });
@@ -36,6 +42,18 @@ async function renderTasks(data: FamilyData = { tasks: [bins] }) {
 }
 
 describe('Tasks', () => {
+  it('re-renders only the row of a ticked task', async () => {
+    await renderTasks({
+      tasks: ['Bins', 'Dishes', 'Laundry'].map((title) => buildTask({ title })),
+    });
+    await screen.findByText('Laundry');
+    CardSegment.mockClear();
+
+    await pressControl('checkbox', 'Dishes');
+
+    expect(CardSegment).toHaveBeenCalledTimes(1);
+  });
+
   test('describes a row with its status, assignee and rotation', async () => {
     await renderTasks();
 
