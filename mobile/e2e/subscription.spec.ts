@@ -34,7 +34,7 @@ test('acceptance check 10: a third list opens Subscription and is created after 
   const page = await openApp(owner);
   await openTab(page, 'Lists');
 
-  await pressButton(page, 'Add list');
+  await pressButton(page, 'New list');
   await expect(page.getByText('You’ve used your 2 free lists.')).toBeVisible();
   await pressButton(page, /^Get Plus/);
   await page.getByLabel('List name').fill('Party');

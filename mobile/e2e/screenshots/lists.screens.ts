@@ -97,7 +97,7 @@ test('a first list', async ({ openApp }) => {
   await getVisibleText(page, 'No lists yet').waitFor();
   await captureScreen(page, 'lists-empty');
 
-  await pressButton(page, 'Add list');
+  await pressButton(page, 'New list');
   await captureScreen(page, 'lists-editor-new');
   await page.getByRole('textbox', { name: 'List name' }).fill('Hardware');
   await pressButton(page, 'Save');

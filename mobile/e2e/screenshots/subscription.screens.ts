@@ -15,7 +15,7 @@ test('at the list cap', async ({ openApp }) => {
   await createRecord(owner, 'lists', { name: 'DIY' });
   const page = await openApp(owner);
   await openTab(page, 'Lists');
-  await pressButton(page, 'Add list');
+  await pressButton(page, 'New list');
   await captureScreen(page, 'subscription-cap');
   await pressButton(page, 'Restore purchase');
   await captureScreen(page, 'subscription-nothing-to-restore');

@@ -1,8 +1,8 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { buildFeedEvent, type FeedCopy } from '../lib/ics/feedCopy';
-import type { FeedEvent } from '../lib/ics/feedEvent';
+import type { FeedCopy } from '../lib/ics/feedCopy';
+import { buildFeedEvent, type FeedEvent } from '../lib/ics/feedEvent';
 import type { ImportedEvent } from '../lib/ics/importedEvent';
 import { useFeedStore } from './useFeedStore';
 import { useRecords } from './useRecords';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import type { CalendarEvent } from '../api/types';
-import { isFeedEvent } from '../lib/calendar/calendarItems';
+import { isFeedEvent } from '../lib/ics/feedEvent';
 import { useOpenRecord } from './useOpenRecord';
 
 /** Returns a function that opens the occurrence of a family or feed `event` that begins at `start`. */

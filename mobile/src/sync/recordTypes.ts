@@ -73,10 +73,10 @@ export function getParentId(recordType: RecordType, fields: Fields): string | un
 }
 
 /** Compares two field values. A value is a JSON primitive or an array of them. */
-export function isSameValue(left: unknown, right: unknown): boolean {
-  return Array.isArray(left) && Array.isArray(right)
-    ? haveSameElements(left, right)
-    : left === right;
+export function isSameValue(first: unknown, second: unknown): boolean {
+  return Array.isArray(first) && Array.isArray(second)
+    ? haveSameElements(first, second)
+    : first === second;
 }
 
 /** Returns the names of the defined `fields` whose value differs in `record`. */

@@ -3,8 +3,9 @@ import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 
 import type { Birthday, CalendarEvent, Task } from '../../api/types';
 import { getBirthdayInYear } from '../birthdays/getNextBirthday';
-import type { FeedEvent } from '../ics/feedEvent';
-import { getTaskDueDay } from '../tasks/taskStatus';
+import { isFeedEvent, type FeedEvent } from '../ics/feedEvent';
+import { getDueSortKey, getTaskDueDay } from '../tasks/taskStatus';
+import { compareStrings } from '../text/compareStrings';
 import { getIsoBounds, getLocalDate, getLocalDay, isDayInRange, listDays } from './epochDays';
 import type { DayRange, EpochDay } from './epochDays';
 import { expandOccurrences, getOccurrenceDays, selectNearbyEvents } from './expandOccurrences';
@@ -41,10 +42,6 @@ export interface BirthdayItem extends DayRange {
 /** One appearance of a record on the calendar. */
 export type CalendarItem = EventItem | TaskItem | BirthdayItem;
 
-export function isFeedEvent(event: CalendarEvent | FeedEvent): event is FeedEvent {
-  return 'feedId' in event;
-}
-
 export function getItemKey(item: CalendarItem): string {
   return `${item.record.id}/${item.recordType === 'events' ? item.start : item.firstDay}`;
 }
@@ -67,7 +64,7 @@ export function isCompletedTask(item: CalendarItem): boolean {
 
 /** Breaks ties, so that the order is the same on every device. */
 function compareRecordIds(first: CalendarItem, second: CalendarItem): number {
-  return first.record.id < second.record.id ? -1 : 1;
+  return compareStrings(first.record.id, second.record.id);
 }
 
 function listEventItems(content: CalendarContent, range: DayRange): EventItem[] {
@@ -104,7 +101,6 @@ export function selectNearbyContent(content: CalendarContent, range: DayRange): 
 }
 
 function listTaskItems(tasks: readonly Task[], range: DayRange): TaskItem[] {
-  const getDueTime = (item: TaskItem): number => Date.parse(item.record.dueAt ?? '');
   return selectNearbyTasks(tasks, range)
     .flatMap((task): TaskItem[] => {
       const dueDate = getTaskDueDay(task);
@@ -114,7 +110,9 @@ function listTaskItems(tasks: readonly Task[], range: DayRange): TaskItem[] {
         : [];
     })
     .sort(
-      (first, second) => getDueTime(first) - getDueTime(second) || compareRecordIds(first, second),
+      (first, second) =>
+        getDueSortKey(first.record) - getDueSortKey(second.record) ||
+        compareRecordIds(first, second),
     );
 }
 

@@ -11,7 +11,7 @@ import type { EpochDay } from './epochDays';
 import type { MonthCell } from './monthLayout';
 
 /** Returns the start and end that fall on `day`. Neither does if the event fills that day. */
-export function getTimesOnDay(item: EventItem, day: EpochDay): { start?: Date; end?: Date } {
+export function getStartAndEndOnDay(item: EventItem, day: EpochDay): { start?: Date; end?: Date } {
   if (item.record.allDay) {
     return {};
   }
@@ -23,7 +23,7 @@ export function getTimesOnDay(item: EventItem, day: EpochDay): { start?: Date; e
 
 /** Returns "9:00 to 10:00", "from 21:00", "until 1:00" or "all day". */
 export function describeTimesOnDay(item: EventItem, day: EpochDay, formats: Formats): string {
-  const { start, end } = getTimesOnDay(item, day);
+  const { start, end } = getStartAndEndOnDay(item, day);
   if (start && end) {
     return `${formats.formatTime(start)} to ${formats.formatTime(end)}`;
   }

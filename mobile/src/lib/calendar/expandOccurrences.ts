@@ -135,3 +135,7 @@ export function expandOccurrences<Event extends EventSchedule>(
       : expandTimedEvent(event, range.start.getTime(), range.end.getTime()),
   );
 }
+
+export function compareByStart(first: { start: Date }, second: { start: Date }): number {
+  return first.start.getTime() - second.start.getTime();
+}

@@ -1,4 +1,4 @@
-import { isFeedEvent } from './calendarItems';
+import { isFeedEvent } from '../ics/feedEvent';
 import type { CalendarContent } from './calendarItems';
 
 /** Filter ids that are not the id of a member or a feed. */

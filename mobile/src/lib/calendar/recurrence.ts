@@ -1,5 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, monthsInYear } from 'date-fns/constants';
 
 import type { CalendarEvent } from '../../api/types';
 import { DAYS_PER_WEEK, getLocalDate, getLocalDay, getWeekStart, isDayInRange } from './epochDays';
@@ -9,7 +9,6 @@ import type { DayRange, EpochDay } from './epochDays';
 export type RepeatRule = Pick<CalendarEvent, 'repeat' | 'repeatInterval' | 'repeatWeekdays'>;
 
 const MONDAY = 1;
-const MONTHS_PER_YEAR = 12;
 const MAX_DAYS_PER_INTERVAL = { none: 0, daily: 1, weekly: 7, monthly: 31, yearly: 366 };
 
 function listEveryNthDay(startDay: EpochDay, dayStep: number, range: DayRange): EpochDay[] {
@@ -36,7 +35,7 @@ function listWeeklyDays(rule: RepeatRule, startDay: EpochDay, range: DayRange): 
 /** Returns the number of months from January of the year 0 to the month of `day`. */
 function getMonthIndex(day: EpochDay): number {
   const date = new Date(day * millisecondsInDay);
-  return date.getUTCFullYear() * MONTHS_PER_YEAR + date.getUTCMonth();
+  return date.getUTCFullYear() * monthsInYear + date.getUTCMonth();
 }
 
 function listEveryNthMonth(startDay: EpochDay, monthStep: number, range: DayRange): EpochDay[] {
@@ -71,7 +70,7 @@ export function listRepeatDays(rule: RepeatRule, startDay: EpochDay, range: DayR
     case 'monthly':
       return listEveryNthMonth(startDay, rule.repeatInterval, range);
     case 'yearly':
-      return listEveryNthMonth(startDay, rule.repeatInterval * MONTHS_PER_YEAR, range);
+      return listEveryNthMonth(startDay, rule.repeatInterval * monthsInYear, range);
   }
 }
 

@@ -1,5 +1,5 @@
 import type { CalendarEvent } from '../../api/types';
-import { expandOccurrences } from '../calendar/expandOccurrences';
+import { compareByStart, expandOccurrences } from '../calendar/expandOccurrences';
 import type { Occurrence } from '../calendar/expandOccurrences';
 import type { EventDraft } from './eventDraft';
 
@@ -35,5 +35,5 @@ export function findClashes(
       memberIds: getAttendeeIds(occurrence.event).filter((id) => attendeeIds.includes(id)),
     }))
     .filter(({ memberIds }) => memberIds.length > 0)
-    .sort((first, second) => first.occurrence.start.getTime() - second.occurrence.start.getTime());
+    .sort((first, second) => compareByStart(first.occurrence, second.occurrence));
 }

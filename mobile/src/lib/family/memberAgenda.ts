@@ -1,5 +1,5 @@
 import type { Task } from '../../api/types';
-import type { Occurrence } from '../calendar/expandOccurrences';
+import { compareByStart, type Occurrence } from '../calendar/expandOccurrences';
 import { getAttendeeIds } from '../events/findClashes';
 import { getDueSortKey } from '../tasks/taskStatus';
 import { formatCount } from '../text/formatCount';
@@ -25,7 +25,7 @@ export function buildMemberAgenda(
   return {
     occurrences: occurrences
       .filter(({ event }) => getAttendeeIds(event).includes(memberId))
-      .sort((first, second) => first.start.getTime() - second.start.getTime()),
+      .sort(compareByStart),
     openTasks: listOpenTasks(tasks, memberId),
   };
 }

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
 import { describeRepeat } from '../calendar/describeRepeat';
-import { expandOccurrences } from '../calendar/expandOccurrences';
+import { compareByStart, expandOccurrences } from '../calendar/expandOccurrences';
 import type { Occurrence } from '../calendar/expandOccurrences';
 import type { Formats } from '../format/createFormats';
 import { groupByKey } from '../records/groupByKey';
@@ -32,9 +32,7 @@ function listUpcoming(events: readonly ImportedEvent[], today: Date): Occurrence
     upcoming = [...groupByKey(occurrences, ({ event }) => event).values()].map(([first]) => first);
     if (upcoming.length >= UPCOMING_EVENT_COUNT) break;
   }
-  return upcoming
-    .sort((first, second) => first.start.getTime() - second.start.getTime())
-    .slice(0, UPCOMING_EVENT_COUNT);
+  return upcoming.sort(compareByStart).slice(0, UPCOMING_EVENT_COUNT);
 }
 
 function buildSectionRows(section: PreviewSection, entries: PreviewEntry[]): PreviewRow[] {

@@ -3,7 +3,7 @@ import { addYears } from 'date-fns/addYears';
 import type { DeviceEvent, DeviceEventRule } from '../../services/deviceCalendar';
 import { formatIsoDate, getIsoWeekday, getLocalDay } from '../calendar/epochDays';
 import type { EpochDay } from '../calendar/epochDays';
-import type { TimeRange } from '../calendar/expandOccurrences';
+import { compareByStart, type TimeRange } from '../calendar/expandOccurrences';
 import { listRepeatDays } from '../calendar/recurrence';
 import type { RepeatRule } from '../calendar/recurrence';
 import { toWallClockTime } from '../calendar/timeZones';
@@ -135,9 +135,7 @@ export function convertDeviceEvents(
   deviceZone: string,
 ): ParsedCalendar {
   const calendar = createParsedCalendar();
-  const sortedEvents = [...deviceEvents].sort(
-    (first, second) => first.start.getTime() - second.start.getTime(),
-  );
+  const sortedEvents = [...deviceEvents].sort(compareByStart);
   for (const group of groupByKey(sortedEvents, ({ id }) => id).values()) {
     try {
       addSeries(calendar, convertGroup(group, range, deviceZone));

@@ -1,4 +1,26 @@
-import type { CalendarEvent } from '../../api/types';
+import type { CalendarEvent, CalendarFeed } from '../../api/types';
+import type { ImportedEvent } from './importedEvent';
 
 /** A read-only event of a subscribed calendar. It exists only on the device. */
 export type FeedEvent = CalendarEvent & { feedId: string };
+
+export function isFeedEvent(event: CalendarEvent | FeedEvent): event is FeedEvent {
+  return 'feedId' in event;
+}
+
+export function buildFeedEvent(feed: CalendarFeed, event: ImportedEvent): FeedEvent {
+  return {
+    ...event,
+    id: `${feed.id}/${event.sourceRef}`,
+    feedId: feed.id,
+    familyId: feed.familyId,
+    ownerId: feed.createdBy,
+    updatedAt: feed.updatedAt,
+    updatedBy: feed.updatedBy,
+    serverUpdatedAt: feed.serverUpdatedAt,
+    visibility: 'shared',
+    participantIds: [],
+    reminderOffsets: [],
+    seriesId: null,
+  };
+}

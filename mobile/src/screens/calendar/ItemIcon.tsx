@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Icon, type IconName } from '../../components/Icon';
 import { useIsPending } from '../../hooks/useRecords';
-import { isFeedEvent, type CalendarItem } from '../../lib/calendar/calendarItems';
+import type { CalendarItem } from '../../lib/calendar/calendarItems';
+import { isFeedEvent } from '../../lib/ics/feedEvent';
 
 interface Props {
   item: CalendarItem;

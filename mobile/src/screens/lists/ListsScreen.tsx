@@ -24,7 +24,7 @@ export function ListsScreen(): ReactNode {
   const summaries = useMemo(() => summarizeLists(lists, items), [lists, items]);
 
   async function addList(): Promise<void> {
-    if (await requireCapacity('lists', 1)) navigation.navigate('ListEditor');
+    if (await requireCapacity('lists')) navigation.navigate('ListEditor');
   }
 
   return (
@@ -40,7 +40,7 @@ export function ListsScreen(): ReactNode {
                 onPress={() => navigation.navigate('Search')}
               />
             )}
-            <RoundButton icon="add" label="Add list" isPrimary onPress={addList} />
+            <RoundButton icon="add" label="New list" isPrimary onPress={addList} />
           </>
         }
       />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
 import type { EventItem } from '../../../lib/calendar/calendarItems';
-import { getTimesOnDay } from '../../../lib/calendar/describeItems';
+import { getStartAndEndOnDay } from '../../../lib/calendar/describeItems';
 import type { EpochDay } from '../../../lib/calendar/epochDays';
 import { spacing } from '../../../theme';
 import { useItemTint } from '../useItemTint';
@@ -14,7 +14,7 @@ import { STRIPE_WIDTH } from './useLeadingWidth';
 export function AgendaTimes({ item, day }: { item: EventItem; day: EpochDay }): ReactNode {
   const { solid } = useItemTint(item);
   const { formatTime } = useFormats();
-  const { start, end } = getTimesOnDay(item, day);
+  const { start, end } = getStartAndEndOnDay(item, day);
   const labelWithoutStart = end ? 'Until' : 'All day';
 
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
 import type { EventItem } from '../../../lib/calendar/calendarItems';
-import { getTimesOnDay } from '../../../lib/calendar/describeItems';
+import { getStartAndEndOnDay } from '../../../lib/calendar/describeItems';
 import type { EpochDay } from '../../../lib/calendar/epochDays';
 import { radii } from '../../../theme';
 import { ClippedTitle } from '../ClippedTitle';
@@ -21,7 +21,7 @@ interface Props {
 export function MonthChip({ item, day, metrics }: Props): ReactNode {
   const tint = useItemTint(item);
   const { formatCompactTime } = useFormats();
-  const { start, end } = getTimesOnDay(item, day);
+  const { start, end } = getStartAndEndOnDay(item, day);
   const labelWithoutStart = end ? `–${formatCompactTime(end)}` : 'all day';
 
   return (

@@ -3,8 +3,10 @@ import { impactAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { createTestEngine } from '../../../../test/createTestEngine';
+import { enterText } from '../../../../test/interactions';
 import { buildList, buildListItem } from '../../../../test/records';
 import { pickDateTime, renderApp } from '../../../../test/renderApp';
+import { advanceTime, enableManualTimers } from '../../../../test/timers';
 import { CheckCircle } from '../../../components/CheckCircle';
 import { SETTLE_DELAY_MS } from '../../../hooks/useSettledValue';
 import { planItemDeletion, planItemUpdate } from '../../../lib/lists/itemEdits';
@@ -49,87 +51,79 @@ async function renderRoute(routeName, { params = { listId: LIST.id }, ...data } 
   return renderApp({ screens: { [routeName]: SCREENS[routeName], ...SCREENS }, params, engine });
 }
 
-function pressControl(name) {
+function pressLabel(name) {
   return fireEventAsync.press(screen.queryByLabelText(name) ?? screen.getByText(name));
 }
 
-function typeText(label, text) {
-  return fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
-
 async function addText(text) {
-  await typeText('New item', text);
+  await enterText('New item', text);
   await fireEventAsync(screen.getByLabelText('New item'), 'submitEditing');
 }
 
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 13, 12), doNotFake: [], advanceTimers: false });
+  enableManualTimers({ now: new Date(2027, 0, 13, 12) });
   jest.clearAllMocks();
 });
 
 describe('Lists', () => {
-  it('shows the empty state when there is no list', async () => {
+  test('shows the empty state when there is no list', async () => {
     await renderRoute('Tabs', { lists: [], listItems: [] });
 
     expect(screen.getByText('No lists yet')).toBeVisible();
   });
 
-  it('shows the bought count of each list', async () => {
+  test('shows the bought count of each list', async () => {
     await renderRoute('Tabs', { listItems: [MILK, { ...EGGS, bought: true }] });
 
     expect(screen.getByText('1 of 2 bought')).toBeVisible();
   });
 
-  it.each([
+  test.each([
     ['ListEditor', [LIST]],
     ['Subscription', [LIST, PARTY_LIST]],
-  ])('opens %s from "Add list", according to the free limit', async (routeName, lists) => {
+  ])('opens %s from "New list", according to the free limit', async (routeName, lists) => {
     const { navigation } = await renderRoute('Tabs', { lists });
 
-    await act(async () => void pressControl('Add list'));
+    await act(async () => void pressLabel('New list'));
 
     expect(navigation.getCurrentRoute().name).toBe(routeName);
   });
 });
 
 describe('List Editor', () => {
-  it('opens the list that it creates', async () => {
+  test('opens the list that it creates', async () => {
     const { engine, navigation } = await renderRoute('ListEditor', { params: {} });
-    await typeText('List name', ' Camping ');
-    await pressControl('Holiday');
+    await enterText('List name', ' Camping ');
+    await pressLabel('Holiday');
 
-    await pressControl('Save');
+    await pressLabel('Save');
 
     const { listId } = navigation.getCurrentRoute().params;
     expect(engine.getRecord('lists', listId)).toMatchObject({ name: 'Camping', icon: 'airplane' });
   });
 
-  it('renames a list', async () => {
+  test('renames a list', async () => {
     const { engine } = await renderRoute('ListEditor');
-    await typeText('List name', 'Big shop');
+    await enterText('List name', 'Big shop');
 
-    await pressControl('Save');
+    await pressLabel('Save');
 
     expect(engine.getRecord('lists', LIST.id).name).toBe('Big shop');
   });
 
-  it.each([
+  test.each([
     [' ', 'Give the list a name.'],
     ['a'.repeat(41), 'Use at most 40 characters (now 41).'],
   ])('refuses the name %j', async (name, message) => {
     await renderRoute('ListEditor');
-    await typeText('List name', name);
+    await enterText('List name', name);
 
-    await pressControl('Save');
+    await pressLabel('Save');
 
     expect(screen.getByText(message)).toBeVisible();
   });
 
-  it('refuses a reminder in the past', async () => {
+  test('refuses a reminder in the past', async () => {
     await renderRoute('ListEditor', { params: { listId: LIST.id, isSettingReminder: true } });
 
     await pickDateTime('Reminder time', new Date(2027, 0, 13, 9));
@@ -139,24 +133,24 @@ describe('List Editor', () => {
 });
 
 describe('List Detail', () => {
-  it('previews the parsed quantity', async () => {
+  test('previews the parsed quantity', async () => {
     await renderRoute('ListDetail');
 
-    await typeText('New item', 'Omega 3');
+    await enterText('New item', 'Omega 3');
 
     expect(screen.getByText('Omega · 3')).toBeVisible();
   });
 
-  it('keeps the text as typed with one tap', async () => {
+  test('keeps the text as typed with one tap', async () => {
     await renderRoute('ListDetail');
-    await typeText('New item', 'Omega 3');
+    await enterText('New item', 'Omega 3');
 
-    await pressControl('Keep as typed');
+    await pressLabel('Keep as typed');
 
     expect(screen.getByRole('checkbox', { name: 'Omega 3' })).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['a'.repeat(61), 'Use at most 60 characters (now 61).'],
     ['Rice 10000', 'The quantity can be at most 9999.'],
   ])('keeps the invalid text %j and says why', async (text, message) => {
@@ -168,7 +162,7 @@ describe('List Detail', () => {
     expect(screen.getByLabelText('New item')).toHaveDisplayValue(text);
   });
 
-  it('keeps the text when the item cannot be stored', async () => {
+  test('keeps the text when the item cannot be stored', async () => {
     const { engine } = await renderRoute('ListDetail');
     jest.spyOn(engine, 'saveEdits').mockRejectedValue(new Error('disk full'));
 
@@ -177,7 +171,7 @@ describe('List Detail', () => {
     expect(screen.getByLabelText('New item')).toHaveDisplayValue('Rice');
   });
 
-  it('adds one item per pasted line', async () => {
+  test('adds one item per pasted line', async () => {
     await renderRoute('ListDetail');
 
     await addText('- Rice\n- Jam\n- milk');
@@ -185,16 +179,16 @@ describe('List Detail', () => {
     expect(screen.getByText('0 of 4 bought')).toBeVisible();
   });
 
-  it('undoes a paste', async () => {
+  test('undoes a paste', async () => {
     await renderRoute('ListDetail');
     await addText('Rice\nJam');
 
-    await pressControl('Undo');
+    await pressLabel('Undo');
 
     expect(screen.getByText('0 of 2 bought')).toBeVisible();
   });
 
-  it('deletes an item through its accessibility action', async () => {
+  test('deletes an item through its accessibility action', async () => {
     const { engine } = await renderRoute('ListDetail');
     const event = { nativeEvent: { actionName: 'delete' } };
 
@@ -203,32 +197,32 @@ describe('List Detail', () => {
     expect(engine.getRecords('listItems')).toEqual([EGGS]);
   });
 
-  it('stores the reminder that is chosen from the bell', async () => {
+  test('stores the reminder that is chosen from the bell', async () => {
     const { engine } = await renderRoute('ListDetail');
-    await pressControl('Set a reminder');
+    await pressLabel('Set a reminder');
 
-    await pressControl('Saturday morning');
+    await pressLabel('Saturday morning');
 
     expect(engine.getRecord('lists', LIST.id).reminderAt).toBe(
       new Date(2027, 0, 16, 9).toISOString(),
     );
   });
 
-  it('unticks all items', async () => {
+  test('unticks all items', async () => {
     await renderRoute('ListDetail', { listItems: [{ ...MILK, bought: true }, EGGS] });
-    await pressControl('List options');
+    await pressLabel('List options');
 
-    await pressControl('Untick all items');
+    await pressLabel('Untick all items');
 
     expect(screen.getByText('0 of 2 bought')).toBeVisible();
   });
 
-  it('deletes the list after confirmation', async () => {
+  test('deletes the list after confirmation', async () => {
     const { engine } = await renderRoute('ListDetail');
-    await pressControl('List options');
-    await pressControl('Delete list');
+    await pressLabel('List options');
+    await pressLabel('Delete list');
 
-    await pressControl('Delete');
+    await pressLabel('Delete');
 
     expect(engine.getRecords('lists')).toEqual([]);
   });
@@ -237,22 +231,22 @@ describe('List Detail', () => {
 describe('Item Editor', () => {
   const params = { itemId: MILK.id };
 
-  it('moves the item to another list', async () => {
+  test('moves the item to another list', async () => {
     const { engine } = await renderRoute('ItemEditor', { params, lists: [LIST, PARTY_LIST] });
-    await pressControl('List, Weekly shop');
-    await pressControl('Party');
+    await pressLabel('List, Weekly shop');
+    await pressLabel('Party');
 
-    await pressControl('Save');
+    await pressLabel('Save');
 
     expect(engine.getRecord('listItems', MILK.id).listId).toBe(PARTY_LIST.id);
   });
 
-  it('keeps a change to another field that arrives while it is open', async () => {
+  test('keeps a change to another field that arrives while it is open', async () => {
     const { engine } = await renderRoute('ItemEditor', { params });
-    await typeText('Quantity', '1,5');
+    await enterText('Quantity', '1,5');
     await act(() => engine.saveEdits([planItemUpdate(MILK.id, { name: 'Oat milk' })]));
 
-    await pressControl('Save');
+    await pressLabel('Save');
 
     expect(engine.getRecord('listItems', MILK.id)).toMatchObject({
       name: 'Oat milk',
@@ -260,58 +254,58 @@ describe('Item Editor', () => {
     });
   });
 
-  it('refuses a quantity out of range', async () => {
+  test('refuses a quantity out of range', async () => {
     await renderRoute('ItemEditor', { params });
-    await typeText('Quantity', '0');
+    await enterText('Quantity', '0');
 
-    await pressControl('Save');
+    await pressLabel('Save');
 
     expect(screen.getByText('The quantity must be more than 0.')).toBeVisible();
   });
 });
 
 describe('Shopping Mode', () => {
-  it('ticks a row at once, with haptic feedback', async () => {
+  test('ticks a row at once, with haptic feedback', async () => {
     await renderRoute('ShoppingMode');
 
-    await pressControl('Milk');
+    await pressLabel('Milk');
 
     expect(screen.getByRole('checkbox', { name: /Milk/ })).toBeChecked();
     expect(impactAsync).toHaveBeenCalledTimes(1);
   });
 
-  it('unticks a row on a second tap', async () => {
+  test('unticks a row on a second tap', async () => {
     await renderRoute('ShoppingMode');
-    await pressControl('Milk');
+    await pressLabel('Milk');
 
-    await pressControl('Milk');
+    await pressLabel('Milk');
 
     expect(screen.getByRole('checkbox', { name: /Milk/ })).not.toBeChecked();
   });
 
-  it('moves a ticked row to Bought after the pause', async () => {
+  test('moves a ticked row to Bought after the pause', async () => {
     await renderRoute('ShoppingMode');
-    await pressControl('Milk');
+    await pressLabel('Milk');
 
     await advanceTime(SETTLE_DELAY_MS);
 
     expect(screen.getByText('Bought')).toBeOnTheScreen();
   });
 
-  it('restarts the pause with each tick', async () => {
+  test('restarts the pause with each tick', async () => {
     await renderRoute('ShoppingMode');
-    await pressControl('Milk');
+    await pressLabel('Milk');
     await advanceTime(SETTLE_DELAY_MS - 1);
 
-    await pressControl('Eggs');
+    await pressLabel('Eggs');
     await advanceTime(SETTLE_DELAY_MS - 1);
 
     expect(screen.queryByText('Bought')).toBeNull();
   });
 
-  it('moves no row while a finger is on the list', async () => {
+  test('moves no row while a finger is on the list', async () => {
     await renderRoute('ShoppingMode');
-    await pressControl('Milk');
+    await pressLabel('Milk');
 
     await fireEventAsync(screen.getByText('Eggs'), 'touchStart');
     await advanceTime(3 * SETTLE_DELAY_MS);
@@ -319,7 +313,7 @@ describe('Shopping Mode', () => {
     expect(screen.queryByText('Bought')).toBeNull();
   });
 
-  it('keeps the row of an item that is deleted elsewhere until the pause ends', async () => {
+  test('keeps the row of an item that is deleted elsewhere until the pause ends', async () => {
     const { engine } = await renderRoute('ShoppingMode');
 
     await act(() => engine.saveEdits([planItemDeletion(MILK.id)]));
@@ -327,16 +321,16 @@ describe('Shopping Mode', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(2);
   });
 
-  it('shows a forgotten item as soon as it is added', async () => {
+  test('shows a forgotten item as soon as it is added', async () => {
     await renderRoute('ShoppingMode');
-    await pressControl('Add a forgotten item');
+    await pressLabel('Add a forgotten item');
 
     await addText('Butter');
 
     expect(screen.getByRole('checkbox', { name: /Butter/ })).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['ShoppingMode', true],
     ['ListDetail', false],
   ])('keeps the screen awake in %s: %s', async (routeName, expected) => {
@@ -351,23 +345,23 @@ describe.each(['ListDetail', 'ShoppingMode'])('%s with 500 items', (routeName) =
     buildListItem({ listId: LIST.id, name: `Part ${position}`, position }),
   );
 
-  it('ticking one item of 500 re-renders only the rows that changed', async () => {
+  test('ticking one item of 500 re-renders only the rows that changed', async () => {
     await renderRoute(routeName, { listItems });
     // FlashList mounts its first rows over several frames.
     await advanceTime(100);
     CheckCircle.mockClear();
 
-    await pressControl('Part 3');
+    await pressLabel('Part 3');
 
     expect(CheckCircle.mock.calls.map(([props]) => props.isChecked)).toEqual([true]);
   });
 
-  it('ticking an item re-renders no cell of the list', async () => {
+  test('ticking an item re-renders no cell of the list', async () => {
     await renderRoute(routeName, { listItems });
     await advanceTime(100);
     AnimatedCell.mockClear();
 
-    await pressControl('Part 3');
+    await pressLabel('Part 3');
 
     expect(AnimatedCell).not.toHaveBeenCalled();
   });

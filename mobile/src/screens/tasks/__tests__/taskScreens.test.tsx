@@ -42,7 +42,7 @@ async function renderTasks(data: FamilyData = { tasks: [bins] }) {
 }
 
 describe('Tasks', () => {
-  it('re-renders only the row of a ticked task', async () => {
+  test('re-renders only the row of a ticked task', async () => {
     await renderTasks({
       tasks: ['Bins', 'Dishes', 'Laundry'].map((title) => buildTask({ title })),
     });
