@@ -9,7 +9,7 @@ import { joinDetails } from '../text/joinDetails';
 import { SKIP_REASON_LABELS } from './describeProblems';
 import type { ImportedEvent, ParsedCalendar } from './importedEvent';
 
-export type PreviewSection = 'upcoming' | 'skipped' | 'expanded' | 'shortened';
+export type PreviewSection = 'private' | 'upcoming' | 'skipped' | 'expanded' | 'shortened';
 
 interface PreviewEntry {
   title: string;
@@ -70,11 +70,18 @@ export function buildPreviewRows(
     detail: SKIP_REASON_LABELS[reason],
   }));
   const newTitles = new Set(newEvents.map(({ title }) => title));
+  const privateTitles = new Set(
+    newEvents.filter(({ isPrivate }) => isPrivate).map(({ title }) => title),
+  );
   const listEntries = (titles: string[], detail: string): PreviewEntry[] =>
     titles.filter((title) => newTitles.has(title)).map((title) => ({ title, detail }));
 
   return [
     ...buildSectionRows('upcoming', upcoming),
+    ...buildSectionRows(
+      'private',
+      listEntries([...privateTitles], 'Stays personal: only you will see it'),
+    ),
     ...buildSectionRows('skipped', skipped),
     ...buildSectionRows(
       'expanded',

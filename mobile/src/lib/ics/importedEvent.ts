@@ -11,7 +11,11 @@ import { SkippedEventError } from './errors';
 import type { SkipReason } from './errors';
 
 export type ImportedEvent = EventSchedule &
-  Pick<CalendarEvent, 'title' | 'location' | 'note' | 'reminderOffsets'> & { sourceRef: string };
+  Pick<CalendarEvent, 'title' | 'location' | 'note' | 'reminderOffsets'> & {
+    sourceRef: string;
+    /** A private event is personal, also in a shared import. */
+    isPrivate?: boolean;
+  };
 
 export interface SkippedEvent {
   title: string;

@@ -12,7 +12,7 @@ import {
   getOccurrenceRef,
   getSourceRef,
 } from './importedEvent';
-import type { ParsedCalendar } from './importedEvent';
+import type { ConvertedSeries, ParsedCalendar } from './importedEvent';
 import { findText, parseComponent, readText, readTimes } from './readProperties';
 import type { SourceTime } from './readProperties';
 import { buildSingleEvent, readSourceEvent } from './readSourceEvent';
@@ -39,6 +39,17 @@ function getSequence(component: ICAL.Component): number {
 
 function isCancelled(component: ICAL.Component): boolean {
   return readText(component, 'status').toUpperCase() === 'CANCELLED';
+}
+
+/** RFC 5545 requires an unknown CLASS to be treated as PRIVATE. */
+function isPrivate(component: ICAL.Component): boolean {
+  return !['', 'PUBLIC'].includes(readText(component, 'class').trim().toUpperCase());
+}
+
+/** Marks the events of `series` as private if any of `components` is. */
+function applyPrivacy(series: ConvertedSeries, components: ICAL.Component[]): ConvertedSeries {
+  if (!components.some(isPrivate)) return series;
+  return { ...series, events: series.events.map((event) => ({ ...event, isPrivate: true })) };
 }
 
 /** Identifies an event whose UID is missing or shared with other events. */
@@ -93,7 +104,8 @@ function addGroup(
   for (const [sourceRef, master] of selectMasters(uid, masters)) {
     addOrSkip(master, () => {
       if (isCancelled(master)) throw new SkippedEventError('cancelled');
-      addSeries(calendar, convertSeries(master, sourceRef, overriddenTimes, context));
+      const series = convertSeries(master, sourceRef, overriddenTimes, context);
+      addSeries(calendar, applyPrivacy(series, [master]));
     });
   }
 
@@ -108,7 +120,8 @@ function addGroup(
     addOrSkip(override, () => {
       const source = readSourceEvent(override, context.resolveZone);
       const event = buildSingleEvent(source, getOccurrenceRef(getSourceRef(uid), occurrenceKey));
-      addSeries(calendar, { events: [event], isExpanded: false });
+      const series = { events: [event], isExpanded: false };
+      addSeries(calendar, applyPrivacy(series, [override, ...masters]));
     });
   }
 }

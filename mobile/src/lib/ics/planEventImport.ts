@@ -43,20 +43,25 @@ export function planEventImport(
   existingEvents: readonly CalendarEvent[],
   { visibility, createId }: ImportOptions,
 ): ImportPlan {
+  const privateRefs = new Set<string | null>(
+    events.filter(({ isPrivate }) => isPrivate).map(({ sourceRef }) => sourceRef),
+  );
   // A personal import must not take an occurrence out of a series that the family shares.
   const existingSeries = existingEvents.filter(
-    (event) => event.repeat !== 'none' && event.visibility === visibility,
+    (event) =>
+      event.repeat !== 'none' &&
+      event.visibility === (privateRefs.has(event.sourceRef) ? 'personal' : visibility),
   );
   const seriesByRef = new Map(existingSeries.map((series) => [series.sourceRef, series]));
   const seriesIdByRef = new Map<string | null | undefined, string>(
     existingSeries.map(({ sourceRef, id }) => [sourceRef, id]),
   );
 
-  const creates = selectNewEvents(events, existingEvents).map((event) => {
+  const creates = selectNewEvents(events, existingEvents).map(({ isPrivate, ...event }) => {
     const id = createId();
     if (event.repeat !== 'none') seriesIdByRef.set(event.sourceRef, id);
     const seriesId = seriesIdByRef.get(findSeriesRef(event.sourceRef)) ?? null;
-    return { ...event, id, visibility, seriesId };
+    return { ...event, id, visibility: isPrivate ? 'personal' : visibility, seriesId };
   });
   const seriesEdits = events.flatMap((event) =>
     planSeriesEdit(event, seriesByRef.get(event.sourceRef)),

@@ -19,6 +19,7 @@ import {
   type PreviewSection,
 } from '../../lib/ics/buildPreviewRows';
 import type { ParsedCalendar } from '../../lib/ics/importedEvent';
+import { formatCount } from '../../lib/text/formatCount';
 import type { Tone } from '../../theme';
 import { EventImportBar } from './EventImportBar';
 import { ImportSummary } from './ImportSummary';
@@ -26,6 +27,7 @@ import { useEventImport } from './useEventImport';
 
 const SECTIONS: Record<PreviewSection, { title: string; icon: IconName; tone: Tone }> = {
   upcoming: { title: 'Coming up first', icon: 'calendar-clear', tone: 'accent' },
+  private: { title: 'Marked private', icon: 'lock-closed', tone: 'secondary' },
   skipped: { title: 'Can’t be imported', icon: 'alert-circle', tone: 'warning' },
   expanded: { title: 'Added as single events', icon: 'repeat', tone: 'secondary' },
   shortened: { title: 'Shortened', icon: 'cut', tone: 'secondary' },
@@ -106,15 +108,19 @@ export function ImportPreview({ calendar, onChangeSource }: Props): ReactNode {
         />
       );
     }
+    const privateCount = newEvents.filter(({ isPrivate }) => isPrivate).length;
+    const sharedSuffix =
+      privateCount > 0 ? `, except ${formatCount(privateCount, 'event')} marked private` : '';
     return (
       <>
         <ImportSummary calendar={calendar} newCount={newEvents.length} />
         <SectionLabel title="Import as" />
         <RowGroup role="radiogroup" aria-label="Import as">
-          {VISIBILITY_OPTIONS.map(({ value, ...option }) => (
+          {VISIBILITY_OPTIONS.map(({ value, subtitle, ...option }) => (
             <OptionRow
               key={value}
               {...option}
+              subtitle={value === 'shared' ? subtitle + sharedSuffix : subtitle}
               isSelected={value === visibility}
               disabled={importedCount !== undefined}
               onPress={() => setVisibility(value)}

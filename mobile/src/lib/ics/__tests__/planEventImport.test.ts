@@ -50,3 +50,42 @@ test('does not change a shared series in a personal import', () => {
 
   expect(seriesEdits).toEqual([]);
 });
+
+describe('a shared import', () => {
+  const PRIVATE_SERIES = [...SERIES, 'CLASS:PRIVATE'];
+  const planSharedImport = (components, existingEvents = []) =>
+    planEventImport(parseEvents(...components).events, existingEvents, {
+      visibility: 'shared',
+      createId,
+    });
+  const listVisibilities = (...components) =>
+    planSharedImport(components).creates.map(({ visibility }) => visibility);
+
+  test.each([
+    ['PUBLIC', 'shared'],
+    ['PRIVATE', 'personal'],
+    ['confidential', 'personal'],
+    ['X-UNKNOWN', 'personal'],
+  ])('makes an event with CLASS:%s %s', (value, expected) => {
+    expect(listVisibilities([...SERIES, `CLASS:${value}`])).toEqual([expected]);
+  });
+
+  test('keeps an unmarked occurrence of a private series personal', () => {
+    expect(listVisibilities(PRIVATE_SERIES, MOVED_OCCURRENCE)).toEqual(['personal', 'personal']);
+  });
+
+  test('keeps a private occurrence of a public series personal', () => {
+    expect(listVisibilities(SERIES, [...MOVED_OCCURRENCE, 'CLASS:PRIVATE'])).toEqual([
+      'shared',
+      'personal',
+    ]);
+  });
+
+  test('removes a newly moved occurrence from the private series of an earlier import', () => {
+    const existingSeries = buildEvent({ ...series, visibility: 'personal' });
+
+    const { seriesEdits } = planSharedImport([PRIVATE_SERIES, MOVED_OCCURRENCE], [existingSeries]);
+
+    expect(seriesEdits).toMatchObject([{ id: existingSeries.id }]);
+  });
+});

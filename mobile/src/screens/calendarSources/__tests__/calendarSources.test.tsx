@@ -59,6 +59,14 @@ describe('import', () => {
     ]);
   });
 
+  test('the preview says that a private event is not shared', async () => {
+    const privateEvent = ['SUMMARY:Interview', 'DTSTART:20270120T090000Z', 'CLASS:PRIVATE'];
+
+    await chooseFile({ readText: async () => buildCalendarFile(privateEvent) });
+
+    expect(await screen.findByText(/except 1 event marked private/)).toBeVisible();
+  });
+
   test('stopping an import that is paused offline offers the remaining events', async () => {
     await chooseFile({ readText: async () => buildLargeCalendar(130) });
     await pressControl('button', 'Import 130 events');
