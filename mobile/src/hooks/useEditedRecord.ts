@@ -9,11 +9,13 @@ interface EditedRecord<Type extends RecordType> {
   record: RecordOf<Type> | undefined;
   /** Runs `storeEdits` and closes the editor if it resolves to true. */
   closeAfter: (storeEdits: () => Promise<boolean>) => Promise<void>;
+  /** Closes the editor without asking, by `navigate` or else by going back. */
+  leaveEditor: (navigate?: () => void) => void;
 }
 
 /**
  * Follows an editor's record and guards its unsaved changes. `record` keeps its value from the start
- * of `closeAfter`, so the editor does not show its own edit during the closing transition.
+ * of `closeAfter` or `leaveEditor`, so the editor does not show its own edit while it closes.
  */
 export function useEditedRecord<Type extends RecordType>(
   recordType: Type,
@@ -21,14 +23,19 @@ export function useEditedRecord<Type extends RecordType>(
   isDirty: boolean,
 ): EditedRecord<Type> {
   const currentRecord = useRecord(recordType, id);
-  const leaveEditor = useDiscardGuard(isDirty);
+  const leaveUnguarded = useDiscardGuard(isDirty);
   const [snapshot, setSnapshot] = useState<RecordOf<Type>>();
 
   async function closeAfter(storeEdits: () => Promise<boolean>): Promise<void> {
     setSnapshot(currentRecord);
-    if (await storeEdits()) leaveEditor();
+    if (await storeEdits()) leaveUnguarded();
     else setSnapshot(undefined);
   }
 
-  return { record: snapshot ?? currentRecord, closeAfter };
+  function leaveEditor(navigate?: () => void): void {
+    setSnapshot(currentRecord);
+    leaveUnguarded(navigate);
+  }
+
+  return { record: snapshot ?? currentRecord, closeAfter, leaveEditor };
 }

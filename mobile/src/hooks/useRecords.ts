@@ -17,6 +17,15 @@ export function useRecord<Type extends RecordType>(
   return useEngineValue((engine) => (id ? engine.getRecord(recordType, id) : undefined));
 }
 
+/** Returns the record as it was at the first render, so that a sync never unmounts its editor. */
+export function useInitialRecord<Type extends RecordType>(
+  recordType: Type,
+  id: string | undefined,
+): RecordOf<Type> | undefined {
+  const [initialRecord] = useState(useRecord(recordType, id));
+  return initialRecord;
+}
+
 /** Whether the record has an unsent edit: at once when offline, after a delay when online. */
 export function useIsPending(recordType: RecordType, id: string): boolean {
   const isUnsent = useEngineValue((engine) => engine.hasUnsentEdit(recordType, id));

@@ -59,6 +59,23 @@ function planItemMove(
   ];
 }
 
+/** Creates an item from `values`, or updates and reopens the one with that name in its list. */
+export function planItemFormCreation(
+  id: string,
+  values: ItemFormValues,
+  familyItems: readonly ListItem[],
+): RecordEdit {
+  const { listId, aisleId } = values;
+  const unit = normalizeUnit(values.unit);
+  const { name } = createLiteralItem(values.name);
+  const fields = { name, unit, quantity: parseQuantity(values.quantity, unit), category: aisleId };
+  const listItems = familyItems.filter((item) => item.listId === listId);
+  const duplicate = findItemByName(listItems, normalizeText(name));
+  if (duplicate) return planItemUpdate(duplicate.id, { ...fields, bought: false });
+  const position = getNextPosition(listItems);
+  return { action: 'create', recordType: 'listItems', id, fields: { ...fields, listId, position } };
+}
+
 /**
  * Plans the edits for the fields in which `values` differs from `initialValues`. A changed aisle
  * applies to each of `familyItems` with that name.

@@ -4,11 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import type { Birthday } from '../../api/types';
+import { DeletedRecordBanner } from '../../components/DeletedRecordBanner';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useRequireCapacity } from '../../hooks/useRequireCapacity';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
 import {
@@ -22,17 +23,26 @@ import { BirthDateFields } from './BirthDateFields';
 import { BirthdayOptionRows } from './BirthdayOptionRows';
 import { useDeleteBirthday } from './useDeleteBirthday';
 
-/** `birthday` is undefined for a new birthday. */
-export function BirthdayForm({ birthday }: { birthday: Birthday | undefined }): ReactNode {
+/** `initialBirthday` is undefined for a new birthday. */
+export function BirthdayForm({
+  initialBirthday,
+}: {
+  initialBirthday: Birthday | undefined;
+}): ReactNode {
   const navigation = useNavigation();
   const saveEdits = useSaveEdits();
   const requireCapacity = useRequireCapacity();
   const deleteBirthday = useDeleteBirthday();
-  const [initialValues] = useState(() => getBirthdayFormValues(birthday));
+  const [initialValues] = useState(() => getBirthdayFormValues(initialBirthday));
   const form = useForm({ defaultValues: initialValues });
   const { control } = form;
   const name = useWatch({ control, name: 'name' });
-  const leaveEditor = useDiscardGuard(form.formState.isDirty);
+  const { record: birthday, leaveEditor } = useEditedRecord(
+    'birthdays',
+    initialBirthday?.id,
+    form.formState.isDirty,
+  );
+  const isDeleted = initialBirthday !== undefined && !birthday;
 
   async function saveBirthday(values: BirthdayFormValues): Promise<void> {
     // Another member can reach the free limit while this editor is open.
@@ -40,7 +50,9 @@ export function BirthdayForm({ birthday }: { birthday: Birthday | undefined }): 
     const edits = birthday
       ? planBirthdayUpdate(birthday.id, initialValues, values)
       : [planBirthdayCreation(randomUUID(), values)];
-    if (await saveEdits(edits)) leaveEditor();
+    if (!(await saveEdits(edits))) return;
+    if (isDeleted) leaveEditorAndDetail();
+    else leaveEditor();
   }
 
   function leaveEditorAndDetail(): void {
@@ -49,9 +61,10 @@ export function BirthdayForm({ birthday }: { birthday: Birthday | undefined }): 
 
   return (
     <EditorScreen
-      title={birthday ? 'Edit birthday' : 'New birthday'}
+      title={initialBirthday ? 'Edit birthday' : 'New birthday'}
       onSave={form.handleSubmit(saveBirthday)}
     >
+      {isDeleted && <DeletedRecordBanner noun="birthday" />}
       <RowGroup>
         <FormTextField
           control={control}
@@ -61,7 +74,7 @@ export function BirthdayForm({ birthday }: { birthday: Birthday | undefined }): 
           isWrapping
           requiredMessage="Enter a name."
           maxLength={MAX_LENGTHS.Birthday.name}
-          autoFocus={!birthday}
+          autoFocus={!initialBirthday}
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="next"

@@ -2,13 +2,17 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import type { Birthday, GiftIdea } from '../../api/types';
+import type { GiftIdea } from '../../api/types';
+import { Banner } from '../../components/Banner';
+import { DeletedRecordBanner } from '../../components/DeletedRecordBanner';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useEditedRecord } from '../../hooks/useEditedRecord';
+import { useCurrentUser } from '../../hooks/useFamily';
+import { useRecord } from '../../hooks/useRecords';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
 import {
   getGiftIdeaFormValues,
@@ -23,30 +27,46 @@ import { GIFT_STATUS_OPTIONS } from './giftStatusOptions';
 import { useDeleteGiftIdea } from './useDeleteGiftIdea';
 
 interface Props {
-  birthday: Birthday;
+  birthdayId: string;
   /** Undefined for a new gift idea. */
-  giftIdea: GiftIdea | undefined;
+  initialGiftIdea: GiftIdea | undefined;
 }
 
-export function GiftIdeaForm({ birthday, giftIdea }: Props): ReactNode {
+export function GiftIdeaForm({ birthdayId, initialGiftIdea }: Props): ReactNode {
+  const user = useCurrentUser();
+  const birthday = useRecord('birthdays', birthdayId);
   const saveEdits = useSaveEdits();
   const deleteGiftIdea = useDeleteGiftIdea();
-  const [initialValues] = useState(() => getGiftIdeaFormValues(giftIdea));
+  const [initialValues] = useState(() => getGiftIdeaFormValues(initialGiftIdea));
   const { control, formState, handleSubmit, setFocus } = useForm({ defaultValues: initialValues });
-  const leaveEditor = useDiscardGuard(formState.isDirty);
+  const { record: giftIdea, leaveEditor } = useEditedRecord(
+    'giftIdeas',
+    initialGiftIdea?.id,
+    formState.isDirty,
+  );
+  const canSave = birthday !== undefined && birthday.linkedUserId !== user.id;
 
   async function saveGiftIdea(values: GiftIdeaFormValues): Promise<void> {
     const edit = giftIdea
       ? planGiftIdeaUpdate(giftIdea.id, initialValues, values)
-      : planGiftIdeaCreation(randomUUID(), birthday.id, values);
+      : planGiftIdeaCreation(randomUUID(), birthdayId, values);
     if (await saveEdits([edit])) leaveEditor();
   }
 
   return (
     <EditorScreen
-      title={giftIdea ? 'Edit gift idea' : 'New gift idea'}
+      title={initialGiftIdea ? 'Edit gift idea' : 'New gift idea'}
+      canSave={canSave}
       onSave={handleSubmit(saveGiftIdea)}
     >
+      {!canSave && (
+        <Banner
+          tone="warning"
+          icon="alert-circle"
+          message="This birthday’s gift ideas are no longer here. Copy anything you want to keep."
+        />
+      )}
+      {canSave && initialGiftIdea && !giftIdea && <DeletedRecordBanner noun="gift idea" />}
       <RowGroup>
         <FormTextField
           control={control}
@@ -56,7 +76,7 @@ export function GiftIdeaForm({ birthday, giftIdea }: Props): ReactNode {
           maxLength={MAX_LENGTHS.GiftIdea.text}
           variant="title"
           isWrapping
-          autoFocus={!giftIdea}
+          autoFocus={!initialGiftIdea}
           autoCapitalize="sentences"
           returnKeyType="next"
           submitBehavior="submit"
@@ -85,7 +105,7 @@ export function GiftIdeaForm({ birthday, giftIdea }: Props): ReactNode {
           />
         )}
       />
-      <GiftAudienceNote birthday={birthday} />
+      {canSave && <GiftAudienceNote birthday={birthday} />}
       {giftIdea && (
         <RowGroup>
           <Row

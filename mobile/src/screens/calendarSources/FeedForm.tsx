@@ -7,10 +7,11 @@ import type { CalendarFeed } from '../../api/types';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ColourPicker, getDefaultColour } from '../../components/ColourPicker';
+import { DeletedRecordBanner } from '../../components/DeletedRecordBanner';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useMembers } from '../../hooks/useFamily';
 import { useRecords } from '../../hooks/useRecords';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
@@ -25,21 +26,25 @@ import { FeedStatusCard } from './FeedStatusCard';
 
 type FeedValues = Pick<CalendarFeed, 'url' | 'name' | 'colour'>;
 
-/** `feed` is undefined for a new subscription. */
-export function FeedForm({ feed }: { feed: CalendarFeed | undefined }): ReactNode {
+/** `initialFeed` is undefined for a new subscription. */
+export function FeedForm({ initialFeed }: { initialFeed: CalendarFeed | undefined }): ReactNode {
   const feeds = useRecords('calendarFeeds');
   const members = useMembers();
   const saveEdits = useSaveEdits();
   const requestConfirmation = useConfirm();
   const [initialValues] = useState<FeedValues>(() => ({
-    url: feed?.url ?? '',
-    name: feed?.name ?? '',
-    colour: feed?.colour ?? getDefaultColour([...members, ...feeds]),
+    url: initialFeed?.url ?? '',
+    name: initialFeed?.name ?? '',
+    colour: initialFeed?.colour ?? getDefaultColour([...members, ...feeds]),
   }));
   const { control, formState, getValues, handleSubmit, setFocus, setValue } = useForm({
     defaultValues: initialValues,
   });
-  const leaveEditor = useDiscardGuard(formState.isDirty);
+  const { record: feed, closeAfter } = useEditedRecord(
+    'calendarFeeds',
+    initialFeed?.id,
+    formState.isDirty,
+  );
   const url = parseFeedUrl(useWatch({ control, name: 'url' }));
   // A link is checked only once it is complete, so that no request goes to a half-typed host.
   const [completedUrl, setCompletedUrl] = useState<string>();
@@ -60,7 +65,7 @@ export function FeedForm({ feed }: { feed: CalendarFeed | undefined }): ReactNod
           fields: pickChangedFields(initialValues, fields),
         }
       : { action: 'create', recordType: 'calendarFeeds', id: randomUUID(), fields };
-    if (await saveEdits([edit])) leaveEditor();
+    await closeAfter(() => saveEdits([edit]));
   }
 
   async function deleteFeed({ id, name }: CalendarFeed): Promise<void> {
@@ -70,8 +75,8 @@ export function FeedForm({ feed }: { feed: CalendarFeed | undefined }): ReactNod
       confirmLabel: 'Unsubscribe',
       isDestructive: true,
     });
-    if (isConfirmed && (await saveEdits([{ action: 'delete', recordType: 'calendarFeeds', id }]))) {
-      leaveEditor();
+    if (isConfirmed) {
+      await closeAfter(() => saveEdits([{ action: 'delete', recordType: 'calendarFeeds', id }]));
     }
   }
 
@@ -87,7 +92,11 @@ export function FeedForm({ feed }: { feed: CalendarFeed | undefined }): ReactNod
   }
 
   return (
-    <EditorScreen title={feed ? 'Edit calendar' : 'Subscribe'} onSave={handleSubmit(saveFeed)}>
+    <EditorScreen
+      title={initialFeed ? 'Edit calendar' : 'Subscribe'}
+      onSave={handleSubmit(saveFeed)}
+    >
+      {initialFeed && !feed && <DeletedRecordBanner noun="calendar" />}
       <FormTextField
         control={control}
         name="url"
@@ -98,7 +107,7 @@ export function FeedForm({ feed }: { feed: CalendarFeed | undefined }): ReactNod
         maxLength={MAX_LENGTHS.CalendarFeed.url}
         getError={(text) => getFeedUrlError(text, otherUrls)}
         isBoxed
-        autoFocus={!feed}
+        autoFocus={!initialFeed}
         autoCapitalize="none"
         autoComplete="url"
         autoCorrect={false}

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 
-import { Banner } from '../../components/Banner';
+import { DeletedRecordBanner } from '../../components/DeletedRecordBanner';
 import { EditorScreen } from '../../components/EditorScreen';
 import { NoteField } from '../../components/NoteField';
 import { Row } from '../../components/Row';
@@ -48,13 +48,7 @@ export function EventForm(options: EventEditorOptions): ReactNode {
         canSave={!timesError && !repeatUntilError}
         onSave={saveEvent}
       >
-        {occurrence && !event && (
-          <Banner
-            tone="warning"
-            icon="alert-circle"
-            message="This event was just deleted. Save to add it again."
-          />
-        )}
+        {occurrence && !event && <DeletedRecordBanner noun="event" />}
         <TitleFields isBlankEvent={isBlankEvent} />
         <ScheduleFields
           hasDefaultEnd={isBlankEvent}

@@ -1,9 +1,11 @@
+import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { ListItem } from '../../api/types';
 import { Chip } from '../../components/Chip';
+import { DeletedRecordBanner } from '../../components/DeletedRecordBanner';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { IconTile } from '../../components/IconTile';
@@ -11,7 +13,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SelectRow } from '../../components/SelectRow';
 import { Text } from '../../components/Text';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useItemActions } from '../../hooks/useItemActions';
 import { useRecords } from '../../hooks/useRecords';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
@@ -20,6 +22,7 @@ import { AISLES } from '../../lib/lists/aisles';
 import {
   getItemFormValues,
   getQuantityTextError,
+  planItemFormCreation,
   planItemFormEdits,
 } from '../../lib/lists/itemForm';
 import { getListIcon } from '../../lib/lists/listIcons';
@@ -31,19 +34,23 @@ import { spacing } from '../../theme';
 const COMMON_UNITS = ['g', 'kg', 'ml', 'L', 'packs'];
 const AISLE_OPTIONS = AISLES.map(({ id, label }) => ({ value: id, label }));
 
-export function ItemForm({ item }: { item: ListItem }): ReactNode {
+export function ItemForm({ initialItem }: { initialItem: ListItem }): ReactNode {
   const saveEdits = useSaveEdits();
   const showToast = useToast();
   const { deleteItem } = useItemActions();
   const lists = useRecords('lists');
   const familyItems = useRecords('listItems');
-  const [initialValues] = useState(() => getItemFormValues(item));
+  const [initialValues] = useState(() => getItemFormValues(initialItem));
   const { control, handleSubmit, setValue, setFocus, formState } = useForm({
     mode: 'onChange',
     defaultValues: initialValues,
   });
   const unit = useWatch({ control, name: 'unit' });
-  const leaveEditor = useDiscardGuard(formState.isDirty);
+  const { record: item, leaveEditor } = useEditedRecord(
+    'listItems',
+    initialItem.id,
+    formState.isDirty,
+  );
 
   const listOptions = sortByText(lists, (list) => list.name).map((list) => ({
     value: list.id,
@@ -57,18 +64,22 @@ export function ItemForm({ item }: { item: ListItem }): ReactNode {
       showToast({ message: 'That list has been deleted. Choose another one.', tone: 'error' });
       return;
     }
-    if (!(await saveEdits(planItemFormEdits(item.id, initialValues, values, familyItems)))) return;
+    const edits = item
+      ? planItemFormEdits(item.id, initialValues, values, familyItems)
+      : [planItemFormCreation(randomUUID(), values, familyItems)];
+    if (!(await saveEdits(edits))) return;
     if (list.id !== initialValues.listId) showToast({ message: `Moved to ${list.name}` });
     leaveEditor();
   });
 
-  function deleteAndLeave(): void {
+  function deleteAndLeave(currentItem: ListItem): void {
     leaveEditor();
-    void deleteItem(item);
+    void deleteItem(currentItem);
   }
 
   return (
     <EditorScreen title="Edit item" onSave={saveItem}>
+      {!item && <DeletedRecordBanner noun="item" />}
       <FormTextField
         control={control}
         name="name"
@@ -155,9 +166,16 @@ export function ItemForm({ item }: { item: ListItem }): ReactNode {
       <Text variant="secondary" style={styles.hint}>
         Change the aisle and it’s remembered for next time.
       </Text>
-      <RowGroup>
-        <Row icon="trash-outline" title="Delete item" tone="error" onPress={deleteAndLeave} />
-      </RowGroup>
+      {item && (
+        <RowGroup>
+          <Row
+            icon="trash-outline"
+            title="Delete item"
+            tone="error"
+            onPress={() => deleteAndLeave(item)}
+          />
+        </RowGroup>
+      )}
     </EditorScreen>
   );
 }

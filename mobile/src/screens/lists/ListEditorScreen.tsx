@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
-import { useRecord } from '../../hooks/useRecords';
+import { useInitialRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/types';
 import { ListForm } from './ListForm';
 
 export function ListEditorScreen({ route }: ScreenProps<'ListEditor'>): ReactNode {
   const { listId, isSettingReminder } = route.params ?? {};
-  const list = useRecord('lists', listId);
+  const list = useInitialRecord('lists', listId);
   if (listId !== undefined && !list) return <MissingRecordScreen noun="list" />;
-  return <ListForm list={list} isSettingReminder={isSettingReminder} />;
+  return <ListForm initialList={list} isSettingReminder={isSettingReminder} />;
 }

@@ -5,10 +5,12 @@ import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { ShoppingList } from '../../api/types';
+import { DeletedRecordBanner } from '../../components/DeletedRecordBanner';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { Text } from '../../components/Text';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useEditedRecord } from '../../hooks/useEditedRecord';
+import { useRequireCapacity } from '../../hooks/useRequireCapacity';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
 import {
   getListFormValues,
@@ -24,16 +26,17 @@ import { ListReminderField } from './ListReminderField';
 
 interface Props {
   /** Undefined for a new list. */
-  list: ShoppingList | undefined;
+  initialList: ShoppingList | undefined;
   /** Opens the form with the reminder switched on. */
   isSettingReminder?: boolean;
 }
 
-export function ListForm({ list, isSettingReminder }: Props): ReactNode {
+export function ListForm({ initialList, isSettingReminder }: Props): ReactNode {
   const navigation = useNavigation();
   const saveEdits = useSaveEdits();
+  const requireCapacity = useRequireCapacity();
   const [openedAt] = useState(() => new Date());
-  const [initialValues] = useState(() => getListFormValues(list, openedAt));
+  const [initialValues] = useState(() => getListFormValues(initialList, openedAt));
   const defaultReminderAt = isSettingReminder
     ? getDefaultListReminder(openedAt).toISOString()
     : null;
@@ -41,18 +44,23 @@ export function ListForm({ list, isSettingReminder }: Props): ReactNode {
     mode: 'onChange',
     defaultValues: { ...initialValues, reminderAt: initialValues.reminderAt ?? defaultReminderAt },
   });
-  const leaveEditor = useDiscardGuard(formState.isDirty);
+  const { record: list, leaveEditor } = useEditedRecord(
+    'lists',
+    initialList?.id,
+    formState.isDirty,
+  );
 
   const saveList = handleSubmit(async (values) => {
+    if (!list && !(await requireCapacity('lists'))) return;
     const listId = list?.id ?? randomUUID();
     if (!(await saveEdits([planListEdit(listId, list && initialValues, values)]))) return;
-    const openList = (): void =>
-      navigation.dispatch(StackActions.replace('ListDetail', { listId }));
+    const openList = (): void => navigation.dispatch(StackActions.popTo('ListDetail', { listId }));
     leaveEditor(list ? undefined : openList);
   });
 
   return (
-    <EditorScreen title={list ? 'Edit list' : 'New list'} onSave={saveList}>
+    <EditorScreen title={initialList ? 'Edit list' : 'New list'} onSave={saveList}>
+      {initialList && !list && <DeletedRecordBanner noun="list" />}
       <FormTextField
         control={control}
         name="name"
@@ -61,7 +69,7 @@ export function ListForm({ list, isSettingReminder }: Props): ReactNode {
         requiredMessage="Give the list a name."
         maxLength={MAX_LENGTHS.ShoppingList.name}
         isBoxed
-        autoFocus={!list}
+        autoFocus={!initialList}
         autoCapitalize="sentences"
         returnKeyType="done"
       />

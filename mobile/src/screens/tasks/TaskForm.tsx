@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import type { Task } from '../../api/types';
-import { Banner } from '../../components/Banner';
+import { DeletedRecordBanner } from '../../components/DeletedRecordBanner';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { NoteField } from '../../components/NoteField';
@@ -61,13 +61,7 @@ export function TaskForm({ taskId, initialDraft }: Props): ReactNode {
   return (
     <FormProvider {...form}>
       <EditorScreen title={taskId ? 'Edit task' : 'New task'} onSave={() => submitForm()}>
-        {taskId && !task && (
-          <Banner
-            tone="warning"
-            icon="alert-circle"
-            message="This task was just deleted. Save to add it again."
-          />
-        )}
+        {taskId && !task && <DeletedRecordBanner noun="task" />}
         <RowGroup>
           <FormTextField
             control={control}
