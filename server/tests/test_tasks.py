@@ -1,3 +1,5 @@
+import pytest
+
 from tests.api_client import (
     create_id,
     get_timestamp,
@@ -85,6 +87,42 @@ def test_two_members_create_one_successor(owner, member):
 
     assert successors[0] == successors[1]
     assert len(owner.fetch_page()["tasks"]) == 2
+
+
+@pytest.mark.parametrize(
+    ("completion_minute", "create_minute", "expected_task_count"),
+    [
+        pytest.param(-1, -1, 2, id="completed after the delete"),
+        pytest.param(-9, -1, 1, id="completed before the delete"),
+        pytest.param(-1, -9, 1, id="replayed create"),
+    ],
+)
+def test_only_a_later_completion_recreates_a_deleted_successor(
+    owner, completion_minute, create_minute, expected_task_count
+):
+    task = owner.create_record("tasks", repeat="weekly")
+    fields = {"id": create_id(), "predecessorId": task["id"]}
+    successor = owner.create_record("tasks", **fields)
+    owner.delete_record("tasks", successor, updatedAt=get_timestamp(minutes=-5))
+    owner.patch_record(
+        "tasks", task, status="done", updatedAt=get_timestamp(minutes=completion_minute)
+    )
+
+    owner.create_record("tasks", **fields, updatedAt=get_timestamp(minutes=create_minute))
+
+    assert len(owner.fetch_page()["tasks"]) == expected_task_count
+
+
+def test_successor_cannot_replace_a_deleted_task_of_another_family(owner, other_owner):
+    deleted_task = other_owner.create_record("tasks")
+    other_owner.delete_record("tasks", deleted_task, updatedAt=get_timestamp(minutes=-5))
+    task = owner.create_record("tasks", status="done", updatedAt=get_timestamp())
+
+    response = owner.post_record(
+        "tasks", id=deleted_task["id"], predecessorId=task["id"], updatedAt=get_timestamp()
+    )
+
+    assert response.status_code == 404
 
 
 def test_child_can_be_assignee_and_in_the_rotation(owner, child_id):

@@ -32,6 +32,10 @@ class RecordType(ABC, Generic[ModelT]):
     async def prepare_create(self, write: FamilyWrite, record: ModelT) -> None:
         """Check a new `record` and set the fields that the server owns."""
 
+    async def replaces_tombstone(self, write: FamilyWrite, record: ModelT) -> bool:
+        """Return whether a new `record` overwrites a deleted row that has its id."""
+        return False
+
     async def prepare_update(self, write: FamilyWrite, record: ModelT, changes: Changes) -> None:
         """Check `changes` and normalise them in place, before conflicts are looked for."""
 

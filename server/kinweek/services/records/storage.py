@@ -78,5 +78,6 @@ async def update_row(write: FamilyWrite, record: SyncedRecord, entry: Activity |
     """Overwrite the row of `record`, which must have been read under the lock of `write`."""
     statement = build_update_statement(record.__table__)
     # Otherwise the session would flush the same changes.
-    write.session.expunge(record)
+    if record in write.session:
+        write.session.expunge(record)
     await write.session.execute(statement, build_parameters(record, entry))

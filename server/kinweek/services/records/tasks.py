@@ -12,11 +12,14 @@ from kinweek.services.records.lookup import find_record, get_undeleted_record, i
 from kinweek.services.records.record_type import AppliedEdit, Changes, RecordType
 
 
+async def find_accessible_task(write: FamilyWrite, task_id: UUID) -> Task | None:
+    task = await find_record(write, Task, task_id)
+    return task if task and is_accessible(write, task) else None
+
+
 async def get_creator_id(write: FamilyWrite, predecessor_id: UUID | None) -> UUID:
-    predecessor = await find_record(write, Task, predecessor_id) if predecessor_id else None
-    if predecessor and is_accessible(write, predecessor):
-        return predecessor.creator_id
-    return write.user_id
+    predecessor = await find_accessible_task(write, predecessor_id) if predecessor_id else None
+    return predecessor.creator_id if predecessor else write.user_id
 
 
 def apply_status(write: FamilyWrite, task: Task, edited_at: datetime) -> None:
@@ -42,6 +45,16 @@ class TaskType(RecordType[Task]):
         record.assignee_id = resolve_member(write.family, "assignee_id", record.assignee_id)
         record.rotation_ids = resolve_members(write.family, "rotation_ids", record.rotation_ids)
         apply_status(write, record, record.updated_at)
+
+    async def replaces_tombstone(self, write: FamilyWrite, record: Task) -> bool:
+        """A deleted successor is created again if its predecessor is completed after the delete."""
+        if not record.predecessor_id:
+            return False
+        predecessor = await find_accessible_task(write, record.predecessor_id)
+        tombstone = await find_accessible_task(write, record.id)
+        if not (predecessor and predecessor.completed_at and tombstone and tombstone.deleted_at):
+            return False
+        return min(predecessor.completed_at, record.updated_at) > tombstone.updated_at
 
     async def prepare_update(self, write: FamilyWrite, record: Task, changes: Changes) -> None:
         if "assignee_id" in changes:

@@ -84,7 +84,9 @@ async def insert_record(
     # The records of an import share one entry.
     is_import = action == "imported"
     if not await insert_row(write, record, None if is_import else entry):
-        return None
+        if not await record_type.replaces_tombstone(write, record):
+            return None
+        await update_row(write, record, entry)
     await check_record_limit(write)
     if entry and is_import:
         await log_import(write, record_type.name, record_count=1)
@@ -94,7 +96,7 @@ async def insert_record(
 async def create_record(
     write: FamilyWrite, record_type: RecordType[ModelT], body: RecordCreate
 ) -> Record:
-    """Create a record. If `body.id` exists, return that record unchanged."""
+    """Create a record. If `body.id` is in use, return that record unchanged."""
     record = await insert_record(write, record_type, body)
     if record is None:
         record = await get_record(write, record_type.model, body.id)
