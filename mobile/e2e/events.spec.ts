@@ -150,3 +150,35 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     await expect(getDayButton(page, '.*Fête')).toHaveAccessibleName('Saturday 12 June, Fête');
   });
 }
+
+for (const [order, pageIndexes] of [
+  ['first', [0, 1]],
+  ['last', [1, 0]],
+] as const) {
+  test(`two offline edits of one occurrence leave one event if the earlier arrives ${order}`, async ({
+    openApp,
+  }) => {
+    const { page: memberPage, owner } = await openSecondOccurrence(openApp);
+    const ownerPage = await openApp(owner, { now: LAUNCH_TIME });
+    await showView(ownerPage, 'Agenda');
+    await getPianoRows(ownerPage).nth(1).click();
+    const pages = [ownerPage, memberPage];
+    for (const [index, page] of pages.entries()) {
+      await page.context().setOffline(true);
+      await page.getByLabel('Start time').fill(`${17 + index}:00`);
+      await pressButton(page, 'Save');
+      await pressButton(page, 'This event');
+      await getVisibleText(page, 'pending').first().waitFor();
+    }
+
+    for (const index of pageIndexes) {
+      await pages[index]!.context().setOffline(false);
+      await expect(getVisibleText(pages[index]!, 'pending')).toHaveCount(0);
+    }
+
+    await expect(getVisibleText(ownerPage, 'Changed by Tom: Piano')).toBeVisible();
+    for (const page of pages) {
+      await expect.poll(() => readStartTimes(page)).toEqual(['16:00', '18:00', '16:00']);
+    }
+  });
+}

@@ -37,6 +37,15 @@ def test_edits_of_different_fields_both_survive(owner, member, event):
     assert merged["updatedAt"] == later["updatedAt"]
 
 
+def test_later_copy_of_an_occurrence_does_not_refuse_an_earlier_edit(owner, member):
+    series = owner.create_record("events", repeat="weekly")
+    occurrence = member.create_record("events", seriesId=series["id"], updatedAt=get_timestamp())
+
+    updated = read_json(edit_event(owner, occurrence, 5, visibility="personal"))
+
+    assert updated["visibility"] == "personal"
+
+
 def test_one_conflicting_field_refuses_the_whole_write(owner, member, event):
     edit_event(owner, event, 5, title="Later")
 

@@ -1,4 +1,5 @@
 import type { CalendarEvent } from '../../api/types';
+import { formatIsoDate, parseIsoDate } from '../calendar/epochDays';
 import type { EpochDay } from '../calendar/epochDays';
 import { findNextRepeatDay } from '../calendar/recurrence';
 import { hasChangedFields } from '../records/pickChangedFields';
@@ -36,11 +37,34 @@ export function followsOccurrence(linked: CalendarEvent, target: EditTarget): bo
   return linked.id !== target.event.seriesId && getStartDay(linked) >= target.occurrenceDay;
 }
 
+function findOccurrenceDayFrom(series: CalendarEvent, firstDay: EpochDay): EpochDay | undefined {
+  const startDay = getStartDay(series);
+  const lastDay = series.repeatUntil === null ? Infinity : parseIsoDate(series.repeatUntil);
+  let day = findNextRepeatDay(series, startDay, firstDay - 1);
+  while (day !== undefined && series.excludedDates.includes(formatIsoDate(day))) {
+    day = findNextRepeatDay(series, startDay, day);
+  }
+  return day !== undefined && day <= lastDay ? day : undefined;
+}
+
+/** Returns the occurrences of `linked` that are within the scope of `target`, if there are any. */
+function findLinkedTarget(linked: CalendarEvent, target: EditTarget): EditTarget | undefined {
+  const { occurrenceDay, scope, events } = target;
+  if (scope === 'all' || followsOccurrence(linked, target)) {
+    return { event: linked, occurrenceDay, scope: 'all', events };
+  }
+  if (linked.repeat === 'none' || getStartDay(linked) >= occurrenceDay) return undefined;
+  const firstDay = findOccurrenceDayFrom(linked, occurrenceDay);
+  return firstDay === undefined
+    ? undefined
+    : { event: linked, occurrenceDay: firstDay, scope, events };
+}
+
 /**
- * Returns the other records within the scope: occurrences that were edited alone and parts that
- * were split off.
+ * Returns a target for each other record within the scope: occurrences that were edited alone and
+ * parts that were split off.
  */
-export function listLinkedEvents(target: EditTarget): CalendarEvent[] {
+export function listLinkedTargets(target: EditTarget): EditTarget[] {
   const { event, scope, events } = target;
   if (event.repeat === 'none' || scope === 'single') return [];
 
@@ -54,9 +78,9 @@ export function listLinkedEvents(target: EditTarget): CalendarEvent[] {
     return [parent, ...children.flatMap(listWithDescendants)];
   }
 
-  return listWithDescendants(findRoot(event)).filter(
-    (linked) => linked.id !== event.id && (scope === 'all' || followsOccurrence(linked, target)),
-  );
+  return listWithDescendants(findRoot(event))
+    .filter((linked) => linked.id !== event.id)
+    .flatMap((linked) => findLinkedTarget(linked, target) ?? []);
 }
 
 /** Returns whether two parts of a series have one rule, and the later continues the earlier's days. */

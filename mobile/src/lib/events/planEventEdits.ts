@@ -1,6 +1,6 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 
-import type { CalendarEvent, UpdateFields } from '../../api/types';
+import type { CalendarEvent, CreateFields, UpdateFields } from '../../api/types';
 import { formatIsoDate, getIsoWeekday } from '../calendar/epochDays';
 import type { EventSchedule } from '../calendar/expandOccurrences';
 import { pickChangedFields } from '../records/pickChangedFields';
@@ -9,7 +9,7 @@ import {
   coversWholeEvent,
   followsOccurrence,
   haveSameRepeatDays,
-  listLinkedEvents,
+  listLinkedTargets,
 } from './editScopes';
 import type { EditTarget } from './editScopes';
 import {
@@ -28,8 +28,13 @@ export interface EventUpdateRequest extends EditTarget {
   /** The form values that the user changed. The others are read from the current `event`. */
   changes: Partial<EventDraft>;
   deviceTimeZone: string;
-  /** The id for the record that the scopes "single" and "following" create. */
+  /** The id for a new part of the series, or for a personal occurrence. */
   newEventId: string;
+}
+
+/** Returns the same UUID for the same arguments on every device. */
+function deriveId(baseId: string, key: string): string {
+  return createNameBasedUuid(`${baseId}/${key}`, createNameBasedUuid.URL);
 }
 
 function planUpdate(event: CalendarEvent, fields: UpdateFields<'events'>): RecordEdit[] {
@@ -52,6 +57,10 @@ function planOccurrenceRemoval({ event, occurrenceDay, scope }: EditTarget): Rec
       ? { excludedDates: [...event.excludedDates, formatIsoDate(occurrenceDay)] }
       : { repeatUntil: formatIsoDate(occurrenceDay - 1) };
   return { action: 'update', recordType: 'events', id: event.id, fields };
+}
+
+function planScopedDeletion(target: EditTarget): RecordEdit {
+  return coversWholeEvent(target) ? planDeletion(target.event) : planOccurrenceRemoval(target);
 }
 
 function getDetailChanges(
@@ -79,20 +88,41 @@ function planWholeUpdate(request: EventUpdateRequest): RecordEdit[] {
   });
 }
 
-function planLinkedCreation(id: string, request: EventUpdateRequest): RecordEdit {
+function getLinkedFields(request: EventUpdateRequest): CreateFields<'events'> {
   const { event, changes } = request;
-  const fields = {
+  return {
     ...toStoredDetails({ ...event, ...changes }),
     ...getEditedSchedule(request),
     seriesId: event.id,
     // Without `ownerId`, the new record inherits the owner of `seriesId`.
     ownerId: changes.ownerId,
   };
-  return { action: 'create', recordType: 'events', id, fields };
+}
+
+function planLinkedCreation(id: string, request: EventUpdateRequest): RecordEdit {
+  return { action: 'create', recordType: 'events', id, fields: getLinkedFields(request) };
+}
+
+/**
+ * Every device creates the same unedited copy of the occurrence and then updates it, so concurrent
+ * edits merge or conflict as they do on any other record.
+ */
+function planSharedOccurrenceUpdate(request: EventUpdateRequest): RecordEdit[] {
+  const id = deriveId(request.event.id, formatIsoDate(request.occurrenceDay));
+  const uneditedFields = getLinkedFields({ ...request, changes: {} });
+  const changedFields = pickChangedFields(uneditedFields, getLinkedFields(request));
+  return [
+    { action: 'create', recordType: 'events', id, fields: uneditedFields },
+    { ...planOccurrenceRemoval(request), dependsOnId: id },
+    { action: 'update', recordType: 'events', id, fields: changedFields },
+  ];
 }
 
 function planScopedUpdate(request: EventUpdateRequest): RecordEdit[] {
   if (coversWholeEvent(request)) return planWholeUpdate(request);
+  const { event, scope, changes } = request;
+  const staysShared = event.visibility === 'shared' && changes.visibility !== 'personal';
+  if (scope === 'single' && staysShared) return planSharedOccurrenceUpdate(request);
   // The create is first, so that a refused or interrupted edit never loses an occurrence.
   return [
     planLinkedCreation(request.newEventId, request),
@@ -116,7 +146,7 @@ function planRecordUpdate(request: EventUpdateRequest): RecordEdit[] {
     times: getTimesOnDay(movedTimes, occurrenceDay),
     rule: { ...pickRepeatRule(event), repeatWeekdays },
   };
-  const id = createNameBasedUuid(`${newEventId}/${event.id}`, createNameBasedUuid.URL);
+  const id = deriveId(newEventId, event.id);
   return [
     planLinkedCreation(id, { ...request, event: { ...event, repeatWeekdays: [weekday] } }),
     ...planScopedUpdate({ ...request, changes: otherWeekdayChanges }).map((edit) => ({
@@ -127,10 +157,11 @@ function planRecordUpdate(request: EventUpdateRequest): RecordEdit[] {
 }
 
 /**
- * `linked` takes the changed details, and the times and rule if it repeats on the same days.
+ * `target` takes the changed details, and the times and rule if it repeats on the same days.
  * If it stays shared, it takes nothing from a personal event.
  */
-function planLinkedUpdate(linked: CalendarEvent, request: EventUpdateRequest): RecordEdit[] {
+function planLinkedUpdate(target: EditTarget, request: EventUpdateRequest): RecordEdit[] {
+  const linked = target.event;
   const { event } = request;
   const { times, rule, repeatUntil, ...detailChanges } = request.changes;
   const { ownerId, visibility } = linked;
@@ -140,13 +171,24 @@ function planLinkedUpdate(linked: CalendarEvent, request: EventUpdateRequest): R
   const isPersonalEdit = (detailChanges.visibility ?? event.visibility) === 'personal';
   if (isPersonalEdit && !isInherited && visibility === 'shared') return [];
 
-  const detailEdits = planUpdate(linked, getDetailChanges(linked, details));
-  if (!haveSameRepeatDays(event, linked)) return detailEdits;
+  const linkedRequest = {
+    ...request,
+    ...target,
+    newEventId: deriveId(request.newEventId, linked.id),
+  };
+  const changesDetails = Object.keys(getDetailChanges(linked, details)).length > 0;
+  const detailEdits = changesDetails
+    ? planScopedUpdate({ ...linkedRequest, changes: details })
+    : [];
+  const takesSchedule =
+    target.occurrenceDay === request.occurrenceDay && haveSameRepeatDays(event, linked);
+  if (!takesSchedule) return detailEdits;
   if (rule?.repeat === 'none') {
-    return followsOccurrence(linked, request) ? [planDeletion(linked)] : detailEdits;
+    const isLater = target.scope === 'following' || followsOccurrence(linked, request);
+    return isLater ? [planScopedDeletion(target)] : detailEdits;
   }
   const changes = { ...details, ...(times && { times }), ...(rule && { rule }) };
-  return planRecordUpdate({ ...request, event: linked, scope: 'all', changes });
+  return planRecordUpdate({ ...linkedRequest, changes });
 }
 
 export function planEventCreation(id: string, draft: EventDraft, timeZone: string): RecordEdit[] {
@@ -157,13 +199,10 @@ export function planEventCreation(id: string, draft: EventDraft, timeZone: strin
 export function planEventUpdate(request: EventUpdateRequest): RecordEdit[] {
   return [
     ...planRecordUpdate(request),
-    ...listLinkedEvents(request).flatMap((linked) => planLinkedUpdate(linked, request)),
+    ...listLinkedTargets(request).flatMap((target) => planLinkedUpdate(target, request)),
   ];
 }
 
 export function planEventDeletion(target: EditTarget): RecordEdit[] {
-  return [
-    coversWholeEvent(target) ? planDeletion(target.event) : planOccurrenceRemoval(target),
-    ...listLinkedEvents(target).map(planDeletion),
-  ];
+  return [target, ...listLinkedTargets(target)].map(planScopedDeletion);
 }

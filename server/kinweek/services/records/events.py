@@ -77,6 +77,9 @@ class EventType(RecordType[Event]):
             record.is_personal_override = (
                 record.visibility == "personal" and series.visibility == "shared"
             )
+            if record.repeat == "none":
+                # The fields are copies from the series, so they must not outrank an offline edit.
+                record.created_at = min(record.created_at, series.created_at)
             if record.repeat == "none" and is_personal_after(series, record.updated_at):
                 record.visibility = "personal"
                 record.owner_id = series.owner_id

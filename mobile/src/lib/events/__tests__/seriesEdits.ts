@@ -61,7 +61,8 @@ export function planDeletion(
 export function applyEdit(events: CalendarEvent[], edit: RecordEdit): CalendarEvent[] {
   if (edit.recordType !== 'events') throw new Error(`Unexpected recordType ${edit.recordType}`);
   if (edit.action === 'delete') return events.filter(({ id }) => id !== edit.id);
-  if (edit.action === 'create') return [...events, Object.assign(buildEvent(), edit.fields)];
+  if (edit.action === 'create')
+    return [...events, Object.assign(buildEvent({ id: edit.id }), edit.fields)];
   return events.map((event) =>
     event.id === edit.id ? Object.assign({ ...event }, edit.fields) : event,
   );
