@@ -89,6 +89,12 @@ test('detail and gift ideas', async ({ openApp }) => {
   await captureWithText(page, 'Edit gift idea', 'gift-editor');
   await pressButton(page, 'Delete gift idea');
   await captureWithText(page, 'Undo', 'gift-undo');
+});
+
+test('delete dialog', async ({ openApp }) => {
+  const page = await openApp(await createBirthdayFamily(), { now: LAUNCH_TIME });
+  await openTab(page, 'Birthdays');
+  await pressButton(page, /^Grandma Rosa, 16 Jan/);
   await pressButton(page, 'Edit');
   await pressButton(page, 'Delete birthday');
   await captureWithText(page, 'Delete this birthday?', 'delete-dialog');

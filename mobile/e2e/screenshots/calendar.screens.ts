@@ -144,23 +144,30 @@ test('filter', async ({ openApp }) => {
   await captureScreen(page, 'calendar-all-hidden');
 });
 
-test('first load', async ({ openApp }) => {
-  const { owner } = await createFamily();
-  // The first page of the sync arrives, and the second never does.
-  const page = await openApp(owner, {
-    now: LAUNCH_TIME,
-    preparePage: (newPage) =>
-      newPage.route('**/sync*', async (route) => {
-        if (route.request().url().includes('since=')) return;
-        const response = await route.fetch();
-        await route.fulfill({ response, json: { ...(await response.json()), hasMore: true } });
-      }),
+/** Delivers the first page of the sync and never answers the request for the second. */
+async function stallSecondSyncPage(page: Page) {
+  await page.route('**/sync*', async (route) => {
+    if (route.request().url().includes('since=')) return;
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), hasMore: true } });
   });
-  await getDayButton(page, 'Today').waitFor();
-  await captureScreen(page, 'calendar-first-load-month');
-  await showView(page, 'Agenda');
-  await captureScreen(page, 'calendar-first-load-agenda');
+}
 
+// Each view has its own launch, so that it is captured before the sync request times out.
+for (const view of ['Month', 'Agenda'] as const) {
+  test(`first load in ${view}`, async ({ openApp }) => {
+    const { owner } = await createFamily();
+    const page = await openApp(owner, { now: LAUNCH_TIME, preparePage: stallSecondSyncPage });
+    await showView(page, view);
+    await getVisibleText(page, 'Loading your plans…').waitFor();
+    await captureScreen(page, `calendar-first-load-${view.toLowerCase()}`);
+  });
+}
+
+test('failed first load', async ({ openApp }) => {
+  const { owner } = await createFamily();
+  const page = await openApp(owner, { now: LAUNCH_TIME, preparePage: stallSecondSyncPage });
+  await getDayButton(page, 'Today').waitFor();
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(page, 'calendar-first-load-failed');

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { findAccessibilityViolations } from './accessibility';
 
 const MAX_ATTEMPT_COUNT = 6;
+const COLOR_SCHEMES = ['dark', 'light'] as const;
 
 /** Repeats a screenshot until two in a row are equal, which waits out script-driven animations. */
 async function takeStableScreenshot(page: Page) {
@@ -23,14 +24,20 @@ export async function captureScreen(page: Page, name: string) {
   const outputDirectory = path.join('screenshots', String(width));
   await mkdir(outputDirectory, { recursive: true });
 
-  for (const colorScheme of ['dark', 'light'] as const) {
+  // A phone has no hover state, so the pointer must not rest on a control.
+  await page.mouse.move(0, 0);
+  for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     await writeFile(
       path.join(outputDirectory, `${name}-${colorScheme}.png`),
       await takeStableScreenshot(page),
     );
-    if (test.info().project.name === 'screens-390' && !process.env.SCREENSHOT_DRAFT) {
-      expect.soft(await findAccessibilityViolations(page), `${name}-${colorScheme}`).toEqual([]);
-    }
+  }
+
+  if (test.info().project.name !== 'screens-390' || process.env.SCREENSHOT_DRAFT) return;
+  // axe runs last, because a toast or a request can time out during it.
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    expect.soft(await findAccessibilityViolations(page), `${name}-${colorScheme}`).toEqual([]);
   }
 }
