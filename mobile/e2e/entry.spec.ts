@@ -54,3 +54,18 @@ test('someone who joins a full family is told to ask its owner', async ({ openAp
 
   await expect(page.getByRole('alert')).toContainText('This family is full. Ask its owner');
 });
+
+test('a refused invite code can be corrected in its field', async ({ openApp }) => {
+  const { family } = await createFamily();
+  const page = await openApp(await createAccount(), { path: '/join/K7M4QX' });
+  await page.getByLabel('Your name').fill('Tom');
+  await pressButton(page, 'Join family');
+  await expect(page.getByRole('alert')).toContainText('Code invalid or expired');
+  await expect(page.getByLabel('Invite code')).toBeFocused();
+
+  await page.getByLabel('Invite code').fill(family.inviteCode);
+  await pressButton(page, 'Join family');
+
+  await openTab(page, 'Family');
+  await expect(getVisibleText(page, 'Tom (you)')).toBeVisible();
+});

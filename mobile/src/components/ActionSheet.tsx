@@ -28,6 +28,7 @@ export function ActionSheet({ actions, ...sheetProps }: Props): ReactNode {
           <Row
             key={label}
             aria-label={label}
+            accessibilityHint={subtitle}
             title={label}
             subtitle={subtitle}
             tone={isDestructive ? 'error' : 'text'}

@@ -21,11 +21,16 @@ export function AccountMenu(): ReactNode {
     <>
       <RoundButton icon="person-outline" label="Account" onPress={() => setIsOpen(true)} />
       <ActionSheet
-        title={engine.getUser()?.authId ?? 'Account'}
+        title="Your account"
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         actions={[
-          { label: 'Sign out', icon: 'log-out', onPress: () => engine.signOut().catch(showError) },
+          {
+            label: 'Sign out',
+            subtitle: engine.getUser()?.authId,
+            icon: 'log-out',
+            onPress: () => engine.signOut().catch(showError),
+          },
           {
             label: 'Delete my account',
             icon: 'trash',

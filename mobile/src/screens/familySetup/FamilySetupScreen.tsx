@@ -41,6 +41,10 @@ interface SetupValues {
   colour: string;
 }
 
+function isInvalidCodeError(error: Error): boolean {
+  return error instanceof ApiError && error.code === 'invalid_code';
+}
+
 function getSetupErrorMessage(error: Error): string {
   return error instanceof ApiError && error.code === 'limit_reached'
     ? 'This family is full. Ask its owner to make room or get Kinweek Plus.'
@@ -50,7 +54,7 @@ function getSetupErrorMessage(error: Error): string {
 export function FamilySetupScreen(): ReactNode {
   const engine = useEngine();
   const [linkedCode, setLinkedCode] = useLinkedInviteCode();
-  const { control, handleSubmit, setValue, setFocus } = useForm<SetupValues>({
+  const { control, handleSubmit, setValue, setError, setFocus } = useForm<SetupValues>({
     mode: 'onSubmit',
     defaultValues: {
       mode: 'create',
@@ -79,6 +83,11 @@ export function FamilySetupScreen(): ReactNode {
         : engine.joinFamily({ ...profile, code: values.code });
     },
     onSuccess: () => setLinkedCode(null),
+    onError: (error) => {
+      if (isInvalidCodeError(error)) {
+        setError('code', { message: getErrorMessage(error) }, { shouldFocus: true });
+      }
+    },
   });
 
   function changeMode(selectedMode: SetupValues['mode']): void {
@@ -89,14 +98,14 @@ export function FamilySetupScreen(): ReactNode {
   return (
     <Screen>
       <ScrollContent contentContainerStyle={styles.content}>
-        <View style={styles.header}>
-          <View style={styles.titles}>
-            <Text role="heading" variant="tabTitle">
+        <View>
+          <View style={styles.header}>
+            <Text role="heading" variant="tabTitle" style={styles.title}>
               Set up your family
             </Text>
-            <Text tone="secondary">Start a new one, or join with an invite.</Text>
+            <AccountMenu />
           </View>
-          <AccountMenu />
+          <Text tone="secondary">Start a new one, or join with an invite.</Text>
         </View>
         <RemovalBanner />
         <SegmentedControl
@@ -116,7 +125,7 @@ export function FamilySetupScreen(): ReactNode {
             control={control}
             name="name"
             label="Family name"
-            placeholder="Home"
+            placeholder="For example, The Parkers"
             requiredMessage="Enter a name for your family."
             maxLength={MAX_LENGTHS.Family.name}
             isBoxed
@@ -136,6 +145,7 @@ export function FamilySetupScreen(): ReactNode {
               rules={CODE_RULES}
               render={({ field, fieldState }) => (
                 <CodeInput
+                  ref={field.ref}
                   label="Invite code"
                   value={field.value}
                   error={fieldState.error?.message}
@@ -168,7 +178,7 @@ export function FamilySetupScreen(): ReactNode {
         />
       </ScrollContent>
       <BottomBar>
-        {setup.error && (
+        {setup.error && !isInvalidCodeError(setup.error) && (
           <FieldError message={getSetupErrorMessage(setup.error)} style={styles.error} />
         )}
         <Button
@@ -183,8 +193,8 @@ export function FamilySetupScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingTop: spacing.xl },
-  header: { flexDirection: 'row', alignItems: 'flex-start' },
-  titles: { flex: 1, gap: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
   avatar: { alignItems: 'center' },
   codeField: { gap: spacing.xs + 2 },
   error: { paddingBottom: spacing.sm },

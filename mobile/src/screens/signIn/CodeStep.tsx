@@ -39,8 +39,10 @@ export function CodeStep({ email, onChangeEmail }: Props): ReactNode {
         <Text role="heading" variant="pageTitle" isCentred>
           Check your e-mail
         </Text>
-        <Text tone="secondary" isCentred>
-          Enter the code we sent to <Text weight="semibold">{email}</Text>. It works for 10 minutes.
+        <Text tone="secondary" isCentred style={styles.instructions}>
+          Enter the code we sent to{'\n'}
+          <Text weight="semibold">{email}</Text>
+          {'\n'}It works for 10 minutes.
         </Text>
       </View>
       <CodeInput
@@ -68,4 +70,5 @@ export function CodeStep({ email, onChangeEmail }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.md },
+  instructions: { alignSelf: 'stretch' },
 });

@@ -33,7 +33,7 @@ export function EmailStep({ email, onChangeEmail, onCodeSent }: Props): ReactNod
         <Text role="heading" variant="display" style={styles.name}>
           Kinweek
         </Text>
-        <Text variant="row" weight="regular" tone="secondary" isCentred>
+        <Text variant="row" weight="regular" tone="secondary" isCentred style={styles.tagline}>
           Your family’s plans, tasks, shopping and birthdays, all together.
         </Text>
       </View>
@@ -72,8 +72,8 @@ const styles = StyleSheet.create({
   introduction: {
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xxl,
   },
   name: { marginTop: spacing.lg },
+  tagline: { maxWidth: 290 },
 });
