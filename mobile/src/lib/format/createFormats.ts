@@ -79,7 +79,7 @@ export function createFormats(settings: LocaleSettings): Formats {
     formatDayMonth: (date) => format(date, dayMonthPattern),
     formatLongDayMonth: (date) => format(date, longDayMonthPattern),
     formatFullDate: (date) => format(date, `${longDayMonthPattern}${yearPattern}`),
-    formatLongDate: (date) => format(date, `EEEE ${longDayMonthPattern}`),
+    formatLongDate: (date) => format(date, isMonthFirst ? 'EEEE, MMMM d' : 'EEEE d MMMM'),
     formatRelativeDate,
     formatRelativeDateTime: (date, today) =>
       `${formatRelativeDate(date, today)}, ${formatTime(date)}`,

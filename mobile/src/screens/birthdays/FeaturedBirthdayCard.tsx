@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { PendingBadge } from '../../components/PendingBadge';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormats } from '../../hooks/useFormats';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useIsPending } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { describeAge } from '../../lib/birthdays/upcomingBirthdays';
@@ -25,6 +25,7 @@ export function FeaturedBirthdayCard(props: BirthdayItemProps): ReactNode {
   const accent = useAccent();
   const { background, text } = getBadgeTint(accent, usePalette().card);
   const isPending = useIsPending('birthdays', birthday.id);
+  const isNarrow = useIsNarrowScreen();
   const hasBadges = props.giftSummary !== undefined || !birthday.shared || isPending;
   const isLongName = birthday.name.length > MAX_LARGE_NAME_LENGTH;
   const ageText = describeAge(age);
@@ -38,7 +39,7 @@ export function FeaturedBirthdayCard(props: BirthdayItemProps): ReactNode {
               <Text variant="sectionLabel" colour={text} style={styles.date}>
                 {daysUntil === 0 ? 'Hooray' : 'Next up'} · {formatShortDate(date, today)}
               </Text>
-              <Text variant={isLongName ? 'heading' : 'pageTitle'} numberOfLines={2}>
+              <Text variant={isNarrow || isLongName ? 'heading' : 'pageTitle'} numberOfLines={2}>
                 {birthday.name}
               </Text>
               {ageText && <Text>{ageText}</Text>}
@@ -49,7 +50,9 @@ export function FeaturedBirthdayCard(props: BirthdayItemProps): ReactNode {
                 {!birthday.shared && (
                   <Badge icon="lock-closed" label="Only you" surface={background} />
                 )}
-                <PendingBadge recordType="birthdays" id={birthday.id} />
+                {isPending && (
+                  <Badge icon="cloud-upload-outline" label="pending" surface={background} />
+                )}
               </View>
             </View>
             <Confetti>

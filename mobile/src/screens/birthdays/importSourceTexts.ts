@@ -4,11 +4,10 @@ export const IMPORT_SOURCE_TEXTS = {
     permission: {
       icon: 'people',
       title: 'Find birthdays in your contacts',
-      explanation:
-        'Next, your phone asks for access to your contacts. Kinweek keeps only names and dates.',
+      explanation: 'Next, your phone asks for access. Kinweek keeps only names and dates.',
       deniedTitle: 'Contacts access is off',
       deniedExplanation:
-        'Kinweek needs to read your contacts to find their birthdays. Allow it in Settings, then come back here.',
+        'Allow it in Settings, and Kinweek will find the birthdays in your contacts.',
     },
     readingTitle: 'Reading your contacts…',
     emptyMessage: 'None of the contacts that Kinweek can see has a birthday saved.',
@@ -19,11 +18,10 @@ export const IMPORT_SOURCE_TEXTS = {
     permission: {
       icon: 'calendar',
       title: 'Find birthdays in your calendars',
-      explanation:
-        'Next, your phone asks for access to your calendars. Kinweek keeps only names and dates.',
+      explanation: 'Next, your phone asks for access. Kinweek keeps only names and dates.',
       deniedTitle: 'Calendar access is off',
       deniedExplanation:
-        'Kinweek needs to read your calendars to find birthdays. Allow it in Settings, then come back here.',
+        'Allow it in Settings, and Kinweek will find the birthdays in your calendars.',
     },
     readingTitle: 'Reading your calendars…',
     emptyMessage: 'Kinweek looks for yearly all-day events with titles like “Sam’s birthday”.',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { memo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { RoundButton } from '../../components/RoundButton';
@@ -11,6 +11,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { CalendarPosition } from '../../hooks/useCalendarPosition';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { getLocalDate, type EpochDay } from '../../lib/calendar/epochDays';
 import { sizes, spacing } from '../../theme';
 import { FilterButton } from './FilterButton';
@@ -22,9 +23,6 @@ const VIEW_OPTIONS = [
   { value: 'week', label: 'Week' },
   { value: 'agenda', label: 'Agenda' },
 ] as const;
-
-// "September 2027" fits beside the buttons from this screen width on.
-const MIN_REGULAR_WIDTH = 375;
 
 interface Props extends Pick<
   CalendarPosition,
@@ -42,9 +40,8 @@ export const CalendarHeader = memo(function CalendarHeader({
   onAddEvent,
 }: Props): ReactNode {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const [openSheet, setOpenSheet] = useState<'monthPicker' | 'filter'>();
-  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   const selectedDate = getLocalDate(selectedDay);
 
   function closeSheet(): void {

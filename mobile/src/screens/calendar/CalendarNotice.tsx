@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { useMembers } from '../../hooks/useFamily';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useSyncRetry } from '../../hooks/useSyncRetry';
 import { useLoadState } from '../../hooks/useSyncStatus';
 import { useAccent } from '../../theme';
@@ -29,6 +30,7 @@ export function CalendarNotice({
   const accent = useAccent();
   const loadState = useLoadState();
   const isOnlyMember = useMembers().length === 1;
+  const isNarrow = useIsNarrowScreen();
   const retryProps = useSyncRetry();
 
   if (loadState === 'loading') {
@@ -58,7 +60,12 @@ export function CalendarNotice({
             style={styles.control}
           />
         )}
-        <Button label="Add event" icon="add" onPress={onAddEvent} style={styles.control} />
+        <Button
+          label="Add event"
+          icon={isNarrow ? undefined : 'add'}
+          onPress={onAddEvent}
+          style={styles.control}
+        />
       </NoticeCard>
     );
   }

@@ -6,18 +6,22 @@ import { ClippedTitle } from './ClippedTitle';
 import { ItemIcon } from './ItemIcon';
 import { useItemTint } from './useItemTint';
 
+/** The width of the icon and the spacing around the title. */
+export const ITEM_LABEL_INSET = 16;
+
 interface Props {
   item: CalendarItem;
+  title?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** An item's icon and title on one line. */
-export function ItemLabel({ item, style }: Props): ReactNode {
+export function ItemLabel({ item, title = getItemTitle(item), style }: Props): ReactNode {
   const tint = useItemTint(item);
   return (
     <View style={[styles.label, style]}>
       <ItemIcon item={item} colour={tint.text} />
-      <ClippedTitle lines={[getItemTitle(item)]} colour={tint.text} />
+      <ClippedTitle lines={[title]} colour={tint.text} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing, usePalette } from '../../theme';
 
 interface Props extends PropsWithChildren {
@@ -15,10 +16,11 @@ interface Props extends PropsWithChildren {
 /** A card that floats above the calendar, with a row of controls as its `children`. */
 export function NoticeCard({ icon, message, children }: Props): ReactNode {
   const { shadow } = usePalette();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card style={[styles.card, { boxShadow: shadow }]}>
-      <IconTile icon={icon} size={52} />
-      <Text variant="header" isCentred>
+      {!isNarrow && <IconTile icon={icon} size={52} />}
+      <Text variant={isNarrow ? 'body' : 'header'} weight="semibold" isCentred>
         {message}
       </Text>
       <View style={styles.controls}>{children}</View>

@@ -4,6 +4,7 @@ import { AvatarStack } from '../../../components/AvatarStack';
 import type { IconName } from '../../../components/Icon';
 import { useMembers } from '../../../hooks/useFamily';
 import { useFormats } from '../../../hooks/useFormats';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useIsPending, useRecord } from '../../../hooks/useRecords';
 import type { EventItem } from '../../../lib/calendar/calendarItems';
 import { describeTimesOnDay, getEventDetails } from '../../../lib/calendar/describeItems';
@@ -39,6 +40,7 @@ export function AgendaEventRow({ item, day, onPress }: Props): ReactNode {
   const members = useMembers();
   const audience = useAudience(item);
   const isPending = useIsPending('events', event.id);
+  const maxAvatarCount = useIsNarrowScreen() ? 2 : 3;
 
   const isFamilyEvent = event.visibility === 'shared' && !isFeedEvent(event);
   const memberIds = isFamilyEvent ? [...new Set([event.ownerId, ...event.participantIds])] : [];
@@ -67,7 +69,9 @@ export function AgendaEventRow({ item, day, onPress }: Props): ReactNode {
           id={event.id}
         />
       }
-      trailing={eventMembers.length > 0 && <AvatarStack members={eventMembers} maxCount={3} />}
+      trailing={
+        eventMembers.length > 0 && <AvatarStack members={eventMembers} maxCount={maxAvatarCount} />
+      }
     />
   );
 }

@@ -8,7 +8,7 @@ import { useCalendarActions } from '../../../hooks/useCalendarActions';
 import { useFormats } from '../../../hooks/useFormats';
 import { useToday } from '../../../hooks/useToday';
 import { countBarRows } from '../../../lib/calendar/barLayout';
-import { getItemKey } from '../../../lib/calendar/calendarItems';
+import { getItemKey, getItemTitle } from '../../../lib/calendar/calendarItems';
 import { describeMonthCell } from '../../../lib/calendar/describeItems';
 import { getLocalDay, type EpochDay } from '../../../lib/calendar/epochDays';
 import type { MonthCell } from '../../../lib/calendar/monthLayout';
@@ -18,7 +18,12 @@ import { DayNumber } from '../DayNumber';
 import { BAR_ROW_HEIGHT, CHIP_GAP } from '../ItemBar';
 import { ItemLabel } from '../ItemLabel';
 import { MonthChip } from './MonthChip';
-import { DAY_NUMBER_DIAMETER, MARKER_HEIGHT, type CellMetrics } from './monthMetrics';
+import {
+  DAY_NUMBER_DIAMETER,
+  MARKER_HEIGHT,
+  shortenMarkerTitle,
+  type CellMetrics,
+} from './monthMetrics';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'addEvent', label: 'Add event' }];
 
@@ -60,7 +65,12 @@ export const MonthDayCell = memo(function MonthDayCell({
         <MonthChip key={getItemKey(item)} item={item} day={day} metrics={metrics} />
       ))}
       {markers.map((item) => (
-        <ItemLabel key={getItemKey(item)} item={item} style={styles.marker} />
+        <ItemLabel
+          key={getItemKey(item)}
+          item={item}
+          title={shortenMarkerTitle(getItemTitle(item), metrics)}
+          style={styles.marker}
+        />
       ))}
       {hiddenCount > 0 && (
         <Text variant="chip" tone="secondary" isCentred isInGrid>{`+${hiddenCount}`}</Text>

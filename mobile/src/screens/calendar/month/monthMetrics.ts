@@ -3,6 +3,7 @@ import type { MonthCell, MonthWeekLayout } from '../../../lib/calendar/monthLayo
 import { wrapTitle } from '../../../lib/calendar/wrapTitle';
 import { spacing, textStyles } from '../../../theme';
 import { BAR_ROW_HEIGHT, CHIP_GAP } from '../ItemBar';
+import { ITEM_LABEL_INSET } from '../ItemLabel';
 
 export const DAY_NUMBER_DIAMETER = 26;
 export const DAY_HEADER_HEIGHT = spacing.xs + DAY_NUMBER_DIAMETER + CHIP_GAP;
@@ -21,6 +22,13 @@ export interface CellMetrics {
 export function wrapChipTitle(title: string, { width, fontScale }: CellMetrics): string[] {
   const lineWidth = (width - CHIP_GAP - CHIP_PADDING.left) / (textStyles.chip.fontSize * fontScale);
   return wrapTitle(title, lineWidth, MAX_TITLE_LINE_COUNT);
+}
+
+/** Returns the leading words of `title` that fit beside the icon of a birthday or a task. */
+export function shortenMarkerTitle(title: string, { width, fontScale }: CellMetrics): string {
+  const lineWidth = (width - CHIP_GAP - ITEM_LABEL_INSET) / (textStyles.chip.fontSize * fontScale);
+  const [firstLine = title] = wrapTitle(title, lineWidth, MAX_TITLE_LINE_COUNT);
+  return firstLine;
 }
 
 function getChipHeight(title: string, metrics: CellMetrics): number {
