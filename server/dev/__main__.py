@@ -3,7 +3,9 @@
 import argparse
 import asyncio
 import logging
+import signal
 import socket
+from types import FrameType
 
 import uvicorn
 
@@ -11,6 +13,12 @@ from dev.app import build_dev_settings, create_dev_app
 from dev.databases import create_database, drop_database, get_database_url, migrate_database
 from dev.demo_family import seed_demo_family
 from kinweek.logs import configure_logging
+
+
+class DevServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        # Under `npm run dev`, one Ctrl-C sends SIGINT twice, and a second one forces an exit.
+        super().handle_exit(signal.SIGTERM if sig == signal.SIGINT else sig, frame)
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -37,7 +45,7 @@ def main() -> None:
     # Request logs would scroll Expo's QR code out of the shared terminal.
     configure_logging(logging.WARNING)
     print(f"Kinweek dev server: http://{arguments.host}:{arguments.port}", flush=True)
-    uvicorn.run(
+    config = uvicorn.Config(
         create_dev_app(settings),
         host=arguments.host,
         port=arguments.port,
@@ -45,6 +53,7 @@ def main() -> None:
         # Longer than the app's polling interval, so that a poll never meets a closing connection.
         timeout_keep_alive=30,
     )
+    DevServer(config).run()
 
 
 if __name__ == "__main__":
