@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Member } from '../api/types';
-import { usePalette } from '../theme';
+import { sizes, usePalette } from '../theme';
 import { Avatar } from './Avatar';
 import { Text } from './Text';
 
@@ -17,6 +17,7 @@ export function AvatarStack({ members, size = 22, maxCount = 4 }: Props): ReactN
   const palette = usePalette();
   const visibleMembers = members.length > maxCount ? members.slice(0, maxCount - 1) : members;
   const hiddenCount = members.length - visibleMembers.length;
+  const countVariant = size < sizes.touchTarget ? 'caption' : 'heading';
 
   return (
     <View aria-hidden style={styles.stack}>
@@ -33,7 +34,7 @@ export function AvatarStack({ members, size = 22, maxCount = 4 }: Props): ReactN
         </View>
       ))}
       {hiddenCount > 0 && (
-        <Text variant="caption" tone="secondary" isInGrid>{` +${hiddenCount}`}</Text>
+        <Text variant={countVariant} tone="secondary" isInGrid>{` +${hiddenCount}`}</Text>
       )}
     </View>
   );

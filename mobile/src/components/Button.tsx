@@ -48,6 +48,7 @@ export function Button({
     text: { textColor: accent },
   }[variant];
   const hasIcon = isLoading || icon !== undefined;
+  const labelMargins = hasIcon ? styles.narrowRightMargin : styles.narrowMargins;
 
   function renderIcon({ color }: { color: string }): ReactNode {
     if (isLoading) return <ActivityIndicator aria-hidden color={accent} />;
@@ -65,7 +66,7 @@ export function Button({
       maxFontSizeMultiplier={maxFontScales.reflowing}
       style={[isCompact ? styles.compactButton : styles.button, style]}
       contentStyle={isCompact ? styles.compactContent : styles.content}
-      labelStyle={[styles.label, variant !== 'text' && !hasIcon && styles.narrowMargins]}
+      labelStyle={[styles.label, variant !== 'text' && labelMargins]}
     >
       {label}
     </PaperButton>
@@ -84,4 +85,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
   },
   narrowMargins: { marginHorizontal: spacing.lg },
+  // Paper's icon overlaps the label's left margin, so that margin keeps its default.
+  narrowRightMargin: { marginRight: spacing.lg },
 });

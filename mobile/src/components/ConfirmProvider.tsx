@@ -4,13 +4,14 @@ import { Dialog, Portal } from 'react-native-paper';
 
 import { ConfirmContext, type ConfirmOptions } from '../hooks/useConfirm';
 import { useOverlay } from '../hooks/useOverlay';
-import { radii, spacing } from '../theme';
+import { AreaContext, radii, spacing, type Area } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
 const MAX_DIALOG_WIDTH = 340;
 
 interface ConfirmRequest extends ConfirmOptions {
+  area: Area;
   resolve: (isConfirmed: boolean) => void;
 }
 
@@ -21,9 +22,9 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
   const dialogSize = { width: Math.min(0.86 * width, MAX_DIALOG_WIDTH), maxHeight: 0.85 * height };
   useOverlay(request !== null);
 
-  const requestConfirmation = useCallback((options: ConfirmOptions) => {
+  const openDialog = useCallback((options: ConfirmOptions, area: Area) => {
     Keyboard.dismiss();
-    return new Promise<boolean>((resolve) => setRequest({ ...options, resolve }));
+    return new Promise<boolean>((resolve) => setRequest({ ...options, area, resolve }));
   }, []);
 
   function closeDialog(isConfirmed: boolean): void {
@@ -32,7 +33,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
   }
 
   return (
-    <ConfirmContext value={requestConfirmation}>
+    <ConfirmContext value={openDialog}>
       {children}
       {request && (
         <Portal>
@@ -53,11 +54,13 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
                 </Text>
               )}
               <View style={styles.buttons}>
-                <Button
-                  label={request.confirmLabel}
-                  isDestructive={request.isDestructive}
-                  onPress={() => closeDialog(true)}
-                />
+                <AreaContext value={request.area}>
+                  <Button
+                    label={request.confirmLabel}
+                    isDestructive={request.isDestructive}
+                    onPress={() => closeDialog(true)}
+                  />
+                </AreaContext>
                 <Button
                   label={request.cancelLabel ?? 'Cancel'}
                   variant="secondary"

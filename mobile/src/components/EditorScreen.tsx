@@ -48,6 +48,7 @@ export function EditorScreen({
             isDisabled={!canSave}
             isLoading={isSaving}
             onPress={saveOnce}
+            style={styles.saveButton}
           />
         }
       />
@@ -57,5 +58,6 @@ export function EditorScreen({
 }
 
 const styles = StyleSheet.create({
+  saveButton: { marginRight: spacing.lg - spacing.row },
   form: { gap: spacing.md },
 });

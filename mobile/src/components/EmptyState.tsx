@@ -34,7 +34,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <IconTile icon={icon} size={76} tone={tone} />
-      <Text role="heading" variant="heading" isCentred style={styles.spaced}>
+      <Text role="heading" variant="heading" isCentred style={styles.title}>
         {title}
       </Text>
       {message !== undefined && (
@@ -42,7 +42,7 @@ export function EmptyState({
           {message}
         </Text>
       )}
-      {action && <Button {...action} style={styles.spaced} />}
+      {action && <Button {...action} style={styles.action} />}
       {secondaryAction && <Button {...secondaryAction} variant="text" />}
     </View>
   );
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     paddingTop: 56,
     paddingBottom: spacing.xl,
   },
-  spaced: { marginTop: spacing.md },
+  title: { marginTop: spacing.md },
+  action: { minWidth: 160, marginTop: spacing.md },
 });

@@ -30,8 +30,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.row,
+    paddingVertical: (sizes.row - sizes.touchTarget) / 2,
   },
-  label: { minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   // With `flexShrink` instead of `maxWidth`, Yoga would never wrap the parent row.
   controls: {
     flexGrow: 1,

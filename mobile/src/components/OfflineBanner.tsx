@@ -12,6 +12,6 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): Reac
   const detail =
     pendingCount > 0
       ? `${formatCount(pendingCount, 'change')} will send when you’re back`
-      : 'you can keep making changes';
+      : 'you can still make changes';
   return <Banner icon="cloud-offline" message={`Offline · ${detail}`} style={style} />;
 }

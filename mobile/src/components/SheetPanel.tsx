@@ -76,7 +76,10 @@ export function SheetPanel({
         enableContentPanningGesture={!isDragDisabled}
         topInset={insets.top + spacing.xl}
         onClose={isOpen ? onClose : undefined}
-        style={[styles.sheet, { backgroundColor: palette.background }]}
+        style={[
+          styles.sheet,
+          { backgroundColor: palette.background, boxShadow: `0 0 0 1px ${palette.border}` },
+        ]}
       >
         <BottomSheetScrollView
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
@@ -105,5 +108,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   handle: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3 },
   header: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
-  title: { flex: 1, paddingLeft: spacing.xs },
+  title: { flex: 1, minWidth: 0, marginLeft: spacing.xs, marginVertical: spacing.sm },
 });

@@ -1,8 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ToastOptions } from '../hooks/useToast';
-import { radii, sizes, spacing, usePalette } from '../theme';
+import { AreaContext, radii, sizes, spacing, usePalette } from '../theme';
 import { Avatar } from './Avatar';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -18,7 +18,8 @@ interface Props {
 
 export function Toast({ toast, onDismiss }: Props): ReactNode {
   const palette = usePalette();
-  const { message, tone, member, action } = toast;
+  const screenArea = useContext(AreaContext);
+  const { message, tone, member, action, area = screenArea } = toast;
   const durationMs = action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
 
   useEffect(() => {
@@ -38,16 +39,18 @@ export function Toast({ toast, onDismiss }: Props): ReactNode {
       {tone === 'error' && <Icon name="alert-circle" tone="error" />}
       <Text style={styles.message}>{message}</Text>
       {action && (
-        <Button
-          label={action.label}
-          variant="text"
-          isCompact
-          style={styles.action}
-          onPress={() => {
-            onDismiss(toast);
-            action.onPress();
-          }}
-        />
+        <AreaContext value={area}>
+          <Button
+            label={action.label}
+            variant="text"
+            isCompact
+            style={styles.action}
+            onPress={() => {
+              onDismiss(toast);
+              action.onPress();
+            }}
+          />
+        </AreaContext>
       )}
     </View>
   );

@@ -10,10 +10,13 @@ import { Toast } from './Toast';
 import { ToastQueueContext } from './ToastProvider';
 
 const MAX_VISIBLE_TOAST_COUNT = 2;
-// Clears the tab bar or a BottomBar.
-const BOTTOM_OFFSET = 80;
 
-export function ToastHost(): ReactNode {
+interface Props {
+  /** The height of the screen's tab bar or BottomBar, which the toasts clear. */
+  barHeight?: number;
+}
+
+export function ToastHost({ barHeight = 0 }: Props): ReactNode {
   const { toasts, dismissToast } = useRequiredContext(ToastQueueContext, 'ToastProvider');
   const { bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -22,7 +25,7 @@ export function ToastHost(): ReactNode {
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.host, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.host, { bottom: bottom + barHeight + spacing.md }]}
     >
       {toasts.slice(-MAX_VISIBLE_TOAST_COUNT).map((toast) => (
         <Toast key={toast.message} toast={toast} onDismiss={dismissToast} />

@@ -1,5 +1,6 @@
-import { createContext } from 'react';
+import { createContext, useCallback, useContext } from 'react';
 
+import { AreaContext, type Area } from '../theme';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface ConfirmOptions {
@@ -11,12 +12,16 @@ export interface ConfirmOptions {
 }
 
 type RequestConfirmation = (options: ConfirmOptions) => Promise<boolean>;
+type OpenDialog = (options: ConfirmOptions, area: Area) => Promise<boolean>;
 
-export const ConfirmContext = createContext<RequestConfirmation | null>(null);
+export const ConfirmContext = createContext<OpenDialog | null>(null);
 
 /** Returns a function that opens a dialog and resolves to whether the user confirmed. */
 export function useConfirm(): RequestConfirmation {
-  return useRequiredContext(ConfirmContext, 'ConfirmProvider');
+  const openDialog = useRequiredContext(ConfirmContext, 'ConfirmProvider');
+  // The tabs share one ConfirmProvider, so the accent comes from the caller.
+  const area = useContext(AreaContext);
+  return useCallback((options) => openDialog(options, area), [openDialog, area]);
 }
 
 export function buildDeleteDialog(noun: string, message: string): ConfirmOptions {

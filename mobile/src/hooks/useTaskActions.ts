@@ -37,6 +37,7 @@ export function useTaskActions(): TaskActions {
           showToast({
             message: `Skipped “${title}”`,
             action: { label: 'Undo', onPress: undoSkip },
+            area: 'tasks',
           });
         }
         return isStored;

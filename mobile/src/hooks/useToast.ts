@@ -2,6 +2,7 @@ import { createContext } from 'react';
 
 import { getErrorMessage } from '../api/getErrorMessage';
 import type { Member } from '../api/types';
+import type { Area } from '../theme';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface ToastOptions {
@@ -10,6 +11,8 @@ export interface ToastOptions {
   /** Shown as an avatar before the message. */
   member?: Member;
   action?: { label: string; onPress: () => void };
+  /** The area whose accent colours `action`, if it is not the area of the stack's screen. */
+  area?: Area;
 }
 
 type ShowToast = (options: ToastOptions) => void;

@@ -12,13 +12,12 @@ import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
-import { AreaContext, fontFamilies, textStyles, usePalette } from '../theme';
+import { AreaContext, fontFamilies, sizes, textStyles, usePalette } from '../theme';
 import { TabUpdateProvider } from './TabUpdateProvider';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const TAB_BAR_HEIGHT = 54;
 const TABS = {
   Calendar: { area: 'calendar', icon: 'calendar' },
   Tasks: { area: 'tasks', icon: 'checkmark-circle' },
@@ -54,7 +53,7 @@ export const TabNavigator = memo(function TabNavigator({
         fontSize: textStyles.chip.fontSize,
         color: palette.onAccent,
       },
-      tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, elevation: 0 },
+      tabBarStyle: { height: sizes.tabBar + bottom, elevation: 0 },
       tabBarIcon: ({ focused, color }) => (
         <Icon name={focused ? icon : `${icon}-outline`} size={24} colour={color} />
       ),

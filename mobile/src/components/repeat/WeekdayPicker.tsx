@@ -8,7 +8,7 @@ import { sizes, useAccent, usePalette } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-const CIRCLE_SIZE = 36;
+const CIRCLE_SIZE = 34;
 
 interface Props {
   /** 1 is Monday and 7 is Sunday. */
