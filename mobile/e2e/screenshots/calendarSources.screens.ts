@@ -40,7 +40,7 @@ test('file import', async ({ openApp }) => {
   await getVisibleText(page, 'No events to import').waitFor();
   await captureScreen(page, 'import-preview-empty');
 
-  await pressButton(page, 'Choose another');
+  await pressButton(page, 'Choose another file');
   await chooseCalendarFile(page, SCHOOL_CALENDAR);
   await pressButton(page, 'Import 2 events');
   await openSource(page, 'From a file');
@@ -49,7 +49,7 @@ test('file import', async ({ openApp }) => {
   await getVisibleText(page, 'Imported 2 events').waitFor({ state: 'hidden' });
   await captureScreen(page, 'import-preview-duplicate');
 
-  await pressButton(page, 'Choose another');
+  await pressButton(page, 'Choose another file');
   await chooseCalendarFile(page, `${IRREGULAR_CALENDAR}\n${buildLargeCalendar(220)}`, 'family.ics');
   await page.getByRole('radio', { name: /^Shared/ }).click();
   await captureScreen(page, 'import-preview');

@@ -16,17 +16,24 @@ export function EventImportScreen({ route }: ScreenProps<'EventImport'>): ReactN
   const [calendar, setCalendar] = useState<ParsedCalendar>();
 
   function renderStep(): ReactNode {
-    if (calendar)
-      return <ImportPreview calendar={calendar} onChangeSource={() => setCalendar(undefined)} />;
+    if (calendar) {
+      return (
+        <ImportPreview
+          calendar={calendar}
+          changeSourceLabel={source === 'file' ? 'Choose another file' : 'Choose calendars'}
+          onChangeSource={() => setCalendar(undefined)}
+        />
+      );
+    }
     if (source === 'file') return <FilePicker onRead={setCalendar} />;
     return (
       <PermissionGate
         service={deviceCalendar}
         icon="calendar"
         title="Bring your plans with you"
-        explanation="Kinweek needs access to this phone’s calendars to copy their events."
+        explanation="Kinweek needs access to your calendars to copy their events."
         deniedTitle="Calendar access is off"
-        deniedExplanation="Kinweek needs to read this phone’s calendars to copy their events. Allow it in Settings, then come back here."
+        deniedExplanation="Allow it in Settings, and Kinweek can copy the events from your calendars."
       >
         <DeviceCalendarPicker onRead={setCalendar} />
       </PermissionGate>

@@ -1,15 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import type { CalendarFeed } from '../../api/types';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { ColourPicker, getDefaultColour } from '../../components/ColourPicker';
 import { DeletedRecordBanner } from '../../components/DeletedRecordBanner';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/FormTextField';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useMembers } from '../../hooks/useFamily';
@@ -20,7 +20,6 @@ import { pickChangedFields } from '../../lib/records/pickChangedFields';
 import type { RecordEdit } from '../../lib/records/recordEdit';
 import { MAX_LENGTHS } from '../../lib/text/textLimits';
 import { truncateText } from '../../lib/text/truncateText';
-import { spacing } from '../../theme';
 import { FeedCheckBanner } from './FeedCheckBanner';
 import { FeedStatusCard } from './FeedStatusCard';
 
@@ -86,7 +85,7 @@ export function FeedForm({ initialFeed }: { initialFeed: CalendarFeed | undefine
     return (
       <Banner
         icon="information-circle"
-        message="Look for “Subscribe”, “iCal” or “Add to calendar” on the school’s or club’s website, and copy that link."
+        message="Copy the “Subscribe” or “iCal” link from the school’s or club’s website."
       />
     );
   }
@@ -142,18 +141,15 @@ export function FeedForm({ initialFeed }: { initialFeed: CalendarFeed | undefine
         )}
       />
       {feed && (
-        <Button
-          label="Unsubscribe"
-          variant="secondary"
-          isDestructive
-          onPress={() => deleteFeed(feed)}
-          style={styles.deleteButton}
-        />
+        <RowGroup>
+          <Row
+            title="Unsubscribe"
+            icon="trash-outline"
+            tone="error"
+            onPress={() => deleteFeed(feed)}
+          />
+        </RowGroup>
       )}
     </EditorScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  deleteButton: { marginTop: spacing.md },
-});

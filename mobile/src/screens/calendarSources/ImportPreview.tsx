@@ -69,10 +69,11 @@ function renderRow({ item: row }: { item: PreviewRow }): ReactElement {
 
 interface Props {
   calendar: ParsedCalendar;
+  changeSourceLabel: string;
   onChangeSource: () => void;
 }
 
-export function ImportPreview({ calendar, onChangeSource }: Props): ReactNode {
+export function ImportPreview({ calendar, changeSourceLabel, onChangeSource }: Props): ReactNode {
   const formats = useFormats();
   const today = useToday();
   const contentPadding = useContentPadding();
@@ -86,7 +87,7 @@ export function ImportPreview({ calendar, onChangeSource }: Props): ReactNode {
   );
 
   function renderHeader(): ReactElement {
-    const action = { label: 'Choose another', onPress: onChangeSource };
+    const action = { label: changeSourceLabel, onPress: onChangeSource };
     if (calendar.events.length === 0) {
       return (
         <EmptyState

@@ -37,7 +37,7 @@ export function FamilyDeletionScreen(): ReactNode {
       <ScrollContent contentContainerStyle={styles.content}>
         <PageHero
           title="Delete this family?"
-          subtitle="Everything shared is deleted for good, and so are your personal events and birthdays. Others keep theirs."
+          subtitle="Everything shared is deleted for good, and so are your personal events and birthdays. Other members keep theirs."
         >
           <IconTile icon="trash" size={76} tone="error" />
         </PageHero>

@@ -49,7 +49,6 @@ export function InviteCard(): ReactNode {
           <Button
             label="Get a new code"
             icon="refresh"
-            variant="secondary"
             isLoading={isRegenerating}
             onPress={regenerateCode}
           />

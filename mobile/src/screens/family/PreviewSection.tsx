@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import type { IconName } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -37,6 +37,7 @@ export function PreviewSection<Item>({
             title="Show more"
             aria-label={`Show more: ${title}`}
             tone="accent"
+            trailing={<Icon name="chevron-down" size={17} tone="accent" />}
             onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
           />
         )}

@@ -82,7 +82,7 @@ export function ListDetailScreen({ navigation, route }: ScreenProps<'ListDetail'
             <EmptyState
               icon={getListIcon(list.icon)}
               title="What do you need?"
-              message="Type an item below, or paste a whole list at once."
+              message="Type an item below, or paste a list."
             />
           </LoadGate>
         }

@@ -65,7 +65,7 @@ export function ListForm({ initialList, isSettingReminder }: Props): ReactNode {
         control={control}
         name="name"
         label="List name"
-        placeholder="Weekly shop"
+        placeholder="Groceries, party, DIY…"
         requiredMessage="Give the list a name."
         maxLength={MAX_LENGTHS.ShoppingList.name}
         isBoxed

@@ -56,7 +56,7 @@ export function ListsScreen(): ReactNode {
             <EmptyState
               icon="cart"
               title="No lists yet"
-              message="Everyone can add to a list, and it keeps working in a shop with no signal."
+              message="Everyone can add to a list, and it works in a shop with no signal."
               action={{ label: 'Start a list', icon: 'add', onPress: addList }}
             />
           </LoadGate>

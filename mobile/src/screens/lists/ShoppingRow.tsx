@@ -39,36 +39,29 @@ export const ShoppingRow = memo(function ShoppingRow({
         style={styles.row}
       >
         <CheckCircle isChecked={item.bought} size={32} />
-        <View style={styles.labels}>
-          <View style={[styles.line, styles.nameLine]}>
+        <View style={[styles.line, styles.labels]}>
+          <View style={styles.nameColumn}>
             <Text
               variant="largeRow"
               tone={item.bought ? 'secondary' : 'text'}
               isStruck={item.bought}
-              style={styles.text}
             >
               {item.name}
             </Text>
-            {amount !== '' && (
-              <Text
-                variant="heading"
-                weight="regular"
-                tone="secondary"
-
-                style={styles.text}
-              >
-                {amount}
-              </Text>
-            )}
+            <View style={styles.line}>
+              {layoutItem.bought && (
+                <Text variant="secondary" numberOfLines={1} style={styles.text}>
+                  {describeBuyer(buyer)}
+                </Text>
+              )}
+              {isSettled && <PendingBadge recordType="listItems" id={item.id} />}
+            </View>
           </View>
-          <View style={styles.line}>
-            {layoutItem.bought && (
-              <Text variant="secondary" numberOfLines={1} style={styles.text}>
-                {describeBuyer(buyer)}
-              </Text>
-            )}
-            {isSettled && <PendingBadge recordType="listItems" id={item.id} />}
-          </View>
+          {amount !== '' && (
+            <Text variant="heading" weight="regular" tone="secondary" style={styles.text}>
+              {amount}
+            </Text>
+          )}
         </View>
         {layoutItem.bought && <Avatar member={buyer} size={28} />}
       </Touchable>
@@ -85,8 +78,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.row,
     paddingVertical: spacing.sm,
   },
-  labels: { flex: 1 },
+  labels: { flex: 1, justifyContent: 'space-between' },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  nameLine: { justifyContent: 'space-between' },
+  nameColumn: { maxWidth: '100%' },
   text: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ interface Props {
   segments: readonly TextSegment[];
   variant: TextVariant;
   matchTone: Tone;
-  numberOfLines: number;
+  numberOfLines?: number;
 }
 
 export function HighlightedText({ segments, variant, matchTone, numberOfLines }: Props): ReactNode {

@@ -14,8 +14,8 @@ export function SearchEmptyState({ hasQuery, scope, onClearQuery }: Props): Reac
       <EmptyState
         icon="search"
         title="Nothing found"
-        message="Check the spelling, or try fewer words."
-        secondaryAction={{ label: 'Start again', onPress: onClearQuery }}
+        message="Try another spelling or fewer words."
+        secondaryAction={{ label: 'New search', onPress: onClearQuery }}
       />
     );
   }

@@ -74,12 +74,7 @@ export const SearchResultRow = memo(function SearchResultRow({
           size={36}
         />
         <View style={styles.labels}>
-          <HighlightedText
-            segments={splitByMatches(title, terms)}
-            variant="row"
-            matchTone={tone}
-            numberOfLines={3}
-          />
+          <HighlightedText segments={splitByMatches(title, terms)} variant="row" matchTone={tone} />
           <Text variant="secondary" numberOfLines={2}>
             {subtitle}
           </Text>

@@ -7,6 +7,7 @@ import { PageHero } from '../../components/PageHero';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
+import { Text } from '../../components/Text';
 import { getCapacity } from '../../hooks/useCapacity';
 import { useEngineValue } from '../../hooks/useEngineValue';
 import { useSubscriptionStatus } from '../../hooks/useFamily';
@@ -19,13 +20,14 @@ import { PlanComparison } from './PlanComparison';
 import { PlanStatus } from './PlanStatus';
 import { SubscriptionFooter } from './SubscriptionFooter';
 
+const TITLE = 'Kinweek Plus';
 const TAGLINE = 'One plan covers the whole family.';
-// On a shorter screen, the mark would push the comparison out of view.
-const MIN_HEIGHT_FOR_MARK = 700;
+// On a shorter screen, the PageHero would push the comparison out of view.
+const MIN_HEIGHT_FOR_HERO = 700;
 
 export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscription'>): ReactNode {
   const { reachedLimit, requestedCount = 1 } = route.params ?? {};
-  const { height } = useWindowDimensions();
+  const hasHero = useWindowDimensions().height >= MIN_HEIGHT_FOR_HERO;
   const showToast = useToast();
   const isPremium = isPremiumStatus(useSubscriptionStatus());
   const reason = useEngineValue(
@@ -33,6 +35,7 @@ export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscript
       reachedLimit &&
       describeReachedLimit(reachedLimit, getCapacity(engine, reachedLimit), requestedCount),
   );
+  const subtitle = reason ? `${reason}\n${TAGLINE}` : TAGLINE;
 
   // Finds a payment that is not verified yet, before the owner pays again.
   usePurchaseRecovery();
@@ -47,11 +50,17 @@ export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscript
 
   return (
     <Screen>
-      <ScreenHeader leaveButton="close" />
+      <ScreenHeader title={hasHero ? undefined : TITLE} leaveButton="close" />
       <ScrollContent tabIndex={0} contentContainerStyle={styles.content}>
-        <PageHero title="Kinweek Plus" subtitle={reason ? `${reason}\n${TAGLINE}` : TAGLINE}>
-          {height >= MIN_HEIGHT_FOR_MARK && <Mark size={72} />}
-        </PageHero>
+        {hasHero ? (
+          <PageHero title={TITLE} subtitle={subtitle}>
+            <Mark size={72} />
+          </PageHero>
+        ) : (
+          <Text tone="secondary" isCentred>
+            {subtitle}
+          </Text>
+        )}
         <PlanStatus />
         <PlanComparison />
       </ScrollContent>
