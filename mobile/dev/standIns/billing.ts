@@ -13,6 +13,13 @@ async function readEntitlement(): Promise<Entitlement | null> {
   return JSON.parse((await AsyncStorage.getItem(ENTITLEMENT_STORAGE_KEY)) ?? 'null');
 }
 
+async function getOffers(): Promise<Offer[]> {
+  const { priceState, purchaseOutcome } = getStandInState();
+  if (priceState === 'loading') return new Promise(() => {});
+  if (priceState === 'failed') throw new Error('getOffers failed: priceState is failed');
+  return purchaseOutcome === 'unavailable' ? [] : [OFFER];
+}
+
 /** A store whose receipts the dev server signs. It keeps its latest transaction across launches. */
 export function createFakeBilling(apiUrl: string): BillingService {
   async function createEntitlement(productId: string, expiry: Date): Promise<Entitlement> {
@@ -30,7 +37,7 @@ export function createFakeBilling(apiUrl: string): BillingService {
   }
 
   return {
-    getOffers: async () => (getStandInState().purchaseOutcome === 'unavailable' ? [] : [OFFER]),
+    getOffers,
     async purchase(productId) {
       const { purchaseOutcome } = getStandInState();
       switch (purchaseOutcome) {

@@ -2,6 +2,7 @@ import type { PermissionService } from '../../src/services/permission';
 
 /** The values that the dev toolbar and the tests can give each stand-in. */
 export const STAND_IN_OPTIONS = {
+  priceState: ['loaded', 'loading', 'failed'],
   purchaseOutcome: ['success', 'failure', 'cancelled', 'expired', 'unavailable'],
   permissionPromptAnswer: ['granted', 'denied'],
   notificationPermission: ['undetermined', 'granted', 'denied'],
@@ -16,6 +17,7 @@ export type StandInState = {
 };
 
 export const DEFAULT_STAND_IN_STATE: StandInState = {
+  priceState: 'loaded',
   purchaseOutcome: 'success',
   permissionPromptAnswer: 'granted',
   notificationPermission: 'undetermined',

@@ -1,6 +1,6 @@
 import { createFamily, createRecord, joinFamily } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { answerDialog, openTab, pressButton, pressRow } from '../support/controls';
+import { answerDialog, openTab, pressButton, pressRow, scrollToRow } from '../support/controls';
 import { openSettings, selectPhoto } from '../support/familyPages';
 import { test } from '../support/fixtures';
 
@@ -21,10 +21,11 @@ test('the owner’s settings', async ({ openApp }) => {
   await captureScreen(page, 'settings-sheet-reminder');
   await page.getByRole('radio', { name: '30 min before' }).click();
 
+  await scrollToRow(page, 'Delete my account');
+  await captureScreen(page, 'settings-bottom');
   await pressRow(page, 'Delete my account');
   await captureScreen(page, 'settings-dialog-owner');
   await answerDialog(page, 'Cancel');
-  await captureScreen(page, 'settings-bottom');
   await pressRow(page, 'Sign out');
   await captureScreen(page, 'settings-dialog-sign-out');
   await answerDialog(page, 'Cancel');

@@ -58,6 +58,18 @@ for (const [status, elapsedDayCount] of [
   });
 }
 
+for (const [priceState, expectedText] of [
+  ['loading', 'Loading price'],
+  ['failed', 'Couldn’t load the price'],
+] as const) {
+  test(`price ${priceState}`, async ({ openApp }) => {
+    const page = await openApp((await createFamily()).owner, { standIns: { priceState } });
+    await openFamilyRow(page, 'Subscription');
+    await page.getByText(expectedText).waitFor();
+    await captureScreen(page, `subscription-price-${priceState}`);
+  });
+}
+
 test('no store', async ({ openApp }) => {
   const page = await openApp((await createFamily()).owner, {
     standIns: { purchaseOutcome: 'unavailable' },

@@ -1,7 +1,13 @@
 import { createFamily, createRecord } from '../support/accounts';
 import { LAUNCH_TIME } from '../support/calendar';
 import { captureScreen } from '../support/captureScreen';
-import { getVisibleText, openTab, pressButton } from '../support/controls';
+import {
+  answerDialog,
+  getVisibleText,
+  openTab,
+  pressButton,
+  scrollToRow,
+} from '../support/controls';
 import { test } from '../support/fixtures';
 import { createCrowdedFamily, LONGEST_TITLE, signInDemoOwner } from '../support/sampleFamilies';
 
@@ -74,9 +80,14 @@ test('tasks of a crowded family', async ({ openApp }) => {
   await pressButton(page, /^Parent-teacher/);
   await captureScreen(page, 'tasks-editor-crowded');
 
-  await pressButton(page, /^Remind Maximilian/);
+  await scrollToRow(page, 'Delete task');
   await captureScreen(page, 'tasks-editor-actions');
 
   await pressButton(page, 'Delete task');
   await captureScreen(page, 'tasks-delete-dialog');
+  await answerDialog(page, 'Cancel');
+
+  await pressButton(page, /^Remind Maximilian/);
+  await getVisibleText(page, /^Reminder sent/).waitFor();
+  await captureScreen(page, 'tasks-reminder-sent');
 });

@@ -28,6 +28,10 @@ export async function pressRow(page: Page, title: string) {
   await getRow(page, title).click();
 }
 
+export async function scrollToRow(page: Page, title: string) {
+  await getRow(page, title).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+}
+
 export async function answerDialog(page: Page, name: string) {
   await page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
 }
