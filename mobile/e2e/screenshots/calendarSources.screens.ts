@@ -54,6 +54,7 @@ test('file import', async ({ openApp }) => {
   await page.getByRole('radio', { name: /^Shared/ }).click();
   await captureScreen(page, 'import-preview');
 
+  await page.mouse.move(160, 200);
   await page.mouse.wheel(0, 2000);
   await getVisibleText(page, 'Shortened').waitFor();
   await captureScreen(page, 'import-preview-problems');

@@ -18,6 +18,13 @@ async function takeStableScreenshot(page: Page) {
   return previousImage;
 }
 
+/** A click during a sheet's opening animation makes Playwright scroll the sheet's clipping container. */
+async function resetSheetOffset(page: Page) {
+  await page.locator('[role="dialog"] > div').evaluateAll((containers) => {
+    for (const container of containers) container.scrollTop = 0;
+  });
+}
+
 /** Saves `screenshots/<width>/<name>-<theme>.png` in both themes and checks each with axe. */
 export async function captureScreen(page: Page, name: string) {
   const { width } = page.viewportSize()!;
@@ -26,6 +33,7 @@ export async function captureScreen(page: Page, name: string) {
 
   // A phone has no hover state, so the pointer must not rest on a control.
   await page.mouse.move(0, 0);
+  await resetSheetOffset(page);
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     await writeFile(
