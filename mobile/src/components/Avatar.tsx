@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import type { Member } from '../api/types';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A member's photo or initial. Decorative: the row that contains it names the member. */
-export function Avatar({ member, size = 26 }: Props): ReactNode {
+export const Avatar = memo(function Avatar({ member, size = 26 }: Props): ReactNode {
   const photo = useMemberPhoto(member);
   const [initial] = member?.displayName.trim().normalize().toUpperCase() ?? '';
   const colour = member?.colour ?? FORMER_MEMBER_COLOUR;
@@ -38,7 +38,7 @@ export function Avatar({ member, size = 26 }: Props): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center' },

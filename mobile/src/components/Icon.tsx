@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useToneColour, type Tone } from '../theme';
 
@@ -14,7 +14,12 @@ interface Props {
 }
 
 /** A decorative icon. The control or row that contains it carries the accessible label. */
-export function Icon({ name, size = 20, tone = 'secondary', colour }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'secondary',
+  colour,
+}: Props): ReactNode {
   const toneColour = useToneColour(tone);
   return <Ionicons aria-hidden name={name} size={size} color={colour ?? toneColour} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getBadgeTint, usePalette, useToneColour, type Tone } from '../theme';
@@ -10,7 +10,11 @@ interface Props {
   tone?: Tone;
 }
 
-export function IconTile({ icon, size = 30, tone = 'accent' }: Props): ReactNode {
+export const IconTile = memo(function IconTile({
+  icon,
+  size = 30,
+  tone = 'accent',
+}: Props): ReactNode {
   const tint = getBadgeTint(useToneColour(tone), usePalette().card);
   const shape = { width: size, height: size, borderRadius: size * 0.28 };
   return (
@@ -18,7 +22,7 @@ export function IconTile({ icon, size = 30, tone = 'accent' }: Props): ReactNode
       <Icon name={icon} size={Math.round(size * 0.52)} tone={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

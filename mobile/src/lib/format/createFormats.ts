@@ -1,6 +1,7 @@
 import type { Day } from 'date-fns';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+
+import { getLocalDay } from '../calendar/epochDays';
 
 export interface LocaleSettings {
   languageTag: string;
@@ -66,7 +67,7 @@ export function createFormats(settings: LocaleSettings): Formats {
 
   function formatRelativeDate(date: Date, today: Date): string {
     return (
-      RELATIVE_DAY_NAMES[differenceInCalendarDays(date, today)] ?? formatShortDate(date, today)
+      RELATIVE_DAY_NAMES[getLocalDay(date) - getLocalDay(today)] ?? formatShortDate(date, today)
     );
   }
 
