@@ -54,22 +54,22 @@ def test_create_costs_two_queries(owner, member):
 @pytest.mark.parametrize(
     ("record_type", "changes"), [("events", {"title": "Renamed"}), ("listItems", {"bought": True})]
 )
-def test_update_costs_three_queries(owner, record_type, changes):
+def test_update_costs_two_queries(owner, record_type, changes):
     record = owner.create_record(record_type)
 
     with capture_queries() as statements:
         read_json(owner.patch_record(record_type, record, **changes))
 
-    assert len(statements) == 3
+    assert len(statements) == 2
 
 
-def test_delete_costs_three_queries(owner):
+def test_delete_costs_two_queries(owner):
     task = owner.create_record("tasks")
 
     with capture_queries() as statements:
         owner.delete_record("tasks", task)
 
-    assert len(statements) == 3
+    assert len(statements) == 2
 
 
 def test_query_count_of_a_batch_is_independent_of_its_size(owner):

@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
@@ -12,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kinweek.config import Settings
 from kinweek.database import Database
 from kinweek.errors import NotFamilyMemberError, UnauthorizedError
+from kinweek.models import SyncedRecord
 from kinweek.services.accounts import AccountWrite, begin_account_write
 from kinweek.services.family_write import FamilyWrite, begin_family_write
 from kinweek.services.live import LiveHub
@@ -107,15 +109,27 @@ ReadSessionDep = Annotated[AsyncSession, Depends(open_read_session, scope="funct
 WriteSessionDep = Annotated[AsyncSession, Depends(open_write_session, scope="function")]
 
 
-async def open_family_write(
-    request: Request, credentials: CredentialsDep
+@asynccontextmanager
+async def run_family_write(
+    request: Request,
+    credentials: HTTPAuthorizationCredentials | None,
+    model: type[SyncedRecord] | None = None,
+    record_id: UUID | None = None,
 ) -> AsyncIterator[FamilyWrite]:
     context = await get_context(request)
+    claims = read_claims(context, credentials)
     async with context.database.open_write_session() as session:
-        write = await begin_family_write(session, read_claims(context, credentials))
+        write = await begin_family_write(session, claims, model, record_id)
         check_family_header(request, write.family.id)
         yield write
         await session.commit()
+
+
+async def open_family_write(
+    request: Request, credentials: CredentialsDep
+) -> AsyncIterator[FamilyWrite]:
+    async with run_family_write(request, credentials) as write:
+        yield write
 
 
 FamilyWriteDep = Annotated[FamilyWrite, Depends(open_family_write, scope="function")]

@@ -1,15 +1,17 @@
+from collections.abc import AsyncIterator
 from typing import Annotated, Any
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Depends, Path, Query, Request
 from pydantic.alias_generators import to_snake
 
-from kinweek.routes.dependencies import FamilyWriteDep
+from kinweek.routes.dependencies import CredentialsDep, FamilyWriteDep, run_family_write
 from kinweek.schemas.birthdays import GiftIdea
 from kinweek.schemas.events import EventBatch, EventBatchResult
 from kinweek.schemas.fields import Instant
 from kinweek.schemas.lists import ListItem
 from kinweek.schemas.records import Record, RecordCreate, RecordUpdate
+from kinweek.services.family_write import FamilyWrite
 from kinweek.services.records import writes
 from kinweek.services.records.birthdays import GIFT_IDEAS
 from kinweek.services.records.event_batch import import_events
@@ -27,16 +29,24 @@ OptionalUpdatedAt = Annotated[Instant | None, Query(alias="updatedAt")]
 def add_record_routes(record_type: RecordType[Any]) -> None:
     """Add the POST, PATCH and DELETE routes of `record_type`; listItems is at /list-items."""
 
+    async def open_record_write(
+        request: Request, credentials: CredentialsDep, record_id: RecordId
+    ) -> AsyncIterator[FamilyWrite]:
+        async with run_family_write(request, credentials, record_type.model, record_id) as write:
+            yield write
+
+    record_write = Depends(open_record_write, scope="function")
+
     async def create_record(body: RecordCreate, write: FamilyWriteDep) -> Record:
         return await writes.create_record(write, record_type, body)
 
     async def update_record(
-        record_id: RecordId, body: RecordUpdate, write: FamilyWriteDep
+        record_id: RecordId, body: RecordUpdate, write: Annotated[FamilyWrite, record_write]
     ) -> Record:
         return await writes.update_record(write, record_type, record_id, body)
 
     async def delete_record(
-        record_id: RecordId, updated_at: UpdatedAt, write: FamilyWriteDep
+        record_id: RecordId, updated_at: UpdatedAt, write: Annotated[FamilyWrite, record_write]
     ) -> None:
         await writes.delete_record(write, record_type, record_id, updated_at)
 

@@ -6,10 +6,24 @@ cursor misses no row.
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, any_, bindparam, func, select, update
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Select,
+    any_,
+    bindparam,
+    func,
+    null,
+    select,
+    true,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from kinweek.errors import ForbiddenError, NotFamilyMemberError
 from kinweek.models import AuthSession, Family, SyncedRecord, User
@@ -31,6 +45,8 @@ class FamilyWrite:
     session: AsyncSession
     family: Family
     user_id: UUID
+    # None does not prove absence: a row created during the wait for the lock is not prefetched.
+    prefetched_record: SyncedRecord | None = None
 
     @property
     def cursor(self) -> datetime:
@@ -49,40 +65,68 @@ class FamilyWrite:
         self.mark_changed(record)
 
 
-def build_lock_statement(*criteria: ColumnElement[bool]) -> Executable:
-    """Return a statement that locks a family, advances its cursor and notifies on commit."""
+def build_locked_family(*criteria: ColumnElement[bool]) -> type[Family]:
+    """Return an alias of Family. Selecting it locks the row and advances its cursor."""
     next_cursor = func.greatest(
         func.clock_timestamp(), Family.server_updated_at + timedelta(microseconds=1)
     )
-    payload = func.concat(Family.id, " ", func.to_char(Family.server_updated_at, SQL_CURSOR_FORMAT))
     statement = (
         update(Family)
         .where(*criteria)
         .values(server_updated_at=next_cursor, record_count_bound=Family.record_count_bound + 1)
-        .returning(Family, func.pg_notify(CHANGE_CHANNEL, payload))
     )
-    # The ORM would copy a bare UPDATE, and recompute its cache key, on each execution.
-    return select(Family).from_statement(statement).execution_options(populate_existing=True)
+    return aliased(Family, statement.returning(Family).cte())
 
 
-LOCK_CALLER_FAMILY = build_lock_statement(
+def build_lock_statement(family: type[Family]) -> Select[Family, Any]:
+    """Return a statement that selects a locked `family` and notifies on commit."""
+    payload = func.concat(family.id, " ", func.to_char(family.server_updated_at, SQL_CURSOR_FORMAT))
+    statement = select(family, func.pg_notify(CHANGE_CHANNEL, payload))
+    return statement.execution_options(populate_existing=True)
+
+
+CALLER_FAMILY = build_locked_family(
     Family.id
     == select(User.family_id).join(AuthSession).where(IS_ACTIVE_SESSION).scalar_subquery(),
     bindparam("user_id") == any_(Family.member_ids),
 )
 
 
+@cache
+def build_caller_statement(model: type[SyncedRecord] | None) -> Executable:
+    """Return a statement that locks CALLER_FAMILY and then reads one of its `model` rows."""
+    statement = build_lock_statement(CALLER_FAMILY)
+    if model is None:
+        return statement.add_columns(null())
+    row = select(model).where(
+        model.id == bindparam("record_id"), model.family_id == CALLER_FAMILY.id
+    )
+    # Without a row lock, this would read the version from before the wait for the family's lock.
+    record = aliased(model, row.with_for_update(key_share=True).lateral())
+    return statement.add_columns(record).outerjoin_from(CALLER_FAMILY, record, true())
+
+
 async def lock_family(session: AsyncSession, *criteria: ColumnElement[bool]) -> Family | None:
-    family: Family | None = await session.scalar(build_lock_statement(*criteria))
+    statement = build_lock_statement(build_locked_family(*criteria))
+    family: Family | None = await session.scalar(statement)
     return family
 
 
-async def begin_family_write(session: AsyncSession, claims: TokenClaims) -> FamilyWrite:
-    """Authenticate the caller and lock their family, in one query."""
-    parameters = {"user_id": claims.user_id, **build_session_parameters(claims)}
-    family = await session.scalar(LOCK_CALLER_FAMILY, parameters)
-    if family is None:
+async def begin_family_write(
+    session: AsyncSession,
+    claims: TokenClaims,
+    model: type[SyncedRecord] | None = None,
+    record_id: UUID | None = None,
+) -> FamilyWrite:
+    """Authenticate the caller, lock their family and prefetch `record_id`, in one query."""
+    parameters = {"user_id": claims.user_id, "record_id": record_id}
+    result = await session.execute(
+        build_caller_statement(model), parameters | build_session_parameters(claims)
+    )
+    row = result.first()
+    if row is None:
         # An ended session takes precedence, as UnauthorizedError.
         await authenticate_caller(await session.connection(), claims)
         raise NotFamilyMemberError
-    return FamilyWrite(session, family, claims.user_id)
+    family, _, record = row
+    return FamilyWrite(session, family, claims.user_id, record)

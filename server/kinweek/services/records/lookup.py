@@ -20,6 +20,8 @@ SELECT_BY_ID: dict[type[SyncedRecord], Executable] = {
 
 async def find_record(write: FamilyWrite, model: type[ModelT], record_id: UUID) -> ModelT | None:
     """Return the row with `record_id` without any access check."""
+    if isinstance(write.prefetched_record, model) and write.prefetched_record.id == record_id:
+        return write.prefetched_record
     record: ModelT | None = await write.session.scalar(
         SELECT_BY_ID[model], {"record_id": record_id}
     )
