@@ -1,183 +1,151 @@
-import { addYears } from 'date-fns/addYears';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import ICAL from 'ical.js';
+import { millisecondsInDay } from 'date-fns/constants';
 
-import { formatIsoDate, getLocalDate, getLocalDay } from '../calendar/epochDays';
-import type { EpochDay } from '../calendar/epochDays';
+import { formatIsoDate } from '../calendar/epochDays';
+import type { DayRange, EpochDay } from '../calendar/epochDays';
 import { findNextRepeatDay } from '../calendar/recurrence';
 import type { RepeatRule } from '../calendar/recurrence';
 import { toTimestamp, toWallClockTime } from '../calendar/timeZones';
 import type { WallClockTime } from '../calendar/timeZones';
 import type { ZoneResolver } from './createZoneResolver';
-import { SkippedEventError } from './errors';
 import { expandRule } from './expandRule';
-import {
-  EXPANSION_YEAR_COUNT,
-  formatRepeatUntil,
-  getOccurrenceRef,
-  LAST_SUPPORTED_DAY,
-} from './importedEvent';
+import type { ExpansionBudget } from './expandRule';
+import { formatFloatingTime, splitFloatingTime, toFloatingTime } from './floatingTime';
+import type { FloatingTime } from './floatingTime';
+import { formatRepeatUntil, getOccurrenceRef, LAST_SUPPORTED_DAY } from './importedEvent';
 import type { ConvertedSeries, ImportedEvent } from './importedEvent';
 import { mapRepeatRule } from './mapRepeatRule';
-import { parseSourceTime, readTimes } from './readProperties';
-import type { SourceTime } from './readProperties';
-import { buildSingleEvent, readSourceEvent } from './readSourceEvent';
+import type { SeriesRule } from './readSeries';
+import { buildSingleEvent } from './readSourceEvent';
 import type { SourceEvent } from './readSourceEvent';
+import { shiftRepeatRule } from './shiftRepeatRule';
+import type { SeriesPart } from './splitSeries';
 
 export interface ConversionContext {
   resolveZone: ZoneResolver;
-  today: EpochDay;
-  /** How many more occurrences the file's rules may produce. It bounds the time of one parse. */
-  remainingOccurrenceCount: number;
+  /** The latest start that an expanded rule may give. */
+  expansionEnd: FloatingTime;
+  budget: ExpansionBudget;
 }
 
-/** A repeating VEVENT. Every time is a wall-clock time in the zone of `source`. */
-interface Series {
-  source: SourceEvent;
-  sourceRef: string;
-  rule: ICAL.Recur | undefined;
-  until: WallClockTime | undefined;
-  addedStarts: WallClockTime[];
-  excludedStarts: WallClockTime[];
+/** Returns the original `starts` that are in `part` and not excluded. */
+function selectStarts(part: SeriesPart, starts: FloatingTime[]): FloatingTime[] {
+  const excludedStarts = new Set(part.series.excludedStarts);
+  return starts.filter(
+    (start) => start >= part.minStart && start <= part.maxStart && !excludedStarts.has(start),
+  );
 }
 
-const MAX_OCCURRENCES_PER_RULE = 5000;
-const END_OF_DAY = millisecondsInDay - 1;
-const NOON = millisecondsInDay / 2;
-const ZONE_OFFSET_STEP = 15 * millisecondsInMinute;
-
-/** Names an occurrence by its original start. */
-export function getOccurrenceKey({ day, timeOfDay }: WallClockTime): string {
-  return new Date(day * millisecondsInDay + timeOfDay).toISOString().slice(0, 19);
+/** Returns one single event for each instant that `starts` give in `part`. */
+function buildOccurrences(part: SeriesPart, starts: FloatingTime[]): ImportedEvent[] {
+  const { series, source, shift } = part;
+  const events = selectStarts(part, starts).map((start) => {
+    const sourceRef = getOccurrenceRef(series.sourceRef, formatFloatingTime(start));
+    return buildSingleEvent(source, sourceRef, splitFloatingTime(start + shift));
+  });
+  return [...new Map(events.map((event) => [event.start, event])).values()];
 }
 
-function toSeriesTime(
-  time: SourceTime,
-  source: SourceEvent,
-  resolveZone: ZoneResolver,
-): WallClockTime {
-  if (time.isDate) return { day: time.day, timeOfDay: source.start.timeOfDay };
-  if (!time.zoneId) return time;
-  const timestamp = toTimestamp(time.day, time.timeOfDay, resolveZone(time.zoneId));
-  return toWallClockTime(timestamp, source.timeZone);
-}
-
-/** Outlook states a day of an all-day series as its local midnight converted to UTC. */
-function roundToMidnight(time: SourceTime): SourceTime {
-  const isEasternMidnight =
-    time.zoneId === 'UTC' && time.timeOfDay >= NOON && time.timeOfDay % ZONE_OFFSET_STEP === 0;
-  return { ...time, day: isEasternMidnight ? time.day + 1 : time.day, isDate: true };
-}
-
-function readSeries(
-  component: ICAL.Component,
-  sourceRef: string,
-  overriddenTimes: SourceTime[],
-  resolveZone: ZoneResolver,
-): Series {
-  const source = readSourceEvent(component, resolveZone);
-  if (component.getAllProperties('rrule').length > 1 || component.hasProperty('exrule')) {
-    throw new SkippedEventError('unsupportedRule');
+/** Returns the day of occurrence number `count`, or Infinity if it is beyond the API's range. */
+function findCountedDay(repeatRule: RepeatRule, startDay: EpochDay, count: number): EpochDay {
+  if (startDay + count > LAST_SUPPORTED_DAY) return Infinity;
+  let day = startDay;
+  for (let index = 1; index < count && day <= LAST_SUPPORTED_DAY; index += 1) {
+    day = findNextRepeatDay(repeatRule, startDay, day) ?? Infinity;
   }
-  const value = component.getFirstPropertyValue('rrule');
-  const rule = value instanceof ICAL.Recur ? value : undefined;
-  const convertTime = (time: SourceTime): WallClockTime =>
-    toSeriesTime(source.allDay ? roundToMidnight(time) : time, source, resolveZone);
+  return day;
+}
+
+/** Returns the first day of `rule` in `part`, and its inclusive end or Infinity. */
+function findRuleDays(part: SeriesPart, rule: SeriesRule, repeatRule: RepeatRule): DayRange {
+  const { day: startDay, timeOfDay } = splitFloatingTime(part.series.start);
+  const getLastDayUntil = (time: FloatingTime): EpochDay =>
+    Math.floor((time - timeOfDay) / millisecondsInDay);
   return {
-    source,
-    sourceRef,
-    rule,
-    until: rule?.until ? convertTime(parseSourceTime(rule.until.toString())) : undefined,
-    addedStarts: readTimes(component, 'rdate').map(convertTime),
-    excludedStarts: [...readTimes(component, 'exdate'), ...overriddenTimes].map(convertTime),
+    firstDay:
+      findNextRepeatDay(repeatRule, startDay, getLastDayUntil(part.minStart - 1)) ?? Infinity,
+    lastDay: Math.min(
+      getLastDayUntil(part.maxStart),
+      Math.max(startDay, getLastDayUntil(rule.until)),
+      findCountedDay(repeatRule, startDay, rule.pattern.count || Infinity),
+    ),
   };
 }
 
-/** Returns the inclusive end that UNTIL or COUNT gives, or Infinity. */
-function findLastDay({ source, rule, until }: Series, repeatRule: RepeatRule): EpochDay {
-  const { start } = source;
-  if (until) return until.timeOfDay < start.timeOfDay ? until.day - 1 : until.day;
-  if (!rule?.count) return Infinity;
-
-  let lastDay = start.day;
-  for (let count = 1; count < rule.count && lastDay <= LAST_SUPPORTED_DAY; count += 1) {
-    lastDay = findNextRepeatDay(repeatRule, start.day, lastDay) ?? Infinity;
-  }
-  return lastDay;
+/** A series takes its time of day from an instant, and a time that DST skips has none. */
+function canStoreStart(
+  { allDay, timeZone }: SourceEvent,
+  { day, timeOfDay }: WallClockTime,
+): boolean {
+  const storedStart = toWallClockTime(toTimestamp(day, timeOfDay, timeZone), timeZone);
+  return allDay || storedStart.timeOfDay === timeOfDay;
 }
 
-function buildOccurrences(series: Series, starts: WallClockTime[]): ImportedEvent[] {
-  const startByKey = new Map(starts.map((start) => [getOccurrenceKey(start), start]));
-  series.excludedStarts.forEach((start) => startByKey.delete(getOccurrenceKey(start)));
-  return [...startByKey].map(([key, start]) =>
-    buildSingleEvent(series.source, getOccurrenceRef(series.sourceRef, key), start),
-  );
-}
-
-/** Returns the repeating event, followed by the starts that its rule does not produce. */
-function buildRepeatingEvent(series: Series, repeatRule: RepeatRule): ImportedEvent[] {
-  const { source, sourceRef, addedStarts, excludedStarts } = series;
-  const lastDay = Math.max(source.start.day, findLastDay(series, repeatRule));
-  const findRuleDay = (fromDay: EpochDay): EpochDay =>
-    findNextRepeatDay(repeatRule, source.start.day, fromDay - 1) ?? Infinity;
-  const isRuleDay = (day: EpochDay): boolean => day <= lastDay && findRuleDay(day) === day;
+/**
+ * Returns the repeating event, followed by the starts that its rule does not produce, or undefined
+ * if the event model cannot express `rule`.
+ */
+function buildRepeatingEvent(part: SeriesPart, rule: SeriesRule): ImportedEvent[] | undefined {
+  const { series, source, sourceRef, shift } = part;
+  const { day: startDay, timeOfDay } = splitFloatingTime(series.start);
+  const repeatRule = mapRepeatRule(rule.pattern, startDay);
+  if (!repeatRule) return undefined;
+  const { firstDay, lastDay } = findRuleDays(part, rule, repeatRule);
+  const isRuleDay = (day: EpochDay): boolean =>
+    day >= firstDay && day <= lastDay && findNextRepeatDay(repeatRule, startDay, day - 1) === day;
 
   // DTSTART is always an occurrence, even on a weekday that the rule does not list.
-  const extraStarts = [source.start, ...addedStarts].filter(
-    ({ day, timeOfDay }) => !isRuleDay(day) || timeOfDay !== source.start.timeOfDay,
-  );
-  const extraEvents = buildOccurrences(series, extraStarts);
-  const firstDay = findRuleDay(source.start.day);
+  const extraStarts = [series.start, ...series.addedStarts].filter((start) => {
+    const time = splitFloatingTime(start);
+    return !isRuleDay(time.day) || time.timeOfDay !== timeOfDay;
+  });
+  const extraEvents = buildOccurrences(part, extraStarts);
   if (firstDay > lastDay) return extraEvents;
 
-  const excludedDays = new Set(excludedStarts.map(({ day }) => day).filter(isRuleDay));
+  const firstStart = splitFloatingTime(toFloatingTime({ day: firstDay, timeOfDay }) + shift);
+  const dayShift = firstStart.day - firstDay;
+  const shiftedRule = shiftRepeatRule(repeatRule, startDay, { firstDay, lastDay }, dayShift);
+  if (!shiftedRule || !canStoreStart(source, firstStart)) return undefined;
+
+  // Generators often state an exception with another time of day, so its day decides.
+  const excludedDays = series.excludedStarts
+    .filter((start) => !extraStarts.includes(start))
+    .map((start) => splitFloatingTime(start).day)
+    .filter(isRuleDay);
   const event = {
-    ...buildSingleEvent(source, sourceRef, { ...source.start, day: firstDay }),
-    ...repeatRule,
-    repeatUntil: formatRepeatUntil(lastDay),
-    excludedDates: [...excludedDays].map(formatIsoDate).sort(),
+    ...buildSingleEvent(source, sourceRef, firstStart),
+    ...shiftedRule,
+    repeatUntil: formatRepeatUntil(lastDay + dayShift),
+    excludedDates: [...new Set(excludedDays)].map((day) => formatIsoDate(day + dayShift)).sort(),
   };
   return [event, ...extraEvents];
 }
 
-function listRuleStarts(
-  { source, until }: Series,
-  rule: ICAL.Recur,
-  context: ConversionContext,
-): WallClockTime[] {
-  const lastDay = getLocalDay(addYears(getLocalDate(context.today), EXPANSION_YEAR_COUNT)) - 1;
-  const end = until && until.day <= lastDay ? until : { day: lastDay, timeOfDay: END_OF_DAY };
+function expandPart(part: SeriesPart, context: ConversionContext): ImportedEvent[] {
+  const { start, rules, exclusionRules, addedStarts } = part.series;
+  const end = Math.min(part.maxStart, context.expansionEnd - part.shift);
+  const listStarts = ({ pattern, until }: SeriesRule): FloatingTime[] =>
+    expandRule(pattern, start, Math.min(until, end), context.budget);
 
-  const starts: WallClockTime[] = [];
-  for (const start of expandRule(rule, source.start, end)) {
-    starts.push(start);
-    context.remainingOccurrenceCount -= 1;
-    if (starts.length > MAX_OCCURRENCES_PER_RULE || context.remainingOccurrenceCount < 0) {
-      throw new SkippedEventError('unboundedRule');
-    }
-  }
-  return starts;
+  // DTSTART is the first of an RRULE's COUNT occurrences, even if the rule does not give it.
+  const ruleStarts = rules.flatMap((rule) =>
+    [...new Set([start, ...listStarts(rule)])].slice(0, rule.pattern.count || Infinity),
+  );
+  const excludedStarts = new Set(exclusionRules.flatMap(listStarts));
+  const starts = [start, ...ruleStarts, ...addedStarts].filter((time) => !excludedStarts.has(time));
+  return buildOccurrences(part, starts);
 }
 
-/**
- * Converts a VEVENT that has no RECURRENCE-ID. `overriddenTimes` are the original starts of its
- * moved and cancelled occurrences. Throws SkippedEventError.
- */
-export function convertSeries(
-  component: ICAL.Component,
-  sourceRef: string,
-  overriddenTimes: SourceTime[],
-  context: ConversionContext,
-): ConvertedSeries {
-  const series = readSeries(component, sourceRef, overriddenTimes, context.resolveZone);
-  const { source, rule, addedStarts } = series;
+/** Returns a repeating event if the model can express `part`. Throws SkippedEventError. */
+export function convertSeriesPart(part: SeriesPart, context: ConversionContext): ConvertedSeries {
+  const { start, sourceRef, rules, exclusionRules, addedStarts } = part.series;
+  const rule = rules[0];
   if (!rule && addedStarts.length === 0) {
-    return { events: [buildSingleEvent(source, sourceRef)], isExpanded: false };
+    const events = selectStarts(part, [start]).map(() =>
+      buildSingleEvent(part.source, sourceRef, splitFloatingTime(start + part.shift)),
+    );
+    return { events, isExpanded: false };
   }
-  const repeatRule = rule && mapRepeatRule(rule, source.start.day);
-  if (repeatRule) return { events: buildRepeatingEvent(series, repeatRule), isExpanded: false };
-
-  const ruleStarts = rule ? listRuleStarts(series, rule, context) : [];
-  const events = buildOccurrences(series, [source.start, ...ruleStarts, ...addedStarts]);
-  return { events, isExpanded: true };
+  const hasOneRule = rule && rules.length === 1 && exclusionRules.length === 0;
+  const events = hasOneRule ? buildRepeatingEvent(part, rule) : undefined;
+  return { events: events ?? expandPart(part, context), isExpanded: !events };
 }

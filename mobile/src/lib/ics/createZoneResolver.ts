@@ -5,8 +5,11 @@ import { WINDOWS_TO_IANA_MAP } from 'windows-iana';
 import type { EpochDay } from '../calendar/epochDays';
 import { findSupportedTimeZone, toTimestamp } from '../calendar/timeZones';
 import { SkippedEventError } from './errors';
-import { expandRule } from './expandRule';
+import { createExpansionBudget, expandRule } from './expandRule';
+import { splitFloatingTime, toFloatingTime } from './floatingTime';
 import { findText, parseComponent, readText } from './readProperties';
+import type { Component } from './readProperties';
+import { readRules } from './readRules';
 import type { ComponentText } from './splitComponents';
 
 /** Returns the IANA name for a TZID, or the default zone for none. Throws SkippedEventError. */
@@ -34,19 +37,21 @@ export function findIanaZone(zoneId: string): string | undefined {
   return name && findSupportedTimeZone(name) ? name : undefined;
 }
 
-function readOffset(observance: ICAL.Component, name: string): number {
+function readOffset(observance: Component, name: string): number {
   return ICAL.UtcOffset.fromString(readText(observance, name)).toSeconds() * millisecondsInSecond;
 }
 
 /** Returns the offsets on both sides of each transition in the year after `today`. */
-function listOffsetSamples(definition: ICAL.Component, today: EpochDay): OffsetSample[] {
-  const observances = definition.getAllSubcomponents();
-  const start = { day: today, timeOfDay: 0 };
-  const until = { day: today + DAYS_PER_YEAR, timeOfDay: 0 };
+function listOffsetSamples(definition: Component, today: EpochDay): OffsetSample[] {
+  const observances = definition.subcomponents;
+  const start = toFloatingTime({ day: today, timeOfDay: 0 });
+  const until = start + DAYS_PER_YEAR * millisecondsInDay;
+  const budget = createExpansionBudget();
   const transitionSamples = observances.flatMap((observance) => {
-    const rule = observance.getFirstPropertyValue('rrule');
-    if (!(rule instanceof ICAL.Recur) || rule.isFinite()) return [];
-    return [...expandRule(rule, start, until)].flatMap(({ day }) => [
+    const [rule] = readRules(observance, 'rrule');
+    if (!rule || rule.until || rule.pattern.count) return [];
+    const transitions = expandRule(rule.pattern, start, until, budget).map(splitFloatingTime);
+    return transitions.flatMap(({ day }) => [
       { day: day - 1, offset: readOffset(observance, 'tzoffsetfrom') },
       { day: day + 2, offset: readOffset(observance, 'tzoffsetto') },
     ]);

@@ -1,63 +1,101 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import ICAL from 'ical.js';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  millisecondsInSecond,
+} from 'date-fns/constants';
+import type ICAL from 'ical.js';
+import { RRuleTemporal } from 'rrule-temporal';
 
-import type { WallClockTime } from '../calendar/timeZones';
 import { SkippedEventError } from './errors';
-import { parseSourceTime } from './readProperties';
+import { formatFloatingTime } from './floatingTime';
+import type { FloatingTime } from './floatingTime';
 
-const MAX_INTERVAL = 1000;
-const SUB_DAILY_FREQUENCIES = ['SECONDLY', 'MINUTELY', 'HOURLY'];
+/** What the rules of one file may still use. It bounds the time and the result of a parse. */
+export interface ExpansionBudget {
+  occurrenceCount: number;
+  iterationCount: number;
+}
 
-class UntilPassedError extends Error {}
+const MAX_OCCURRENCES_PER_RULE = 5000;
+const MAX_OCCURRENCES_PER_FILE = 30_000;
+const MAX_ITERATIONS_PER_RULE = 50_000;
+const MAX_ITERATIONS_PER_FILE = 1_000_000;
 
-/** ical.js checks UNTIL only after a match, so a rule that never matches would never return. */
-class BoundedRuleIterator extends ICAL.RecurIterator {
-  assertBeforeUntil(): void {
-    if (this.rule.until && this.last.year > this.rule.until.year) throw new UntilPassedError();
-  }
+const PERIOD_DURATIONS: Record<string, number> = {
+  SECONDLY: millisecondsInSecond,
+  MINUTELY: millisecondsInMinute,
+  HOURLY: millisecondsInHour,
+  DAILY: millisecondsInDay,
+  WEEKLY: 7 * millisecondsInDay,
+  MONTHLY: 31 * millisecondsInDay,
+  YEARLY: 366 * millisecondsInDay,
+};
 
-  override check_contracting_rules(): boolean {
-    this.assertBeforeUntil();
-    return super.check_contracting_rules();
-  }
+export function createExpansionBudget(): ExpansionBudget {
+  return { occurrenceCount: MAX_OCCURRENCES_PER_FILE, iterationCount: MAX_ITERATIONS_PER_FILE };
+}
 
-  override increment_month(): void {
-    this.assertBeforeUntil();
-    super.increment_month();
+function countPeriods({ freq, interval }: ICAL.Recur, duration: number): number {
+  const periodDuration = PERIOD_DURATIONS[freq];
+  if (!periodDuration) throw new SkippedEventError('unsupportedRule');
+  return Math.max(0, duration / (periodDuration * interval));
+}
+
+/** Returns whether `pattern` is known to have too many occurrences, without expanding it. */
+function isTooFrequent(pattern: ICAL.Recur, duration: number): boolean {
+  const hasFilters = Object.keys(pattern.parts).length > 0;
+  const occurrenceCount = Math.min(pattern.count || Infinity, countPeriods(pattern, duration));
+  return !hasFilters && occurrenceCount > MAX_OCCURRENCES_PER_RULE;
+}
+
+function formatUtcTime(time: FloatingTime): string {
+  return `${formatFloatingTime(time).replace(/[-:]/g, '')}Z`;
+}
+
+/** Returns undefined if `pattern` exceeds the limit of occurrences or iterations of one rule. */
+function findStarts(
+  pattern: ICAL.Recur,
+  start: FloatingTime,
+  until: FloatingTime,
+): FloatingTime[] | undefined {
+  // ical.js's own iterator gives wrong dates for BYWEEKNO and for many combinations of BY parts.
+  // In UTC, rrule-temporal needs no `Intl` and keeps the times that a DST transition skips.
+  const rule = new RRuleTemporal({
+    rruleString: `DTSTART:${formatUtcTime(start)}\nRRULE:${pattern};UNTIL=${formatUtcTime(until)}`,
+    maxIterations: MAX_ITERATIONS_PER_RULE,
+    maxCandidateEvaluations: MAX_ITERATIONS_PER_RULE,
+  });
+  try {
+    const times = rule.all((_, index) => index <= MAX_OCCURRENCES_PER_RULE);
+    if (times.length > MAX_OCCURRENCES_PER_RULE) return undefined;
+    return times.map((time) => time.epochMilliseconds);
+  } catch {
+    return undefined;
   }
 }
 
-function toFloatingTime({ day, timeOfDay }: WallClockTime): ICAL.Time {
-  const isoString = new Date(day * millisecondsInDay + timeOfDay).toISOString();
-  return ICAL.Time.fromDateTimeString(isoString.slice(0, 19));
-}
-
-function assertIsExpandable(rule: ICAL.Recur): void {
-  const hasFilters = Object.keys(rule.parts).length > 0;
-  if (SUB_DAILY_FREQUENCIES.includes(rule.freq) && (!rule.isFinite() || hasFilters)) {
+/** Returns the starts of `pattern` from `start` to `until`, inclusive. Throws SkippedEventError. */
+export function expandRule(
+  pattern: ICAL.Recur,
+  start: FloatingTime,
+  until: FloatingTime,
+  budget: ExpansionBudget,
+): FloatingTime[] {
+  const isBudgetExhausted = budget.occurrenceCount <= 0 || budget.iterationCount <= 0;
+  if (isBudgetExhausted || isTooFrequent(pattern, until - start)) {
     throw new SkippedEventError('unboundedRule');
   }
-  // ical.js returns wrong dates for BYWEEKNO.
-  if (!rule.freq || rule.interval > MAX_INTERVAL || rule.parts.BYWEEKNO) {
-    throw new SkippedEventError('unsupportedRule');
+  const starts = findStarts(pattern, start, until);
+  if (!starts) {
+    budget.iterationCount -= MAX_ITERATIONS_PER_RULE;
+    throw new SkippedEventError('unboundedRule');
   }
-}
-
-/** Yields the wall-clock starts of `rule` from `start` to `until`, which replaces the rule's own. */
-export function* expandRule(
-  rule: ICAL.Recur,
-  start: WallClockTime,
-  until: WallClockTime,
-): Generator<WallClockTime> {
-  assertIsExpandable(rule);
-  const boundedRule = rule.clone();
-  boundedRule.until = toFloatingTime(until);
-  try {
-    const iterator = new BoundedRuleIterator({ rule: boundedRule, dtstart: toFloatingTime(start) });
-    for (let time = iterator.next(); time; time = iterator.next()) {
-      yield parseSourceTime(time.toString());
-    }
-  } catch (error) {
-    if (!(error instanceof UntilPassedError)) throw new SkippedEventError('unsupportedRule');
-  }
+  const searchEnd = pattern.count ? (starts[pattern.count - 1] ?? until) : until;
+  budget.iterationCount -= Math.min(
+    countPeriods(pattern, searchEnd - start),
+    MAX_ITERATIONS_PER_RULE,
+  );
+  budget.occurrenceCount -= starts.length;
+  return starts;
 }

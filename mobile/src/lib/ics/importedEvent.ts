@@ -15,6 +15,8 @@ export type ImportedEvent = EventSchedule &
     sourceRef: string;
     /** A private event is personal, also in a shared import. */
     isPrivate?: boolean;
+    /** For an edited occurrence in a later part of a split series, the `sourceRef` of that part. */
+    rangeRef?: string;
   };
 
 export interface SkippedEvent {
@@ -93,7 +95,6 @@ function isInYearRange({ start, end }: ImportedEvent): boolean {
 
 /** Adds the events of `series`, fitted to the API's limits. Throws SkippedEventError. */
 export function addSeries(calendar: ParsedCalendar, series: ConvertedSeries): void {
-  if (series.events.length === 0) throw new SkippedEventError('noOccurrences');
   if (!series.events.every(isInYearRange)) throw new SkippedEventError('dateOutOfRange');
 
   const shortenedTitles = new Set<string>();

@@ -38,6 +38,22 @@ function mapWeekdayRule(rule: ICAL.Recur, startDay: EpochDay): RepeatRule | unde
   };
 }
 
+function mapYearlyRule(
+  rule: ICAL.Recur,
+  month: number,
+  dayOfMonth: number,
+): RepeatRule | undefined {
+  const isInEveryMonth = 'BYMONTHDAY' in rule.parts && !('BYMONTH' in rule.parts);
+  if (isInEveryMonth || !hasOnlyParts(rule, { BYMONTH: month, BYMONTHDAY: dayOfMonth })) {
+    return undefined;
+  }
+  // iCalendar omits a year without 29 February, whereas the model uses the 28th.
+  const isLeapDay = month === 2 && dayOfMonth === 29;
+  const repeatInterval = isLeapDay && rule.interval === 1 ? LEAP_YEAR_INTERVAL : rule.interval;
+  if (isLeapDay && repeatInterval % LEAP_YEAR_INTERVAL !== 0) return undefined;
+  return { repeat: 'yearly', repeatInterval, repeatWeekdays: [] };
+}
+
 /** Returns the event model's rule that gives exactly the days of `rule`, if there is one. */
 export function mapRepeatRule(rule: ICAL.Recur, startDay: EpochDay): RepeatRule | undefined {
   if (rule.interval > MAX_REPEAT_INTERVAL) return undefined;
@@ -61,12 +77,8 @@ export function mapRepeatRule(rule: ICAL.Recur, startDay: EpochDay): RepeatRule 
         hasOnlyParts(rule, { BYMONTHDAY: LAST_DAY_OF_MONTH });
       return isSameDay || isLastDay ? { ...plainRule, repeat: 'monthly' } : undefined;
     }
-    case 'YEARLY': {
-      if (!hasOnlyParts(rule, { BYMONTH: month, BYMONTHDAY: dayOfMonth })) return undefined;
-      const isLeapDay = month === 2 && dayOfMonth === 29;
-      const repeatInterval = isLeapDay && rule.interval === 1 ? LEAP_YEAR_INTERVAL : rule.interval;
-      return { ...plainRule, repeat: 'yearly', repeatInterval };
-    }
+    case 'YEARLY':
+      return mapYearlyRule(rule, month, dayOfMonth);
     default:
       return undefined;
   }

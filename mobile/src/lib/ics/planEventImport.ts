@@ -1,4 +1,6 @@
 import type { CalendarEvent, CreateFields } from '../../api/types';
+import { parseIsoDate } from '../calendar/epochDays';
+import { getStartDay } from '../events/eventDraft';
 import type { RecordEdit } from '../records/recordEdit';
 import { findSeriesRef } from './importedEvent';
 import type { ImportedEvent } from './importedEvent';
@@ -6,7 +8,7 @@ import type { ImportedEvent } from './importedEvent';
 interface ImportPlan {
   /** Each series precedes its edited occurrences. */
   creates: (CreateFields<'events'> & { id: string })[];
-  /** The dates that were cancelled or moved in a series since its earlier import. */
+  /** The dates that were cancelled, moved or split off in a series since its earlier import. */
   seriesEdits: RecordEdit[];
 }
 
@@ -31,11 +33,35 @@ export function selectNewEvents(
   );
 }
 
-function planSeriesEdit(event: ImportedEvent, series: CalendarEvent | undefined): RecordEdit[] {
-  if (!series || event.excludedDates.every((date) => series.excludedDates.includes(date)))
-    return [];
-  const excludedDates = [...new Set([...series.excludedDates, ...event.excludedDates])];
-  return [{ action: 'update', recordType: 'events', id: series.id, fields: { excludedDates } }];
+/** The rest of a split series has its UID or, from a calendar app that assigns a new one, its title. */
+function isContinuation(newEvent: ImportedEvent, event: ImportedEvent): boolean {
+  const seriesRef = findSeriesRef(event.sourceRef) ?? event.sourceRef;
+  const isSameSeries =
+    findSeriesRef(newEvent.sourceRef) === seriesRef || newEvent.title === event.title;
+  const lastDay = event.repeatUntil ? parseIsoDate(event.repeatUntil) : Infinity;
+  const hasLaterDates = newEvent.repeat !== 'none' || getStartDay(newEvent) > lastDay;
+  return isSameSeries && hasLaterDates;
+}
+
+/** Removes from `series`, an earlier import of `event`, the dates that its source no longer has. */
+function planSeriesEdit(
+  event: ImportedEvent,
+  series: CalendarEvent | undefined,
+  newEvents: readonly ImportedEvent[],
+): RecordEdit[] {
+  if (!series) return [];
+  const fields: Partial<Pick<CalendarEvent, 'excludedDates' | 'repeatUntil'>> = {};
+  if (event.excludedDates.some((date) => !series.excludedDates.includes(date))) {
+    fields.excludedDates = [...new Set([...series.excludedDates, ...event.excludedDates])];
+  }
+  // Without a continuation, a later end may be the user's own edit.
+  const endsEarlier =
+    event.repeatUntil && (!series.repeatUntil || event.repeatUntil < series.repeatUntil);
+  if (endsEarlier && newEvents.some((newEvent) => isContinuation(newEvent, event))) {
+    fields.repeatUntil = event.repeatUntil;
+  }
+  if (Object.keys(fields).length === 0) return [];
+  return [{ action: 'update', recordType: 'events', id: series.id, fields }];
 }
 
 export function planEventImport(
@@ -57,14 +83,15 @@ export function planEventImport(
     existingSeries.map(({ sourceRef, id }) => [sourceRef, id]),
   );
 
-  const creates = selectNewEvents(events, existingEvents).map(({ isPrivate, ...event }) => {
+  const newEvents = selectNewEvents(events, existingEvents);
+  const creates = newEvents.map(({ isPrivate, rangeRef, ...event }) => {
     const id = createId();
     if (event.repeat !== 'none') seriesIdByRef.set(event.sourceRef, id);
-    const seriesId = seriesIdByRef.get(findSeriesRef(event.sourceRef)) ?? null;
+    const seriesId = seriesIdByRef.get(rangeRef ?? findSeriesRef(event.sourceRef)) ?? null;
     return { ...event, id, visibility: isPrivate ? 'personal' : visibility, seriesId };
   });
   const seriesEdits = events.flatMap((event) =>
-    planSeriesEdit(event, seriesByRef.get(event.sourceRef)),
+    planSeriesEdit(event, seriesByRef.get(event.sourceRef), newEvents),
   );
   return { creates, seriesEdits };
 }

@@ -10,31 +10,31 @@ import { DEFAULT_REMINDER_MINUTE } from '../reminders/reminderContext';
 import type { ZoneResolver } from './createZoneResolver';
 import { SkippedEventError } from './errors';
 import type { ImportedEvent } from './importedEvent';
-import { readText, readTimes } from './readProperties';
-import type { SourceTime } from './readProperties';
+import { readParameter, readText, readTime } from './readProperties';
+import type { Component, SourceTime } from './readProperties';
 
 /** One VEVENT without its recurrence. */
 export interface SourceEvent {
   details: Pick<ImportedEvent, 'title' | 'location' | 'note' | 'reminderOffsets'>;
   allDay: boolean;
   timeZone: string;
-  start: WallClockTime;
+  start: SourceTime;
   /** In milliseconds. For an all-day event, a whole number of 24-hour days. */
   duration: number;
 }
 
-function readDuration(component: ICAL.Component): ICAL.Duration {
+function readDuration(component: Component): ICAL.Duration {
   return ICAL.Duration.fromString(readText(component, 'duration') || 'PT0S');
 }
 
 function readTimedDuration(
-  component: ICAL.Component,
+  component: Component,
   start: SourceTime,
   resolveZone: ZoneResolver,
 ): number {
   const getTimestamp = ({ day, timeOfDay, zoneId }: SourceTime): number =>
     toTimestamp(day, timeOfDay, resolveZone(zoneId ?? start.zoneId));
-  const [end] = readTimes(component, 'dtend');
+  const end = readTime(component, 'dtend');
   if (end) return getTimestamp(end) - getTimestamp(start);
 
   // The days of a DURATION are calendar days, which differ from 24 hours across a DST transition.
@@ -44,8 +44,8 @@ function readTimedDuration(
   return getTimestamp({ ...start, day: start.day + dayCount }) + remainder - getTimestamp(start);
 }
 
-function readAllDayDuration(component: ICAL.Component, start: SourceTime): number {
-  const [end] = readTimes(component, 'dtend');
+function readAllDayDuration(component: Component, start: SourceTime): number {
+  const end = readTime(component, 'dtend');
   const dayCount = end
     ? end.day - start.day + (end.timeOfDay > 0 ? 1 : 0)
     : Math.ceil(readDuration(component).toSeconds() / secondsInDay);
@@ -53,12 +53,13 @@ function readAllDayDuration(component: ICAL.Component, start: SourceTime): numbe
   return (dayCount || 1) * millisecondsInDay;
 }
 
-function readReminderOffsets(component: ICAL.Component, allDay: boolean): number[] {
-  const offsets = component.getAllSubcomponents('valarm').flatMap((alarm) => {
-    const trigger = alarm.getFirstProperty('trigger');
-    const value = String(trigger?.toJSON()[3]);
+function readReminderOffsets(component: Component, allDay: boolean): number[] {
+  const alarms = component.subcomponents.filter(({ name }) => name === 'valarm');
+  if (alarms.length === 0) return [];
+  const offsets = alarms.flatMap((alarm) => {
+    const value = readText(alarm, 'trigger');
     const isRelativeToStart =
-      /^[+-]?P(T?\d+[WDHMS])+$/.test(value) && trigger?.getParameter('related') !== 'END';
+      /^[+-]?P(T?\d+[WDHMS])+$/.test(value) && readParameter(alarm, 'trigger', 'related') !== 'END';
     if (!isRelativeToStart || readText(alarm, 'action') === 'NONE') return [];
     const triggerMinute = Math.round(ICAL.Duration.fromString(value).toSeconds() / 60);
     return [(allDay ? DEFAULT_REMINDER_MINUTE : 0) - triggerMinute];
@@ -70,8 +71,8 @@ function readReminderOffsets(component: ICAL.Component, allDay: boolean): number
 }
 
 /** Throws SkippedEventError if the times of `component` are unusable. */
-export function readSourceEvent(component: ICAL.Component, resolveZone: ZoneResolver): SourceEvent {
-  const [start] = readTimes(component, 'dtstart');
+export function readSourceEvent(component: Component, resolveZone: ZoneResolver): SourceEvent {
+  const start = readTime(component, 'dtstart');
   if (!start) throw new SkippedEventError('invalidDate');
   const isOutlookAllDay =
     readText(component, 'x-microsoft-cdo-alldayevent') === 'TRUE' && start.timeOfDay === 0;
@@ -99,7 +100,7 @@ export function readSourceEvent(component: ICAL.Component, resolveZone: ZoneReso
 export function buildSingleEvent(
   source: SourceEvent,
   sourceRef: string,
-  start = source.start,
+  start: WallClockTime = source.start,
 ): ImportedEvent {
   const { details, allDay, timeZone, duration } = source;
   const startTimestamp = toTimestamp(start.day, allDay ? 0 : start.timeOfDay, timeZone);
@@ -107,8 +108,6 @@ export function buildSingleEvent(
     ? toTimestamp(start.day + duration / millisecondsInDay - 1, 0, timeZone)
     : startTimestamp + duration;
   return {
-    ...details,
-    ...NO_REPEAT,
     repeatUntil: null,
     excludedDates: [],
     allDay,
@@ -116,5 +115,7 @@ export function buildSingleEvent(
     start: new Date(startTimestamp).toISOString(),
     end: new Date(endTimestamp).toISOString(),
     sourceRef,
+    ...details,
+    ...NO_REPEAT,
   };
 }

@@ -43,6 +43,40 @@ test('removes a newly moved occurrence from the series of an earlier import', ()
   ]);
 });
 
+describe('a split series', () => {
+  const LATER_START = 'DTSTART:20270119T170000Z';
+  const RANGE = ['UID:1', 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270119T160000Z', LATER_START];
+  const ENDED_SERIES = [...SERIES.slice(0, -1), 'RRULE:FREQ=WEEKLY;UNTIL=20270118'];
+  const existingSeries = buildEvent({ ...series, visibility: 'personal' });
+
+  test('links a moved occurrence to the part that it belongs to', () => {
+    const { creates } = planImport(parseEvents(SERIES, RANGE, MOVED_OCCURRENCE).events, []);
+
+    expect(creates.map(({ seriesId }) => seriesId)).toEqual([null, creates[0].id, creates[1].id]);
+  });
+
+  test.each([
+    ['THISANDFUTURE', [SERIES, [...RANGE, 'SUMMARY:Late club']]],
+    ['a new UID', [ENDED_SERIES, ['UID:2', 'SUMMARY:Club', LATER_START, 'RRULE:FREQ=WEEKLY']]],
+  ])('ends the series of an earlier import where %s continues it', (_, components) => {
+    const { seriesEdits } = planImport(parseEvents(...components).events, [existingSeries]);
+
+    expect(seriesEdits).toMatchObject([
+      { id: existingSeries.id, fields: { repeatUntil: '2027-01-18' } },
+    ]);
+  });
+
+  test('keeps a later end if nothing continues the series', () => {
+    expect(planImport(parseEvents(ENDED_SERIES).events, [existingSeries]).seriesEdits).toEqual([]);
+  });
+
+  test('adds no second series if the range begins at the first occurrence', () => {
+    const range = ['UID:1', 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270112T160000Z', LATER_START];
+
+    expect(planImport(parseEvents(SERIES, range).events, [existingSeries]).creates).toEqual([]);
+  });
+});
+
 test('does not change a shared series in a personal import', () => {
   const sharedSeries = buildEvent({ ...series, visibility: 'shared' });
 

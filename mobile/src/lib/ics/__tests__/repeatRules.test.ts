@@ -1,25 +1,9 @@
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 
-import { expandOccurrences } from '../../calendar/expandOccurrences';
-import { parseEvents } from './parseEvents';
+import { buildSeries, listStarts, parseEvents } from './parseEvents';
 
-/** Returns the lines of a series that starts at 17:00 in Berlin, by default on Tuesday 12 January. */
-function buildSeries(rule, startDate = '20270112') {
-  return [
-    'UID:1',
-    'SUMMARY:Club',
-    `DTSTART;TZID=Europe/Berlin:${startDate}T170000`,
-    'DURATION:PT1H',
-    `RRULE:${rule}`,
-  ];
-}
-
-function listStarts({ events }) {
-  return expandOccurrences(events, { start: new Date('2026-01-01'), end: new Date('2029-01-01') })
-    .map(({ start }) => start.toISOString().slice(0, 16))
-    .sort();
-}
+const listDates = (calendar) => listStarts(calendar).map((start) => start.slice(0, 10));
 
 describe('a rule that the model can express', () => {
   test.each([
@@ -29,6 +13,8 @@ describe('a rule that the model can express', () => {
       'FREQ=WEEKLY;INTERVAL=2;WKST=SU;BYDAY=TH,TU',
       { repeat: 'weekly', repeatInterval: 2, repeatWeekdays: [2, 4] },
     ],
+    ['FREQ=WEEKLY;BYHOUR=17;BYMINUTE=0;BYSECOND=0', { repeat: 'weekly' }],
+    ['FREQ=WEEKLY;COUNT=2;UNTIL=20270601', { repeatUntil: '2027-01-19' }],
     ['FREQ=MONTHLY;BYMONTHDAY=12', { repeat: 'monthly' }],
     ['FREQ=YEARLY;BYMONTH=1;BYMONTHDAY=12', { repeat: 'yearly' }],
     ['FREQ=WEEKLY;BYDAY=TU,TH;COUNT=4', { repeatUntil: '2027-01-21' }],
@@ -84,6 +70,16 @@ describe('a rule that the model can express', () => {
 
     expect(listStarts(calendar)).toEqual(['2027-01-12T16:00', '2027-01-16T09:00']);
   });
+
+  test('keeps the occurrence on the day of an excluded RDATE', () => {
+    const calendar = parseEvents([
+      ...buildSeries('FREQ=WEEKLY;COUNT=2'),
+      'RDATE:20270119T090000Z',
+      'EXDATE:20270119T090000Z',
+    ]);
+
+    expect(listStarts(calendar)).toEqual(['2027-01-12T16:00', '2027-01-19T16:00']);
+  });
 });
 
 describe.each([
@@ -100,6 +96,12 @@ describe.each([
       '2027-02-10T09:00',
       '2027-03-09T16:00',
     ]);
+  });
+
+  test('has the title of its series if it states none', () => {
+    const { events } = parseEvents(buildSeries(rule), [...override, 'DTSTART:20270210T090000Z']);
+
+    expect(events.at(-1)).toMatchObject({ title: 'Club', start: '2027-02-10T09:00:00.000Z' });
   });
 
   test('cancels one occurrence', () => {
@@ -124,11 +126,40 @@ describe.each([
 });
 
 describe('any other rule', () => {
+  const buildManySeries = (count, rule) =>
+    Array.from({ length: count }, (_, index) => [
+      `UID:series-${index}`,
+      ...buildSeries(rule).slice(1),
+    ]);
+
   test('becomes single events for two years, and is listed as expanded', () => {
     const { events, expandedTitles } = parseEvents(buildSeries('FREQ=MONTHLY;BYDAY=2TU'));
 
     expect(events.map(({ repeat }) => repeat)).toEqual(Array(24).fill('none'));
     expect(expandedTitles).toEqual(['Club']);
+  });
+
+  test.each([
+    ['FREQ=YEARLY;BYWEEKNO=20;BYDAY=MO', ['2027-05-17', '2028-05-15']],
+    ['FREQ=YEARLY;BYWEEKNO=20', ['2027-05-18', '2028-05-16']],
+    ['FREQ=YEARLY;BYWEEKNO=-1;BYDAY=SA', ['2028-01-01', '2028-12-30']],
+    ['FREQ=YEARLY;BYWEEKNO=1;BYDAY=SU', ['2028-01-09']],
+    ['FREQ=YEARLY;BYWEEKNO=1;BYDAY=SU;WKST=SU', ['2028-01-02', '2028-12-31']],
+    ['FREQ=YEARLY;BYYEARDAY=60', ['2027-03-01', '2028-02-29']],
+    ['FREQ=YEARLY;BYDAY=20MO', ['2027-05-17', '2028-05-15']],
+    ['FREQ=YEARLY;BYMONTHDAY=12;COUNT=3', ['2027-02-12', '2027-03-12']],
+    ['FREQ=MONTHLY;BYMONTHDAY=-2;COUNT=3', ['2027-01-30', '2027-02-27']],
+    ['FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1;COUNT=3', ['2027-01-29', '2027-02-26']],
+    ['FREQ=WEEKLY;BYDAY=MO,WE,FR;BYSETPOS=2;COUNT=3', ['2027-01-13', '2027-01-20']],
+    ['FREQ=HOURLY;BYMONTH=12;BYMONTHDAY=6;BYHOUR=9', ['2027-12-06', '2028-12-06']],
+  ])('gives the start of %s, and then %j', (rule, expectedDates) => {
+    expect(listDates(parseEvents(buildSeries(rule)))).toEqual(['2027-01-12', ...expectedDates]);
+  });
+
+  test('omits the years that have no 29 February', () => {
+    const calendar = parseEvents(buildSeries('FREQ=YEARLY;INTERVAL=2', '20240229'));
+
+    expect(listDates(calendar)).toEqual(['2028-02-29']);
   });
 
   test('gives each occurrence its own sourceRef', () => {
@@ -150,6 +181,8 @@ describe('any other rule', () => {
   test.each([
     'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30',
     'FREQ=DAILY;INTERVAL=7;BYDAY=FR',
+    'FREQ=DAILY;INTERVAL=999999999',
+    'FREQ=YEARLY;BYMONTH=6;BYWEEKNO=1',
     'FREQ=MONTHLY;INTERVAL=48;BYDAY=5MO',
   ])('gives only the start for %s, which never matches', (rule) => {
     expect(listStarts(parseEvents(buildSeries(rule, '20270202')))).toEqual(['2027-02-02T16:00']);
@@ -159,15 +192,82 @@ describe('any other rule', () => {
     ['FREQ=SECONDLY', 'unboundedRule'],
     ['FREQ=HOURLY', 'unboundedRule'],
     ['FREQ=MINUTELY;COUNT=999999999', 'unboundedRule'],
-    ['FREQ=SECONDLY;BYMONTH=12;COUNT=5', 'unboundedRule'],
-    ['FREQ=DAILY;INTERVAL=999999999', 'unsupportedRule'],
-    ['FREQ=YEARLY;BYWEEKNO=20;BYDAY=MO', 'unsupportedRule'],
+    ['FREQ=SECONDLY;BYMONTH=12', 'unboundedRule'],
+    ['FREQ=SECONDLY;INTERVAL=2;BYSECOND=1;COUNT=5', 'unboundedRule'],
+    ['BYDAY=MO', 'unsupportedRule'],
+    ['RSCALE=CHINESE;FREQ=YEARLY', 'unsupportedRule'],
   ])('skips %s as %s', (rule, reason) => {
     expect(parseEvents(buildSeries(rule))).toMatchObject({
       events: [],
       skipped: [{ title: 'Club', reason }],
     });
   });
+
+  test('is expanded after many unbounded rules', () => {
+    const unboundedEvents = buildManySeries(100, 'FREQ=HOURLY');
+
+    const calendar = parseEvents(...unboundedEvents, buildSeries('FREQ=MONTHLY;BYDAY=2TU'));
+
+    expect(calendar.expandedTitles).toEqual(['Club']);
+  });
+
+  test('is skipped once the file has given 30,000 occurrences', () => {
+    const { skipped } = parseEvents(...buildManySeries(7, 'FREQ=HOURLY;COUNT=5000'));
+
+    expect(skipped).toEqual([{ title: 'Club', reason: 'unboundedRule' }]);
+  });
+});
+
+describe('several rules', () => {
+  test('two RRULEs give each of their dates once', () => {
+    const lines = [...buildSeries('FREQ=WEEKLY;COUNT=2'), 'RRULE:FREQ=MONTHLY;COUNT=2'];
+
+    expect(listDates(parseEvents(lines))).toEqual(['2027-01-12', '2027-01-19', '2027-02-12']);
+  });
+
+  test.each([
+    ['FREQ=MONTHLY;BYDAY=-1TU', ['2027-01-12', '2027-01-19', '2027-02-02']],
+    ['FREQ=MONTHLY;BYDAY=3TU,4TU;COUNT=1', ['2027-01-12', '2027-01-26', '2027-02-02']],
+    ['FREQ=WEEKLY;INTERVAL=2', ['2027-01-19', '2027-02-02']],
+    ['FREQ=DAILY;UNTIL=20270126T160000Z', ['2027-02-02']],
+  ])('EXRULE:%s leaves %j', (exclusionRule, expectedDates) => {
+    const lines = [...buildSeries('FREQ=WEEKLY;COUNT=4'), `EXRULE:${exclusionRule}`];
+
+    expect(listDates(parseEvents(lines))).toEqual(expectedDates);
+  });
+
+  test('an EXRULE excludes an RDATE', () => {
+    const calendar = parseEvents([
+      ...buildSeries('FREQ=WEEKLY;COUNT=1'),
+      'RDATE:20270115T160000Z,20270116T160000Z',
+      'EXRULE:FREQ=WEEKLY;BYDAY=SA,SU',
+    ]);
+
+    expect(listDates(calendar)).toEqual(['2027-01-12', '2027-01-15']);
+  });
+
+  test('a series whose EXRULE excludes every date is listed as skipped', () => {
+    const { skipped } = parseEvents([...buildSeries('FREQ=WEEKLY'), 'EXRULE:FREQ=DAILY']);
+
+    expect(skipped).toEqual([{ title: 'Club', reason: 'noOccurrences' }]);
+  });
+});
+
+describe('a time that DST skips', () => {
+  test('moves only the first occurrence of a series that starts at it', () => {
+    const calendar = parseEvents(['DTSTART:20270328T023000', 'RRULE:FREQ=DAILY;COUNT=2']);
+
+    expect(listStarts(calendar)).toEqual(['2027-03-28T01:30', '2027-03-29T00:30']);
+  });
+
+  test.each(['EXDATE;TZID=Europe/Berlin:20270328T023000', 'EXDATE:20270328T013000Z'])(
+    'is excluded by %s',
+    (line) => {
+      const lines = ['DTSTART:20270228T023000', 'RRULE:FREQ=MONTHLY;BYDAY=-1SU;COUNT=2', line];
+
+      expect(listDates(parseEvents(lines))).toEqual(['2027-02-28']);
+    },
+  );
 });
 
 test('a weekly rule has the occurrences that ical.js gives it', () => {
@@ -180,7 +280,7 @@ test('a weekly rule has the occurrences that ical.js gives it', () => {
       const iterator = ICAL.Recur.fromString(rule).iterator(ICAL.Time.fromDateString('2027-01-12'));
       const expectedDates = Array.from({ length: 9 }, () => iterator.next().toString());
 
-      const dates = listStarts(parseEvents(buildSeries(rule))).map((start) => start.slice(0, 10));
+      const dates = listDates(parseEvents(buildSeries(rule)));
 
       expect(dates).toEqual(expectedDates);
     }),

@@ -1,0 +1,118 @@
+import { convertSeriesPart } from './convertSeries';
+import type { ConversionContext } from './convertSeries';
+import { getSkipReason, SkippedEventError } from './errors';
+import { selectMasters, selectOverrides } from './eventGroups';
+import type { EventGroup, Override } from './eventGroups';
+import { formatFloatingTime, toFloatingTime } from './floatingTime';
+import { addSeries, addSkippedEvent, getOccurrenceRef, getSourceRef } from './importedEvent';
+import type { ConvertedSeries, ParsedCalendar } from './importedEvent';
+import { readText } from './readProperties';
+import type { Component } from './readProperties';
+import { readSeries, toSeriesTime } from './readSeries';
+import { buildSingleEvent, readSourceEvent } from './readSourceEvent';
+import type { Steps } from './runSteps';
+import { getUnchangedPart, listRanges, readChangedPart } from './splitSeries';
+import type { SeriesRange } from './splitSeries';
+
+interface GroupContext extends ConversionContext {
+  calendar: ParsedCalendar;
+}
+
+function isCancelled(component: Component): boolean {
+  return readText(component, 'status').toUpperCase() === 'CANCELLED';
+}
+
+/** RFC 5545 requires an unknown CLASS to be treated as PRIVATE. */
+function isPrivate(component: Component): boolean {
+  return !['', 'PUBLIC'].includes(readText(component, 'class').trim().toUpperCase());
+}
+
+/** Marks the events of `series` as private if any of `components` is. */
+function applyPrivacy(series: ConvertedSeries, components: Component[]): ConvertedSeries {
+  if (!components.some(isPrivate)) return series;
+  return { ...series, events: series.events.map((event) => ({ ...event, isPrivate: true })) };
+}
+
+/** Calls `add`, and lists `component` as skipped if it throws. */
+function addOrSkip(calendar: ParsedCalendar, component: Component, add: () => void): void {
+  try {
+    add();
+  } catch (error) {
+    addSkippedEvent(calendar, readText(component, 'summary'), getSkipReason(error));
+  }
+}
+
+/** Adds the occurrences of `master` that no override changes. Returns the ranges that follow them. */
+function addMaster(
+  master: Component,
+  sourceRef: string,
+  { singleOverrides, rangeOverrides }: EventGroup,
+  context: GroupContext,
+): SeriesRange[] {
+  if (isCancelled(master)) throw new SkippedEventError('cancelled');
+  const series = readSeries(master, sourceRef, singleOverrides, context.resolveZone);
+  const ranges = listRanges(series, selectOverrides(rangeOverrides, master), context.resolveZone);
+  const part = getUnchangedPart(series, (ranges[0]?.minStart ?? Infinity) - 1);
+  const convertedPart = convertSeriesPart(part, context);
+
+  const isEmpty =
+    convertedPart.events.length === 0 &&
+    [...singleOverrides, ...rangeOverrides].every(({ component }) => isCancelled(component));
+  if (isEmpty) throw new SkippedEventError('noOccurrences');
+  addSeries(context.calendar, applyPrivacy(convertedPart, [master]));
+  return ranges;
+}
+
+function addRange(range: SeriesRange, group: EventGroup, context: GroupContext): void {
+  const part = readChangedPart(range, group.singleOverrides, context.resolveZone);
+  addSeries(context.calendar, applyPrivacy(convertSeriesPart(part, context), range.revisions));
+}
+
+function addSingleOverride(
+  { component, originalStart }: Override,
+  { uid, masters }: EventGroup,
+  ranges: SeriesRange[],
+  { calendar, resolveZone }: GroupContext,
+): void {
+  const occurrenceKey = formatFloatingTime(toFloatingTime(originalStart));
+  const sourceRef = getOccurrenceRef(getSourceRef(uid), occurrenceKey);
+  const event = buildSingleEvent(readSourceEvent(component, resolveZone), sourceRef);
+  const range = ranges.findLast(
+    ({ series, minStart }) => minStart <= toSeriesTime(originalStart, series.source, resolveZone),
+  );
+  const events = [range ? { ...event, rangeRef: range.sourceRef } : event];
+  const revisions = [...(range?.revisions ?? masters), component];
+  addSeries(calendar, applyPrivacy({ events, isExpanded: false }, revisions));
+}
+
+/** Adds the events of one UID to `context.calendar`, or lists them there as skipped. */
+export function* addEventGroup(group: EventGroup, context: GroupContext): Steps {
+  const { masters, singleOverrides, rangeOverrides } = group;
+  const { calendar } = context;
+  if (masters.length === 0 && rangeOverrides.length > 0) {
+    // An invitation to the rest of a series comes without the series.
+    const components = rangeOverrides.map(({ component }) => component);
+    return yield* addEventGroup({ ...group, masters: components, rangeOverrides: [] }, context);
+  }
+
+  const ranges: SeriesRange[] = [];
+  for (const [id, master] of selectMasters(group)) {
+    addOrSkip(calendar, master, () => {
+      ranges.push(...addMaster(master, getSourceRef(id), group, context));
+    });
+    yield;
+  }
+  if (masters.length > 0 && masters.every(isCancelled)) return;
+
+  for (const range of ranges) {
+    if (isCancelled(range.override)) continue;
+    addOrSkip(calendar, range.override, () => addRange(range, group, context));
+    yield;
+  }
+  for (const override of selectOverrides(singleOverrides, masters[0])) {
+    const { component } = override;
+    if (isCancelled(component)) continue;
+    addOrSkip(calendar, component, () => addSingleOverride(override, group, ranges, context));
+    yield;
+  }
+}
