@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { decodeCalendar } from '../../src/lib/ics/decodeCalendar';
 import type { CalendarFileService } from '../../src/services/calendarFiles';
 import { pickBrowserFile } from './pickBrowserFile';
 
@@ -8,7 +9,12 @@ const FEED_KEY_PREFIX = 'dev.feedCopy.';
 export const browserCalendarFiles: CalendarFileService = {
   async pickFile() {
     const file = await pickBrowserFile();
-    return file && { name: file.name, byteCount: file.size, readText: () => file.text() };
+    if (!file) return null;
+    return {
+      name: file.name,
+      byteCount: file.size,
+      readText: async () => decodeCalendar(new Uint8Array(await file.arrayBuffer())),
+    };
   },
   async listFeedCopyIds() {
     const keys = await AsyncStorage.getAllKeys();

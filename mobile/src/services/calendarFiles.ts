@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { decodeCalendar } from '../lib/ics/decodeCalendar';
+
 export interface PickedFile {
   name: string;
   byteCount: number;
@@ -33,7 +35,7 @@ export const deviceCalendarFiles: CalendarFileService = {
       name: asset.name,
       byteCount: file.size,
       // `File.text` rejects on iOS if one byte is not UTF-8.
-      readText: async () => new TextDecoder().decode(await file.bytes()),
+      readText: async () => decodeCalendar(await file.bytes()),
     };
   },
 

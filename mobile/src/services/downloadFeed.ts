@@ -1,7 +1,8 @@
+import { decodeCalendar } from '../lib/ics/decodeCalendar';
 import { assertCalendarSize, CalendarError } from '../lib/ics/errors';
 import type { CalendarErrorCode } from '../lib/ics/errors';
 import type { FeedCopy } from '../lib/ics/feedCopy';
-import { parseCalendarFile } from '../lib/ics/parseCalendarFile';
+import { parseCalendarFileAsync } from '../lib/ics/parseCalendarFile';
 
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 const ERROR_CODE_BY_STATUS: Record<number, CalendarErrorCode> = {
@@ -11,23 +12,32 @@ const ERROR_CODE_BY_STATUS: Record<number, CalendarErrorCode> = {
   410: 'notFound',
 };
 
+function joinChunks(chunks: Uint8Array[], byteCount: number): Uint8Array {
+  const bytes = new Uint8Array(byteCount);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
 /** Reads the body in chunks, because a response need not state its length or have an end. */
-async function readLimitedText(response: Response): Promise<string> {
+async function readLimitedBytes(response: Response): Promise<Uint8Array> {
   assertCalendarSize(Number(response.headers.get('Content-Length')));
-  if (!response.body) return '';
+  if (!response.body) return new Uint8Array();
   const reader = response.body.getReader();
-  const decoder = new TextDecoder();
-  let text = '';
+  const chunks: Uint8Array[] = [];
   let byteCount = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     byteCount += chunk.value.length;
     assertCalendarSize(byteCount);
-    text += decoder.decode(chunk.value, { stream: true });
+    chunks.push(chunk.value);
   }
-  return text;
+  return joinChunks(chunks, byteCount);
 }
 
-async function downloadText(url: string): Promise<string> {
+async function downloadBytes(url: string): Promise<Uint8Array> {
   const controller = new AbortController();
   const timeoutId = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
   try {
@@ -39,7 +49,7 @@ async function downloadText(url: string): Promise<string> {
       const code = ERROR_CODE_BY_STATUS[response.status] ?? 'serverError';
       throw new CalendarError(code, `Feed request returned status ${response.status}`);
     }
-    return await readLimitedText(response);
+    return await readLimitedBytes(response);
   } catch (error) {
     controller.abort();
     throw error instanceof CalendarError
@@ -52,9 +62,9 @@ async function downloadText(url: string): Promise<string> {
 
 /** Fetches and parses the calendar at `url`, without the user's token. Throws CalendarError. */
 export async function downloadFeed(url: string, timeZone: string): Promise<FeedCopy> {
-  const text = await downloadText(url);
+  const text = await decodeCalendar(await downloadBytes(url));
   const now = new Date();
-  const { name, events, skipped } = parseCalendarFile(text, { timeZone, now });
+  const { name, events, skipped } = await parseCalendarFileAsync(text, { timeZone, now });
   const skippedCount = skipped.filter(({ reason }) => reason !== 'cancelled').length;
   return { url, fetchedAt: now.getTime(), name, events, skippedCount };
 }

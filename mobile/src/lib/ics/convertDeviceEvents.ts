@@ -22,6 +22,7 @@ import {
   getSourceRef,
 } from './importedEvent';
 import type { ConvertedSeries, ImportedEvent, ParsedCalendar } from './importedEvent';
+import type { Steps } from './runSteps';
 
 // An inferred rule must give this share of the occurrences. The others become its exceptions.
 const MIN_RULE_MATCH_RATIO = 0.7;
@@ -129,11 +130,11 @@ function convertGroup(
 }
 
 /** Converts the occurrences that the phone's calendar has in `range` back into series. */
-export function convertDeviceEvents(
+export function* convertDeviceEvents(
   deviceEvents: readonly DeviceEvent[],
   range: TimeRange,
   deviceZone: string,
-): ParsedCalendar {
+): Steps<ParsedCalendar> {
   const calendar = createParsedCalendar();
   const sortedEvents = [...deviceEvents].sort(compareByStart);
   for (const group of groupByKey(sortedEvents, ({ id }) => id).values()) {
@@ -142,6 +143,7 @@ export function convertDeviceEvents(
     } catch (error) {
       addSkippedEvent(calendar, group[0].title, getSkipReason(error));
     }
+    yield;
   }
   return calendar;
 }

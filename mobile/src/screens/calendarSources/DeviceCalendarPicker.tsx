@@ -15,6 +15,7 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import { useToday } from '../../hooks/useToday';
 import { convertDeviceEvents, getDeviceImportRange } from '../../lib/ics/convertDeviceEvents';
 import type { ParsedCalendar } from '../../lib/ics/importedEvent';
+import { runInSlices } from '../../lib/ics/runSteps';
 import { toggleValue } from '../../lib/records/toggleValue';
 import type { DeviceCalendar } from '../../services/deviceCalendar';
 import { FORMER_MEMBER_COLOUR } from '../../theme';
@@ -47,7 +48,8 @@ export function DeviceCalendarPicker({
         range,
       );
       const name = selection.map(({ title }) => title).join(', ');
-      onRead({ ...convertDeviceEvents(events, range, timeZone), name });
+      const calendar = await runInSlices(convertDeviceEvents(events, range, timeZone));
+      onRead({ ...calendar, name });
     },
   });
 

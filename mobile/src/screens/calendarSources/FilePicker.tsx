@@ -11,7 +11,7 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import { describeCalendarError } from '../../lib/ics/describeProblems';
 import { assertCalendarSize } from '../../lib/ics/errors';
 import type { ParsedCalendar } from '../../lib/ics/importedEvent';
-import { parseCalendarFile } from '../../lib/ics/parseCalendarFile';
+import { parseCalendarFileAsync } from '../../lib/ics/parseCalendarFile';
 
 export function FilePicker({ onRead }: { onRead: (calendar: ParsedCalendar) => void }): ReactNode {
   const { calendarFiles } = useServices();
@@ -25,7 +25,8 @@ export function FilePicker({ onRead }: { onRead: (calendar: ParsedCalendar) => v
       const file = await calendarFiles.pickFile();
       if (!file) return;
       assertCalendarSize(file.byteCount);
-      const calendar = parseCalendarFile(await file.readText(), { timeZone, now: new Date() });
+      const text = await file.readText();
+      const calendar = await parseCalendarFileAsync(text, { timeZone, now: new Date() });
       onRead({ ...calendar, name: file.name });
     },
   });

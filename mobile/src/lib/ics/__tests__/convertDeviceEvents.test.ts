@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 
 import { convertDeviceEvents } from '../convertDeviceEvents';
+import { runToCompletion } from '../runSteps';
 
 const DEVICE_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 const RANGE = { start: new Date(2027, 0, 1), end: new Date(2027, 2, 1) };
@@ -24,12 +25,12 @@ function buildOccurrence(start, overrides = {}) {
   };
 }
 
+function convertOccurrences(occurrences) {
+  return runToCompletion(convertDeviceEvents(occurrences, RANGE, DEVICE_ZONE));
+}
+
 function convertStarts(starts, overrides = {}) {
-  return convertDeviceEvents(
-    starts.map((start) => buildOccurrence(start, overrides)),
-    RANGE,
-    DEVICE_ZONE,
-  );
+  return convertOccurrences(starts.map((start) => buildOccurrence(start, overrides)));
 }
 
 test('keeps the dates of a single all-day event', () => {

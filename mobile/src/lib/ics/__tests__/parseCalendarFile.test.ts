@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parseCalendarFile } from '../parseCalendarFile';
+import { buildLargeCalendar } from '../../../../test/calendarFiles';
+import { parseCalendarFile, parseCalendarFileAsync } from '../parseCalendarFile';
 import { PARSE_OPTIONS, parseEvents } from './parseEvents';
 
 const START = 'DTSTART:20270111T080000Z';
@@ -92,6 +93,35 @@ describe('exports', () => {
     const text = 'é'.repeat(10 * 1024 * 1024 + 1);
 
     expect(() => parseText(text)).toThrow(expect.objectContaining({ code: 'tooLarge' }));
+  });
+});
+
+describe('a large file', () => {
+  const text = buildLargeCalendar(1000);
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('gives the same result with lines folded every 3 characters', () => {
+    const foldedText = text.replace(/^(?!.*VCALENDAR).+/gm, (line) =>
+      line.replace(/.{3}(?=.)/g, '$&\r\n '),
+    );
+
+    expect(parseText(foldedText)).toEqual(parseText(text));
+  });
+
+  test('gives the same result when parsed asynchronously', async () => {
+    expect(await parseCalendarFileAsync(text, PARSE_OPTIONS)).toEqual(parseText(text));
+  });
+
+  test('lets a timer run during an asynchronous parse', async () => {
+    let elapsedTime = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => (elapsedTime += 0.1));
+    const onTimeout = jest.fn();
+    setTimeout(onTimeout, 0);
+
+    await parseCalendarFileAsync(text, PARSE_OPTIONS);
+
+    expect(onTimeout).toHaveBeenCalled();
   });
 });
 
@@ -219,6 +249,7 @@ describe('skipped events', () => {
     ['dateOutOfRange', ['DTSTART;VALUE=DATE:16040314']],
     ['endBeforeStart', [START, 'DTEND:20270110T080000Z']],
     ['unknownTimeZone', ['DTSTART;TZID=School time:20270111T090000']],
+    ['unsupportedRule', [START, 'RECURRENCE-ID;RANGE=THISANDPRIOR:20270111T080000Z']],
     ['malformed', [START, 'RRULE:FREQ=SOMETIMES']],
   ])('lists the reason %s for %j and keeps the other events', (reason, lines) => {
     const calendar = parseEvents(['SUMMARY:Trip', ...lines], ['UID:1', 'SUMMARY:Play', START]);
