@@ -22,6 +22,7 @@ interface SampleSeries {
   startHour?: number;
   frequency?: DeviceEventRule['frequency'];
   location?: string;
+  isPrivate?: boolean;
 }
 
 const SAMPLE_CALENDARS: DeviceCalendar[] = [
@@ -72,6 +73,13 @@ function listSampleSeries(): SampleSeries[] {
     },
     { calendarId: 'home', title: 'Boiler service', startDay: monday + 9, startHour: 10 },
     {
+      calendarId: 'home',
+      title: 'Collect the surprise gift',
+      startDay: monday + 10,
+      startHour: 12,
+      isPrivate: true,
+    },
+    {
       calendarId: 'work',
       title: 'Team planning',
       startDay: monday,
@@ -101,6 +109,8 @@ function expandSeries(series: SampleSeries, range: DayRange): DeviceEvent[] {
     end: getLocalDate(day, allDay ? 0 : (startHour + 1) * 60),
     timeZone: null,
     rule: frequency ? { frequency, interval: 1, until: null, occurrenceCount: null } : null,
+    isPrivate: series.isPrivate ?? false,
+    isCancelled: false,
   }));
 }
 

@@ -115,6 +115,16 @@ test('new subscription', async ({ openApp }) => {
   await captureScreen(page, 'sources-offline');
 });
 
+test('subscription with private events', async ({ openApp }) => {
+  const page = await openApp((await createFamily()).owner, { now: LAUNCH_TIME });
+  await mockFeed(page, { body: IRREGULAR_CALENDAR });
+  await openSource(page, 'Subscribe to a calendar');
+  await page.getByLabel('Calendar link').fill(FEED_URL);
+  await page.keyboard.press('Enter');
+  await getVisibleText(page, /1 private event/).waitFor();
+  await captureScreen(page, 'feed-new-private');
+});
+
 test('existing subscriptions', async ({ openApp }) => {
   const { owner } = await createFamily();
   await createFeed(owner);

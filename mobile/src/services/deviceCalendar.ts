@@ -41,6 +41,10 @@ export interface DeviceEvent {
   /** An IANA name. Null for all-day events, and on iOS, which reports a localised abbreviation. */
   timeZone: string | null;
   rule: DeviceEventRule | null;
+  /** Always false on iOS, which does not report the mark. */
+  isPrivate: boolean;
+  /** Always false on Android, for which the library reports no status. */
+  isCancelled: boolean;
 }
 
 export interface DeviceCalendarService extends PermissionService {
@@ -79,8 +83,16 @@ function convertRule(rule: Calendar.RecurrenceRule): DeviceEventRule {
   };
 }
 
+function isMarkedPrivate({ accessLevel }: Calendar.Event): boolean {
+  return accessLevel === 'private' || accessLevel === 'confidential';
+}
+
 // The native modules return null for text that the library's types declare as a string.
-function convertEvent(event: Calendar.Event, allDayTimeZone: string): DeviceEvent {
+function convertEvent(
+  event: Calendar.Event,
+  allDayTimeZone: string,
+  privateIds: ReadonlySet<string | undefined>,
+): DeviceEvent {
   return {
     id: event.id,
     calendarId: event.calendarId,
@@ -89,6 +101,9 @@ function convertEvent(event: Calendar.Event, allDayTimeZone: string): DeviceEven
     notes: event.notes ?? '',
     allDay: event.allDay,
     rule: event.recurrenceRule ? convertRule(event.recurrenceRule) : null,
+    // An edited occurrence has its own id on Android, and `originalId` names its series.
+    isPrivate: privateIds.has(event.id) || privateIds.has(event.originalId),
+    isCancelled: event.status === 'canceled',
     ...convertTimes(event, allDayTimeZone),
   };
 }
@@ -123,8 +138,9 @@ export const deviceCalendar: DeviceCalendarService = {
     );
     // An all-day event starts at midnight UTC on Android, and at local midnight on iOS.
     const allDayTimeZone = Platform.OS === 'android' ? 'UTC' : getDeviceLocaleSettings().timeZone;
+    const privateIds = new Set(events.filter(isMarkedPrivate).map(({ id }) => id));
     return events
-      .map((event) => convertEvent(event, allDayTimeZone))
+      .map((event) => convertEvent(event, allDayTimeZone, privateIds))
       .filter(({ start, end }) => start < range.end && end >= range.start);
   },
 };

@@ -44,6 +44,7 @@ function convertOccurrence(event: DeviceEvent, sourceRef: string, timeZone: stri
     note: event.notes,
     reminderOffsets: [],
     sourceRef,
+    isPrivate: event.isPrivate,
   };
 }
 
@@ -114,6 +115,8 @@ function convertGroup(
   range: TimeRange,
   deviceZone: string,
 ): ConvertedSeries {
+  const activeEvents = deviceEvents.filter(({ isCancelled }) => !isCancelled);
+  if (activeEvents.length === 0) throw new SkippedEventError('cancelled');
   const [firstEvent] = deviceEvents;
   // An id is unique on one phone only, whereas a `sourceRef` is compared across the family.
   const sourceRef = getSourceRef(`device ${firstEvent.id} ${firstEvent.title}`);
@@ -122,7 +125,7 @@ function convertGroup(
   if (!rule && deviceEvents.length === 1) {
     return { events: [convertOccurrence(firstEvent, sourceRef, timeZone)], isExpanded: false };
   }
-  const occurrences = deviceEvents.map((event) =>
+  const occurrences = activeEvents.map((event) =>
     convertOccurrence(event, getOccurrenceRef(sourceRef, event.start.toISOString()), timeZone),
   );
   const series = rule && inferSeries(occurrences, rule, sourceRef, range);

@@ -13,7 +13,7 @@ import type { SkipReason } from './errors';
 export type ImportedEvent = EventSchedule &
   Pick<CalendarEvent, 'title' | 'location' | 'note' | 'reminderOffsets'> & {
     sourceRef: string;
-    /** A private event is personal, also in a shared import. */
+    /** A private event is personal, also in a shared import. A feed hides its text. */
     isPrivate?: boolean;
     /** For an edited occurrence in a later part of a split series, the `sourceRef` of that part. */
     rangeRef?: string;

@@ -6,6 +6,7 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import { describeCalendarError } from '../../lib/ics/describeProblems';
 import { formatCount } from '../../lib/text/formatCount';
 import { downloadFeed } from '../../services/downloadFeed';
+import { PrivateEventsBanner } from './PrivateEventsBanner';
 
 interface Props {
   url: string;
@@ -44,10 +45,13 @@ export function FeedCheckBanner({ url, onNameFound }: Props): ReactNode {
   }
   if (!copy) return <Banner icon="time" message="Checking the link…" />;
   return (
-    <Banner
-      icon="checkmark-circle"
-      tone="success"
-      message={`Found ${formatCount(copy.events.length, 'event')}`}
-    />
+    <>
+      <Banner
+        icon="checkmark-circle"
+        tone="success"
+        message={`Found ${formatCount(copy.events.length, 'event')}`}
+      />
+      <PrivateEventsBanner events={copy.events} />
+    </>
   );
 }

@@ -6,11 +6,12 @@ import { Banner } from '../../components/Banner';
 import { RowGroup } from '../../components/RowGroup';
 import { useFeedStore } from '../../hooks/useFeedStore';
 import { formatCount } from '../../lib/text/formatCount';
+import { PrivateEventsBanner } from './PrivateEventsBanner';
 import { useFeedStatus } from './useFeedStatus';
 
 export function FeedStatusCard({ feed }: { feed: CalendarFeed }): ReactNode {
   const { refreshFeed } = useFeedStore();
-  const { summary, failureCause, isRefreshing, skippedCount } = useFeedStatus(feed);
+  const { summary, failureCause, isRefreshing, events, skippedCount } = useFeedStatus(feed);
 
   return (
     <>
@@ -31,6 +32,7 @@ export function FeedStatusCard({ feed }: { feed: CalendarFeed }): ReactNode {
           message={`${formatCount(skippedCount, 'entry', 'entries')} in this calendar can’t be shown.`}
         />
       )}
+      <PrivateEventsBanner events={events} />
     </>
   );
 }

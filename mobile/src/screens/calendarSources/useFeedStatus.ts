@@ -6,6 +6,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { useToday } from '../../hooks/useToday';
 import { lowerCaseRelativeDay } from '../../lib/format/lowerCaseRelativeDay';
 import { describeCalendarError } from '../../lib/ics/describeProblems';
+import type { ImportedEvent } from '../../lib/ics/importedEvent';
 import { formatCount } from '../../lib/text/formatCount';
 
 interface FeedStatus {
@@ -14,6 +15,7 @@ interface FeedStatus {
   /** Why the latest refresh failed. */
   failureCause: string | undefined;
   isRefreshing: boolean;
+  events: readonly ImportedEvent[];
   skippedCount: number;
 }
 
@@ -39,6 +41,7 @@ export function useFeedStatus(feed: CalendarFeed): FeedStatus {
     summary: getSummary(),
     failureCause,
     isRefreshing: isFetching,
+    events: copy?.events ?? [],
     skippedCount: copy?.skippedCount ?? 0,
   };
 }

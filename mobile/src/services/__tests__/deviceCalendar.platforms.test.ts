@@ -20,18 +20,17 @@ const isIos = Platform.OS === 'ios';
 const JULY = { start: new Date(2027, 6, 1), end: new Date(2027, 7, 1) };
 const NATIVE_CALENDAR = { id: '1', title: 'Home', color: '#4F9DF5', source: { name: 'Local' } };
 
+const NATIVE_EVENT = {
+  id: '7',
+  calendarId: '1',
+  title: 'Choir',
+  allDay: false,
+  startDate: '2027-07-14T17:00:00.000Z',
+  endDate: '2027-07-14T18:00:00.000Z',
+};
+
 async function readEvent(fields: object) {
-  getEventsAsync.mockResolvedValue([
-    {
-      id: '7',
-      calendarId: '1',
-      title: 'Choir',
-      allDay: false,
-      startDate: '2027-07-14T17:00:00.000Z',
-      endDate: '2027-07-14T18:00:00.000Z',
-      ...fields,
-    },
-  ]);
+  getEventsAsync.mockResolvedValue([{ ...NATIVE_EVENT, ...fields }]);
   const [event] = await deviceCalendar.readEvents(['1'], JULY);
   return event;
 }
@@ -85,6 +84,35 @@ test('normalises a rule that ends on a date', async () => {
     until: new Date(endDate),
     occurrenceCount: null,
   });
+});
+
+test.each([
+  ['private', true],
+  ['confidential', true],
+  ['public', false],
+  ['default', false],
+  [undefined, false],
+])('the access level %s gives isPrivate %s', async (accessLevel, expected) => {
+  expect(await readEvent({ accessLevel })).toMatchObject({ isPrivate: expected });
+});
+
+test('an edited occurrence of a private series is private', async () => {
+  getEventsAsync.mockResolvedValue([
+    { ...NATIVE_EVENT, id: '8', originalId: '7', accessLevel: 'default' },
+    { ...NATIVE_EVENT, id: '7', accessLevel: 'private' },
+  ]);
+
+  const [editedOccurrence] = await deviceCalendar.readEvents(['1'], JULY);
+
+  expect(editedOccurrence?.isPrivate).toBe(true);
+});
+
+test.each([
+  ['canceled', true],
+  ['confirmed', false],
+  [undefined, false],
+])('the status %s gives isCancelled %s', async (status, expected) => {
+  expect(await readEvent({ status })).toMatchObject({ isCancelled: expected });
 });
 
 test('reads null text as empty', async () => {

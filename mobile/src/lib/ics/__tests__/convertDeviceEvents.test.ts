@@ -21,6 +21,8 @@ function buildOccurrence(start, overrides = {}) {
     end: addHours(start, 1),
     timeZone: null,
     rule: WEEKLY,
+    isPrivate: false,
+    isCancelled: false,
     ...overrides,
   };
 }
@@ -68,6 +70,25 @@ test('excludes a deleted occurrence', () => {
   const starts = TUESDAYS.filter((_, index) => index !== 2);
 
   expect(convertStarts(starts).events).toMatchObject([{ excludedDates: ['2027-01-19'] }]);
+});
+
+test('excludes a cancelled occurrence', () => {
+  const occurrences = TUESDAYS.map((start, index) =>
+    buildOccurrence(start, { isCancelled: index === 2 }),
+  );
+
+  expect(convertOccurrences(occurrences).events).toMatchObject([{ excludedDates: ['2027-01-19'] }]);
+});
+
+test('lists a cancelled event as skipped', () => {
+  expect(convertStarts(TUESDAYS, { isCancelled: true })).toMatchObject({
+    events: [],
+    skipped: [{ title: 'Choir', reason: 'cancelled' }],
+  });
+});
+
+test('keeps the mark of a private series', () => {
+  expect(convertStarts(TUESDAYS, { isPrivate: true }).events).toMatchObject([{ isPrivate: true }]);
 });
 
 test('adds a moved occurrence as a single event', () => {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { browserCalendarFiles } from '../../../../dev/standIns/calendarFiles';
 import { buildCalendarFile, buildLargeCalendar } from '../../../../test/calendarFiles';
@@ -21,6 +22,11 @@ const CALENDAR_FILE = buildCalendarFile([
   'UID:1',
   'SUMMARY:Sports day',
   'DTSTART:20270120T090000Z',
+]);
+const PRIVATE_CALENDAR_FILE = buildCalendarFile([
+  'SUMMARY:Interview',
+  'DTSTART:20270120T090000Z',
+  'CLASS:PRIVATE',
 ]);
 const MEGABYTE = 1024 * 1024;
 const feed = buildCalendarFeed();
@@ -49,6 +55,16 @@ describe('import', () => {
     return app;
   }
 
+  async function choosePhoneCalendar(calendarSample = 'typical') {
+    const app = await renderApp({
+      screens: { EventImport: EventImportScreen },
+      params: { source: 'device' },
+      standIns: { calendarPermission: 'granted', calendarSample },
+    });
+    await pressControl('checkbox', /Home/);
+    return app;
+  }
+
   test('imports as personal unless the user chooses otherwise', async () => {
     const { engine } = await chooseFile();
 
@@ -60,9 +76,7 @@ describe('import', () => {
   });
 
   test('the preview says that a private event is not shared', async () => {
-    const privateEvent = ['SUMMARY:Interview', 'DTSTART:20270120T090000Z', 'CLASS:PRIVATE'];
-
-    await chooseFile({ readText: async () => buildCalendarFile(privateEvent) });
+    await chooseFile({ readText: async () => PRIVATE_CALENDAR_FILE });
 
     expect(await screen.findByText(/except 1 event marked private/)).toBeVisible();
   });
@@ -100,13 +114,20 @@ describe('import', () => {
     expect(screen.getByRole('button', { name: 'Import 1 event' })).toBeVisible();
   });
 
+  test('keeps a private event of the phone personal in a shared import', async () => {
+    const { engine } = await choosePhoneCalendar();
+    await pressControl('button', 'Preview events');
+    await pressControl('radio', /^Shared/);
+
+    await pressControl('button', /^Import \d+ events/);
+
+    expect(
+      engine.getRecords('events').filter(({ visibility }) => visibility === 'personal'),
+    ).toMatchObject([{ title: 'Collect the surprise gift' }]);
+  });
+
   test('shows a failure instead of an empty preview if the phone’s calendar cannot be read', async () => {
-    await renderApp({
-      screens: { EventImport: EventImportScreen },
-      params: { source: 'device' },
-      standIns: { calendarPermission: 'granted', calendarSample: 'failure' },
-    });
-    await pressControl('checkbox', /Home/);
+    await choosePhoneCalendar('failure');
 
     await pressControl('button', 'Preview events');
 
@@ -170,6 +191,15 @@ describe('subscriptions', () => {
     expect(await screen.findByText(/^1 event · updated today/)).toBeVisible();
   });
 
+  test('replaces a copy from today on pull to refresh', async () => {
+    await renderWithCopy('2027-01-13T07:05');
+    await screen.findByText(/^0 events/);
+
+    await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText(/^1 event · updated today/)).toBeVisible();
+  });
+
   test('keeps the copy and says when it is from if a refresh fails', async () => {
     fetchFeed.mockResolvedValue(new Response('', { status: 503 }));
 
@@ -185,6 +215,16 @@ describe('subscriptions', () => {
     await act(() => engine.signOut());
 
     expect(await browserCalendarFiles.listFeedCopyIds()).toEqual([]);
+  });
+
+  test('warns before saving that the family can open a link with private events', async () => {
+    fetchFeed.mockResolvedValue(new Response(PRIVATE_CALENDAR_FILE));
+    await renderApp({ screens: { FeedEditor: FeedEditorScreen } });
+    await enterText('Calendar link', feed.url);
+
+    await fireEventAsync(screen.getByLabelText('Calendar link'), 'blur');
+
+    expect(await screen.findByText(/1 private event.*Anyone in your family/)).toBeVisible();
   });
 
   test('saves a subscription without waiting for its download', async () => {

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '../../components/Banner';
+import type { ImportedEvent } from '../../lib/ics/importedEvent';
+import { formatCount } from '../../lib/text/formatCount';
+
+/** Renders nothing unless some of a feed's `events` are private. */
+export function PrivateEventsBanner({ events }: { events: readonly ImportedEvent[] }): ReactNode {
+  const privateCount = events.filter(({ isPrivate }) => isPrivate).length;
+  if (privateCount === 0) return null;
+  return (
+    <Banner
+      icon="lock-closed"
+      message={`Kinweek shows only the time of ${formatCount(privateCount, 'private event')}. Anyone in your family can still read the details by opening this link.`}
+    />
+  );
+}
