@@ -8,7 +8,7 @@ import pytest
 import time_machine
 
 from dev.databases import migrate_database
-from tests.api_client import read_json, run_server
+from tests.api_client import RECORD_PATHS, read_json, run_server
 from tests.create_database_sample import SAMPLE_DIRECTORY
 from tests.databases import create_temporary_database
 
@@ -69,3 +69,12 @@ def test_cursor_of_the_release_is_still_valid(server, expected):
     page = server.sign_in("owner@example.com").fetch_page(since=expected["cursor"])
 
     assert page["cursor"] >= expected["cursor"]
+
+
+def test_sync_sends_the_records_of_the_release(server, expected):
+    export = expected["exports"]["owner@example.com"]
+    expected_records = sort_collections({name: export[name] for name in RECORD_PATHS})
+
+    page = sort_collections(server.sign_in("owner@example.com").fetch_page())
+
+    assert omit_added_fields(page, expected_records) == expected_records

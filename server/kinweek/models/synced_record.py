@@ -38,6 +38,9 @@ class SyncedRecord(Base):
     hidden_from_id: Mapped[UUID | None]
     # Users who lost access, and whose devices must therefore be told to remove the record.
     former_viewer_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    # The response to the record's last write, which sync sends as it is. Null if the record is
+    # deleted or has changed in another way since; sync then builds the JSON from the columns.
+    cached_json: Mapped[str | None]
 
     def is_visible_to(self, user_id: UUID) -> bool:
         return self.private_owner_id in (None, user_id) and self.hidden_from_id != user_id

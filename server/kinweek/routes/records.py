@@ -2,15 +2,16 @@ from collections.abc import AsyncIterator
 from typing import Annotated, Any
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query, Request
+from fastapi import APIRouter, Depends, Path, Query, Request, Response
 from pydantic.alias_generators import to_snake
 
 from kinweek.routes.dependencies import CredentialsDep, FamilyWriteDep, run_family_write
+from kinweek.routes.responses import build_json_response
 from kinweek.schemas.birthdays import GiftIdea
 from kinweek.schemas.events import EventBatch, EventBatchResult
 from kinweek.schemas.fields import Instant
 from kinweek.schemas.lists import ListItem
-from kinweek.schemas.records import Record, RecordCreate, RecordUpdate
+from kinweek.schemas.records import RecordCreate, RecordUpdate
 from kinweek.services.family_write import FamilyWrite
 from kinweek.services.records import writes
 from kinweek.services.records.birthdays import GIFT_IDEAS
@@ -37,13 +38,13 @@ def add_record_routes(record_type: RecordType[Any]) -> None:
 
     record_write = Depends(open_record_write, scope="function")
 
-    async def create_record(body: RecordCreate, write: FamilyWriteDep) -> Record:
-        return await writes.create_record(write, record_type, body)
+    async def create_record(body: RecordCreate, write: FamilyWriteDep) -> Response:
+        return build_json_response(await writes.create_record(write, record_type, body))
 
     async def update_record(
         record_id: RecordId, body: RecordUpdate, write: Annotated[FamilyWrite, record_write]
-    ) -> Record:
-        return await writes.update_record(write, record_type, record_id, body)
+    ) -> Response:
+        return build_json_response(await writes.update_record(write, record_type, record_id, body))
 
     async def delete_record(
         record_id: RecordId, updated_at: UpdatedAt, write: Annotated[FamilyWrite, record_write]
@@ -74,12 +75,16 @@ async def create_event_batch(body: EventBatch, write: FamilyWriteDep) -> EventBa
 @router.post("/list-items/{id}/restore", response_model=ListItem)
 async def restore_list_item(
     record_id: RecordId, write: FamilyWriteDep, updated_at: OptionalUpdatedAt = None
-) -> Record:
-    return await writes.restore_record(write, LIST_ITEMS, record_id, updated_at)
+) -> Response:
+    return build_json_response(
+        await writes.restore_record(write, LIST_ITEMS, record_id, updated_at)
+    )
 
 
 @router.post("/gift-ideas/{id}/restore", response_model=GiftIdea)
 async def restore_gift_idea(
     record_id: RecordId, write: FamilyWriteDep, updated_at: OptionalUpdatedAt = None
-) -> Record:
-    return await writes.restore_record(write, GIFT_IDEAS, record_id, updated_at)
+) -> Response:
+    return build_json_response(
+        await writes.restore_record(write, GIFT_IDEAS, record_id, updated_at)
+    )

@@ -58,6 +58,7 @@ class FamilyWrite:
 
     def mark_changed(self, record: SyncedRecord) -> None:
         record.server_updated_at = self.cursor
+        record.cached_json = None
 
     def mark_deleted(self, record: SyncedRecord) -> None:
         record.deleted_at = self.cursor

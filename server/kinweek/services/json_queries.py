@@ -15,6 +15,7 @@ from sqlalchemy import (
     func,
     literal_column,
     select,
+    true,
 )
 
 from kinweek.models import User
@@ -50,10 +51,18 @@ def build_json_array(name: str, rows: Subquery) -> Label[str]:
 def build_records_json(record_type: RecordType[Any], *criteria: ColumnElement[bool]) -> Label[str]:
     """Return the JSON array of the undeleted records that match `criteria` and USER_ID may see."""
     model = record_type.model
-    rows = select(*build_schema_columns(model.__table__, record_type.schema)).where(
-        model.deleted_at.is_(None), model.build_visibility_filter(USER_ID), *criteria
+    fields = (
+        select(*build_schema_columns(model.__table__, record_type.schema))
+        .correlate(model)
+        .lateral()
     )
-    return build_json_array(record_type.name, rows.subquery())
+    record_json = func.coalesce(model.cached_json, cast(func.to_json(fields.table_valued()), Text))
+    return (
+        select(func.concat("[", func.string_agg(record_json, ","), "]"))
+        .join_from(model, fields, true())
+        .where(model.deleted_at.is_(None), model.build_visibility_filter(USER_ID), *criteria)
+        .label(record_type.name)
+    )
 
 
 MEMBERS_JSON = build_json_array(

@@ -29,6 +29,7 @@ def copy_record(original: SyncedRecord, user_id: UUID, copy_ids: dict[UUID, UUID
     copy.field_edits = {}
     copy.hidden_from_id = None
     copy.former_viewer_ids = []
+    copy.cached_json = None
     if isinstance(copy, Event) and copy.series_id:
         copy.series_id = copy_ids.get(copy.series_id)
     elif isinstance(copy, Birthday) and copy.linked_user_id != user_id:

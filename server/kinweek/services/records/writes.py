@@ -1,4 +1,7 @@
-"""The create, update, delete and restore operations of every record type."""
+"""The create, update, delete and restore operations of every record type.
+
+Create, update and restore return the JSON of the record.
+"""
 
 from datetime import datetime
 from uuid import UUID
@@ -38,6 +41,10 @@ def serialize_record(record_type: RecordType[ModelT], record: ModelT) -> Record:
         raise InvalidFieldError(str(detail["loc"][0]), detail["msg"]) from error
 
 
+def encode_record(record_type: RecordType[ModelT], record: ModelT) -> str:
+    return record.cached_json or serialize_record(record_type, record).model_dump_json()
+
+
 def build_conflict_error(
     record_type: RecordType[ModelT], record: ModelT, winner_id: UUID
 ) -> EditConflictError:
@@ -64,6 +71,7 @@ async def build_record(
     record.updated_by = write.user_id
     write.mark_changed(record)
     await record_type.prepare_create(write, record)
+    record.cached_json = encode_record(record_type, record)
     return record
 
 
@@ -95,17 +103,17 @@ async def insert_record(
 
 async def create_record(
     write: FamilyWrite, record_type: RecordType[ModelT], body: RecordCreate
-) -> Record:
+) -> str:
     """Create a record. If `body.id` is in use, return that record unchanged."""
     record = await insert_record(write, record_type, body)
     if record is None:
         record = await get_record(write, record_type.model, body.id)
-    return serialize_record(record_type, record)
+    return encode_record(record_type, record)
 
 
 async def update_record(
     write: FamilyWrite, record_type: RecordType[ModelT], record_id: UUID, body: RecordUpdate
-) -> Record:
+) -> str:
     record = await get_undeleted_record(write, record_type.model, record_id)
     edited_at = cap_edit_time(body.updated_at)
     changes = {name: getattr(body, name) for name in body.model_fields_set - {"updated_at"}}
@@ -120,9 +128,9 @@ async def update_record(
         await record_type.finish_update(write, record, edit)
         action = record_type.get_update_action(record, edit.changed_fields)
         entry = build_record_activity(write, record_type, record, action)
-    response = serialize_record(record_type, record)
+    record.cached_json = encode_record(record_type, record)
     await update_row(write, record, entry)
-    return response
+    return record.cached_json
 
 
 async def delete_record(
@@ -148,11 +156,11 @@ async def restore_record(
     record_type: RecordType[ModelT],
     record_id: UUID,
     updated_at: datetime | None,
-) -> Record:
+) -> str:
     """Undo a delete. Without `updated_at`, the undo counts as made at the time of the delete."""
     record = await get_record(write, record_type.model, record_id)
     if not record.deleted_at:
-        return serialize_record(record_type, record)
+        return encode_record(record_type, record)
     edited_at = cap_edit_time(updated_at) if updated_at else record.updated_at
     if edited_at < record.updated_at:
         raise RecordDeletedError(f"Record {record_id} was deleted after updatedAt")
@@ -164,6 +172,7 @@ async def restore_record(
     record.updated_at = edited_at
     record.updated_by = write.user_id
     write.mark_changed(record)
+    record.cached_json = encode_record(record_type, record)
     await update_row(write, record, build_record_activity(write, record_type, record, "created"))
     await check_record_limit(write)
-    return serialize_record(record_type, record)
+    return record.cached_json
