@@ -1,18 +1,13 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
-import {
-  fontFamilies,
-  maxFontScales,
-  radii,
-  sizes,
-  spacing,
-  textStyles,
-  usePalette,
-  useToneColour,
-} from '../theme';
+import { radii, sizes, spacing, usePalette, useToneColour } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+/** Appended to a hex colour, for 12% opacity. */
+const RIPPLE_ALPHA = '1F';
 
 interface Props {
   label: string;
@@ -28,6 +23,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Paper's own Button cuts its label to one line, which large text overflows. */
 export function Button({
   label,
   onPress,
@@ -42,49 +38,59 @@ export function Button({
 }: Props): ReactNode {
   const palette = usePalette();
   const accent = useToneColour(isDestructive ? 'error' : 'accent');
-  const colours = {
-    primary: { buttonColor: accent, textColor: palette.onAccent },
-    secondary: { buttonColor: palette.control, textColor: isDestructive ? accent : palette.text },
-    text: { textColor: accent },
+  const isInactive = isDisabled || isLoading;
+  const activeColours = {
+    primary: { fill: accent, text: palette.onAccent },
+    secondary: { fill: palette.control, text: isDestructive ? accent : palette.text },
+    text: { fill: undefined, text: accent },
   }[variant];
-  const hasIcon = isLoading || icon !== undefined;
-  const labelMargins = hasIcon ? styles.narrowRightMargin : styles.narrowMargins;
-
-  function renderIcon({ color }: { color: string }): ReactNode {
-    if (isLoading) return <ActivityIndicator aria-hidden color={accent} />;
-    return icon && <Icon name={icon} colour={color} />;
-  }
+  const colours = isInactive
+    ? { fill: activeColours.fill && palette.control, text: palette.outline }
+    : activeColours;
 
   return (
-    <PaperButton
-      {...colours}
-      mode={variant === 'text' ? 'text' : 'contained'}
-      icon={hasIcon ? renderIcon : undefined}
-      disabled={isDisabled || isLoading}
+    <TouchableRipple
+      role="button"
+      aria-label={accessibilityLabel}
+      borderless
+      disabled={isInactive}
       onPress={() => onPress()}
-      accessibilityLabel={accessibilityLabel}
-      maxFontSizeMultiplier={maxFontScales.reflowing}
-      style={[isCompact ? styles.compactButton : styles.button, style]}
-      contentStyle={isCompact ? styles.compactContent : styles.content}
-      labelStyle={[styles.label, variant !== 'text' && labelMargins]}
+      rippleColor={`${colours.text}${RIPPLE_ALPHA}`}
+      style={[styles.button, isCompact && styles.compact, { backgroundColor: colours.fill }, style]}
     >
-      {label}
-    </PaperButton>
+      <View style={[styles.content, variant === 'text' && styles.textContent]}>
+        {isLoading && <ActivityIndicator aria-hidden color={accent} />}
+        {icon && !isLoading && <Icon name={icon} colour={colours.text} />}
+        <Text
+          variant="row"
+          weight="semibold"
+          colour={colours.text}
+          numberOfLines={2}
+          isCentred
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radii.button },
-  compactButton: { borderRadius: sizes.touchTarget / 2, minWidth: sizes.touchTarget },
-  content: { minHeight: sizes.button },
-  compactContent: { minHeight: sizes.touchTarget },
-  label: {
-    ...textStyles.row,
-    fontFamily: fontFamilies.semibold,
-    marginVertical: spacing.xs,
-    flexShrink: 1,
+  button: { minHeight: sizes.button, justifyContent: 'center', borderRadius: radii.button },
+  compact: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    borderRadius: sizes.touchTarget / 2,
   },
-  narrowMargins: { marginHorizontal: spacing.lg },
-  // Paper's icon overlaps the label's left margin, so that margin keeps its default.
-  narrowRightMargin: { marginRight: spacing.lg },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  textContent: { paddingHorizontal: spacing.md },
+  label: { flexShrink: 1 },
 });

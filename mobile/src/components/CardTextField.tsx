@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
 export interface CardTextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string;
   icon?: IconName;
+  /** Shown after the value, such as a currency. */
+  unit?: string;
   /** Shows a long single-line value on several lines. */
   isWrapping?: boolean;
 }
@@ -17,6 +20,7 @@ export interface CardTextFieldProps extends Omit<TextInputProps, 'style'> {
 export function CardTextField({
   error,
   icon,
+  unit,
   isWrapping,
   ...inputProps
 }: CardTextFieldProps): ReactNode {
@@ -41,6 +45,7 @@ export function CardTextField({
             inputProps.multiline && styles.multilineInput,
           ]}
         />
+        {unit && <Text tone="secondary">{unit}</Text>}
       </View>
       <FieldError message={error} style={styles.error} />
     </View>

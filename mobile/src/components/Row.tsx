@@ -9,13 +9,15 @@ import { Touchable, type TouchableProps } from './Touchable';
 const ACCESSORY_ICONS = { chevron: 'chevron-forward', selector: 'chevron-expand' } as const;
 
 export interface RowProps extends Omit<TouchableProps, 'children'> {
-  title: string;
+  /** A string is shown as row text. */
+  title: ReactNode;
   /** A string is shown as secondary text. */
   subtitle?: ReactNode;
   value?: string;
   icon?: IconName;
   /** Colours the title and the icon, for an action row. */
   tone?: Tone;
+  isStruck?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   accessory?: keyof typeof ACCESSORY_ICONS;
@@ -28,6 +30,7 @@ export function Row({
   value,
   icon,
   tone,
+  isStruck,
   leading,
   trailing,
   accessory,
@@ -40,9 +43,13 @@ export function Row({
       {icon && <Icon name={icon} tone={tone} />}
       {leading}
       <View style={value === undefined ? styles.labels : styles.labelsBesideValue}>
-        <Text variant="row" tone={tone} numberOfLines={2}>
-          {title}
-        </Text>
+        {typeof title === 'string' ? (
+          <Text variant="row" tone={tone} isStruck={isStruck} numberOfLines={2}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
         {typeof subtitle === 'string' ? <Text variant="secondary">{subtitle}</Text> : subtitle}
       </View>
       {value !== undefined && (

@@ -10,7 +10,8 @@ interface Option<Value> extends Pick<RowProps, 'subtitle' | 'icon' | 'leading'> 
   label: string;
 }
 
-interface Props<Value> extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'leading'> {
+interface Props<Value> extends Pick<RowProps, 'subtitle' | 'icon' | 'leading'> {
+  title: string;
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;

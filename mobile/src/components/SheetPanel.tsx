@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { Text } from './Text';
 
 export const SHEET_ANIMATION_MS = 220;
+const HEADER_INDICES = [0];
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 
 export interface SheetProps extends PropsWithChildren {
@@ -81,17 +82,19 @@ export function SheetPanel({
           { backgroundColor: palette.background, boxShadow: `0 0 0 1px ${palette.border}` },
         ]}
       >
-        <BottomSheetScrollView
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          <View style={[styles.handle, { backgroundColor: palette.switchTrack }]} />
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <Button label={closeLabel} variant="text" isCompact onPress={onClose} />
+        <BottomSheetScrollView stickyHeaderIndices={HEADER_INDICES}>
+          <View style={[styles.header, { backgroundColor: palette.background }]}>
+            <View style={[styles.handle, { backgroundColor: palette.switchTrack }]} />
+            <View style={styles.titleRow}>
+              <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <Button label={closeLabel} variant="text" isCompact onPress={onClose} />
+            </View>
           </View>
-          {children}
+          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+            {children}
+          </View>
         </BottomSheetScrollView>
       </BottomSheet>
     </View>
@@ -105,8 +108,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     overflow: 'hidden',
   },
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  content: { paddingHorizontal: spacing.lg },
   handle: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3 },
-  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
   title: { flex: 1, minWidth: 0, marginLeft: spacing.xs, marginVertical: spacing.sm },
 });

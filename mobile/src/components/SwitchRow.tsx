@@ -7,7 +7,8 @@ import { Row, type RowProps } from './Row';
 
 const THUMB_TRAVEL = 20;
 
-interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'leading'> {
+interface Props extends Pick<RowProps, 'subtitle' | 'icon' | 'leading'> {
+  title: string;
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;

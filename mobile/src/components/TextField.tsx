@@ -16,7 +16,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 /** A boxed input with its label above and its error below. */
 export function TextField({ error, icon, isLabelHidden, ...inputProps }: Props): ReactNode {
   const palette = usePalette();
-  const borderColor = error ? palette.error : palette.border;
+  const borderColor = error ? palette.error : palette.fieldBorder;
   return (
     <View style={styles.container}>
       {!isLabelHidden && (

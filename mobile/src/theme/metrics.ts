@@ -10,6 +10,7 @@ export const sizes = {
   roundButton: 40,
   tabBar: 54,
   bottomBar: 72,
+  hourAxis: 42,
 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;

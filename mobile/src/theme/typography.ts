@@ -29,6 +29,7 @@ export const textStyles = {
   },
   caption: { fontFamily: semibold, fontSize: 12, lineHeight: 16 },
   chip: { fontFamily: semibold, fontSize: 11, lineHeight: 13 },
+  narrowChip: { fontFamily: semibold, fontSize: 10, lineHeight: 13 },
   chipDetail: { fontFamily: medium, fontSize: 10, lineHeight: 12 },
 } as const;
 

@@ -15,6 +15,7 @@ export interface LocaleSettings {
 /** English text in the device's date order, clock and currency. Dates are in the device's zone. */
 export interface Formats {
   weekStartsOn: Day;
+  currencyCode: string;
   isMonthFirst: boolean;
   /** "16:30" or "4:30 pm" */
   formatTime(date: Date): string;
@@ -73,6 +74,7 @@ export function createFormats(settings: LocaleSettings): Formats {
 
   return {
     weekStartsOn: settings.weekStartsOn,
+    currencyCode: settings.currencyCode,
     isMonthFirst,
     formatTime,
     formatCompactTime,

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import type { RecordType } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { Icon, type IconName } from '../../components/Icon';
+import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useRecord } from '../../hooks/useRecords';
 import {
@@ -18,11 +19,10 @@ import {
   type ActivityContext,
 } from '../../lib/activity/describeActivity';
 import { joinDetails } from '../../lib/text/joinDetails';
-import { sizes, spacing, usePalette, type Area } from '../../theme';
+import { spacing, usePalette, type Area } from '../../theme';
 
 const AVATAR_SIZE = 36;
 const BADGE_SIZE = 20;
-const CHEVRON_SIZE = 17;
 // Keeps the English word order when the sentence starts with a right-to-left name.
 const LEFT_TO_RIGHT_MARK = '\u200E';
 
@@ -46,13 +46,16 @@ export const ActivityRow = memo(function ActivityRow({ burst, context }: Props):
   const navigation = useNavigation();
   const openRecord = useOpenRecord();
   const palette = usePalette();
+  const isNarrow = useIsNarrowScreen();
   const [entry] = burst;
   const link = getBurstLink(burst);
   const record = useRecord(link?.recordType ?? 'events', link?.id);
   const actor = context.members.find(({ id }) => id === entry.actorId);
   const badge = BADGES[entry.recordType ?? 'members'];
   const parentName = entry.parentId && record && 'name' in record ? record.name : undefined;
+  const time = context.formats.formatTime(new Date(entry.createdAt));
   const details = joinDetails([
+    isNarrow ? time : undefined,
     describeEventStart(entry, context),
     parentName,
     burst.length > 1 ? burst.map(({ title }) => title).join(', ') : undefined,
@@ -69,51 +72,49 @@ export const ActivityRow = memo(function ActivityRow({ burst, context }: Props):
   }
 
   const openAction = getOpenAction();
-  const Container = openAction ? Touchable : View;
+  const badgeColours = { backgroundColor: palette[badge.area], borderColor: palette.card };
 
   return (
-    <Container accessible onPress={openAction} style={styles.row}>
-      <View>
-        <Avatar member={actor} size={AVATAR_SIZE} />
-        <View
-          style={[
-            styles.badge,
-            { backgroundColor: palette[badge.area], borderColor: palette.card },
-          ]}
-        >
-          <Icon name={badge.icon} size={10} tone="onAccent" />
+    <Row
+      accessible
+      onPress={openAction}
+      leading={
+        <View style={styles.avatar}>
+          <Avatar member={actor} size={AVATAR_SIZE} />
+          <View style={[styles.badge, badgeColours]}>
+            <Icon name={badge.icon} size={10} tone="onAccent" />
+          </View>
         </View>
-      </View>
-      <View style={styles.labels}>
+      }
+      title={
         <Text numberOfLines={5}>
           {LEFT_TO_RIGHT_MARK}
           <Text weight="semibold">{getActorName(entry, context)}</Text> {describeBurst(burst)}
         </Text>
-        {details !== '' && (
+      }
+      subtitle={
+        details !== '' && (
           <Text variant="secondary" numberOfLines={1}>
             {details}
           </Text>
-        )}
-      </View>
-      <Text variant="secondary" isTabular isInGrid>
-        {context.formats.formatTime(new Date(entry.createdAt))}
-      </Text>
-      <View style={styles.accessory}>
-        {openAction && <Icon name="chevron-forward" size={CHEVRON_SIZE} />}
-      </View>
-    </Container>
+        )
+      }
+      trailing={
+        !isNarrow && (
+          <Text variant="secondary" isTabular isInGrid>
+            {time}
+          </Text>
+        )
+      }
+      accessory={openAction && 'chevron'}
+      style={styles.row}
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.row,
-    paddingRight: spacing.sm,
-    paddingVertical: spacing.md,
-  },
+  row: { paddingVertical: spacing.md },
+  avatar: { marginRight: spacing.xs },
   badge: {
     position: 'absolute',
     right: -6,
@@ -125,6 +126,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  labels: { flex: 1, marginLeft: spacing.lg, marginRight: spacing.sm },
-  accessory: { width: CHEVRON_SIZE, marginLeft: 2 },
 });

@@ -12,6 +12,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useCurrentUser } from '../../hooks/useFamily';
+import { useFormats } from '../../hooks/useFormats';
 import { useRecord } from '../../hooks/useRecords';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
 import {
@@ -34,6 +35,7 @@ interface Props {
 
 export function GiftIdeaForm({ birthdayId, initialGiftIdea }: Props): ReactNode {
   const user = useCurrentUser();
+  const { currencyCode } = useFormats();
   const birthday = useRecord('birthdays', birthdayId);
   const saveEdits = useSaveEdits();
   const deleteGiftIdea = useDeleteGiftIdea();
@@ -88,6 +90,7 @@ export function GiftIdeaForm({ birthdayId, initialGiftIdea }: Props): ReactNode 
           label="Price estimate"
           placeholder="Price estimate (optional)"
           icon="pricetag-outline"
+          unit={currencyCode}
           getError={getPriceError}
           inputMode="decimal"
           returnKeyType="done"
