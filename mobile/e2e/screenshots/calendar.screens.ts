@@ -126,6 +126,16 @@ test('crowded calendar', async ({ openApp }) => {
   await captureScreen(page, 'calendar-crowded-filter');
 });
 
+test('overlapping events', async ({ openApp }) => {
+  const page = await openApp(await createCrowdedCalendar(), { now: LAUNCH_TIME });
+  await showView(page, 'Week');
+  await page.getByRole('button', { name: /13 January, from 10:00$/ }).press('Enter');
+  await captureScreen(page, 'calendar-overlapping-events');
+
+  await page.getByRole('dialog').getByRole('button').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar-overlapping-events-scrolled');
+});
+
 test('empty calendar', async ({ openApp }) => {
   const { owner } = await createFamily();
   await captureViews(await openApp(owner, { now: LAUNCH_TIME }), 'empty');

@@ -9,6 +9,10 @@ import { describeRepeat } from './describeRepeat';
 import { getLocalDate } from './epochDays';
 import type { EpochDay } from './epochDays';
 import type { MonthCell } from './monthLayout';
+import type { BlockGroup } from './timeGridLayout';
+import type { WeekColumn } from './weekLayout';
+
+const MAX_NAMED_ITEM_COUNT = 3;
 
 /** Returns the start and end that fall on `day`. Neither does if the event fills that day. */
 export function getStartAndEndOnDay(item: EventItem, day: EpochDay): { start?: Date; end?: Date } {
@@ -38,7 +42,7 @@ export function describeBirthday({ record, age }: BirthdayItem): string {
 }
 
 /** Returns the accessible name of an item in the month or week grid. */
-export function describeItem(item: CalendarItem): string {
+function describeItem(item: CalendarItem): string {
   if (item.recordType === 'birthdays') {
     return describeBirthday(item);
   }
@@ -58,6 +62,33 @@ export function describeMonthCell(cell: MonthCell, today: EpochDay, formats: For
   return [describeDay(cell.day, today, formats), ...items.map(describeItem), ...overflow].join(
     ', ',
   );
+}
+
+/** Returns "Swim, Piano, Vet, 2 more". */
+function listItemNames(items: readonly CalendarItem[]): string {
+  const names = items.slice(0, MAX_NAMED_ITEM_COUNT).map(describeItem);
+  if (items.length > names.length) names.push(`${items.length - names.length} more`);
+  return names.join(', ');
+}
+
+/** Returns "Vet, Friday 15 January, 9:00 to 10:00", or "Vet, Swim, Friday 15 January, from 9:00". */
+export function describeBlockGroup(
+  { blocks }: BlockGroup,
+  day: EpochDay,
+  formats: Formats,
+): string {
+  const [first] = blocks;
+  const times =
+    first && blocks.length === 1
+      ? describeTimesOnDay(first.item, day, formats)
+      : `from ${formats.formatTime(getLocalDate(day, first?.startMinute))}`;
+  const names = listItemNames(blocks.map((block) => block.item));
+  return `${names}, ${formats.formatLongDate(getLocalDate(day))}, ${times}`;
+}
+
+/** Returns "Ski trip, Rosa turns 70, Saturday 16 January". */
+export function describeAllDayCell({ day, allDayItems }: WeekColumn, formats: Formats): string {
+  return `${listItemNames(allDayItems)}, ${formats.formatLongDate(getLocalDate(day))}`;
 }
 
 /** Returns "Today" with "Wednesday 13 January", or "Saturday" with "16 January". */

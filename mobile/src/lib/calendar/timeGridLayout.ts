@@ -10,36 +10,36 @@ export interface MinuteRange {
   endMinute: number;
 }
 
-export interface BlockPosition extends MinuteRange {
-  columnIndex: number;
-  /** The number of columns into which the day is divided at this block. */
-  columnCount: number;
-  /** The number of columns that the block covers. Blocks that start later are drawn above it. */
-  columnSpan: number;
-}
+/** The part of the day's width that a block covers. Blocks that start later are drawn above it. */
+export type BlockPlacement = 'full' | 'indented' | 'left' | 'right';
 
-export interface TimeBlock extends BlockPosition {
+export interface TimeBlock extends MinuteRange {
   item: EventItem;
+  /** Undefined if both halves of the day's width hold a title at the block's start. */
+  placement?: BlockPlacement;
+  /** The number of blocks without a placement that directly follow this one. */
+  hiddenCount: number;
 }
 
-/** Stands, in the last column, for `count` events that do not fit. */
-export interface OverflowBlock extends BlockPosition {
-  count: number;
-}
-
-export interface TimeGridLayout {
+/** One touch target. It holds several blocks if their own targets would overlap. */
+export interface BlockGroup extends MinuteRange {
   blocks: TimeBlock[];
-  overflowBlocks: OverflowBlock[];
 }
 
-const MAX_COLUMN_COUNT = 3;
 const MIN_BLOCK_MINUTES = 30;
+
+/** The height of a touch target, 44 points, in a grid of 52 points an hour. */
+export const MIN_GROUP_MINUTES = 51;
 
 /** The top part of a block, which holds its title and which no other block may cover. */
 const TITLE_MINUTES = 45;
 
 export function getMinuteOfDay(date: Date): number {
   return date.getHours() * minutesInHour + date.getMinutes();
+}
+
+function compareRanges(first: MinuteRange, second: MinuteRange): number {
+  return first.startMinute - second.startMinute || second.endMinute - first.endMinute;
 }
 
 function createBlock(item: EventItem, day: EpochDay): TimeBlock {
@@ -52,82 +52,70 @@ function createBlock(item: EventItem, day: EpochDay): TimeBlock {
     getLocalDay(end) > day ? minutesInDay : getMinuteOfDay(end),
     startMinute + MIN_BLOCK_MINUTES,
   );
-  return { item, startMinute, endMinute, columnIndex: 0, columnCount: 1, columnSpan: 1 };
+  return { item, startMinute, endMinute, hiddenCount: 0 };
 }
 
-/** Splits `blocks`, sorted by start, wherever no block spans the boundary. */
-function groupOverlappingBlocks(blocks: TimeBlock[]): (MinuteRange & { blocks: TimeBlock[] })[] {
-  const groups: (MinuteRange & { blocks: TimeBlock[] })[] = [];
-  for (const block of blocks) {
-    const group = groups.at(-1);
-    if (group && block.startMinute < group.endMinute) {
-      group.blocks.push(block);
-      group.endMinute = Math.max(group.endMinute, block.endMinute);
+/** Returns a group that is centred on `block`, as far as the day allows. */
+function createGroup(block: TimeBlock): BlockGroup {
+  const duration = Math.max(block.endMinute - block.startMinute, MIN_GROUP_MINUTES);
+  const centredStartMinute = (block.startMinute + block.endMinute - duration) / 2;
+  const startMinute = Math.min(Math.max(centredStartMinute, 0), minutesInDay - duration);
+  return { startMinute, endMinute: startMinute + duration, blocks: [block] };
+}
+
+function mergeOverlappingGroups(sortedGroups: BlockGroup[]): BlockGroup[] {
+  const mergedGroups: BlockGroup[] = [];
+  for (const group of sortedGroups) {
+    const previous = mergedGroups.at(-1);
+    if (previous && group.startMinute < previous.endMinute) {
+      previous.blocks.push(...group.blocks);
+      previous.endMinute = Math.max(previous.endMinute, group.endMinute);
     } else {
-      groups.push({ startMinute: block.startMinute, endMinute: block.endMinute, blocks: [block] });
+      mergedGroups.push(group);
     }
   }
-  return groups;
+  return mergedGroups;
 }
 
-/** Puts each of `blocks`, sorted by start, in the first column that is free. */
-function assignColumns(blocks: TimeBlock[]): TimeBlock[] {
-  const columnEndMinutes: number[] = [];
-  return blocks
-    .map((block) => {
-      const freeIndex = columnEndMinutes.findIndex((endMinute) => endMinute <= block.startMinute);
-      const columnIndex = freeIndex === -1 ? columnEndMinutes.length : freeIndex;
-      columnEndMinutes[columnIndex] = block.endMinute;
-      return { ...block, columnIndex };
-    })
-    .map((block) => ({ ...block, columnCount: columnEndMinutes.length }));
-}
+/** Sets the `placement` and `hiddenCount` of `sortedBlocks`. */
+function assignPlacements(sortedBlocks: TimeBlock[]): void {
+  let activeBlocks: TimeBlock[] = [];
+  for (const block of sortedBlocks) {
+    activeBlocks = activeBlocks.filter(({ endMinute }) => endMinute > block.startMinute);
+    const [neighbour, secondNeighbour] = activeBlocks.filter(
+      ({ startMinute }) => block.startMinute < startMinute + TITLE_MINUTES,
+    );
+    if (secondNeighbour) {
+      secondNeighbour.hiddenCount += 1;
+      continue;
+    }
 
-function isOverflowing({ columnIndex, columnCount }: TimeBlock): boolean {
-  return columnCount > MAX_COLUMN_COUNT && columnIndex >= MAX_COLUMN_COUNT - 1;
-}
-
-/** Extends `block` to the right, up to the first of `neighbours` that is level with its title. */
-function widenBlock(block: TimeBlock, neighbours: BlockPosition[]): TimeBlock {
-  const columnCount = Math.min(block.columnCount, MAX_COLUMN_COUNT);
-  const titleEndMinute = Math.min(block.endMinute, block.startMinute + TITLE_MINUTES);
-  const occupiedColumns = neighbours
-    .filter((other) => other.startMinute < titleEndMinute && other.endMinute > block.startMinute)
-    .map((other) => other.columnIndex)
-    .filter((columnIndex) => columnIndex > block.columnIndex);
-  const columnSpan = Math.min(columnCount, ...occupiedColumns) - block.columnIndex;
-  return { ...block, columnCount, columnSpan };
+    if (!neighbour) {
+      block.placement = activeBlocks.length > 0 ? 'indented' : 'full';
+    } else if (neighbour.placement === 'right') {
+      block.placement = 'left';
+    } else {
+      neighbour.placement = 'left';
+      block.placement = 'right';
+    }
+    activeBlocks.push(block);
+  }
 }
 
 /** Positions the timed `items` of `day` by wall-clock time. Overlapping items share the width. */
-export function layOutTimeGrid(items: readonly EventItem[], day: EpochDay): TimeGridLayout {
-  const sortedBlocks = items
-    .map((item) => createBlock(item, day))
-    .sort(
-      (first, second) =>
-        first.startMinute - second.startMinute || second.endMinute - first.endMinute,
-    );
-  const blocks = groupOverlappingBlocks(sortedBlocks).flatMap((group) =>
-    assignColumns(group.blocks),
+export function layOutTimeGrid(items: readonly EventItem[], day: EpochDay): BlockGroup[] {
+  const groups = mergeOverlappingGroups(
+    items.map((item) => createGroup(createBlock(item, day))).sort(compareRanges),
   );
-  const visibleBlocks = blocks.filter((block) => !isOverflowing(block));
-  const overflowBlocks = groupOverlappingBlocks(blocks.filter(isOverflowing)).map((group) => ({
-    startMinute: group.startMinute,
-    endMinute: group.endMinute,
-    columnIndex: MAX_COLUMN_COUNT - 1,
-    columnCount: MAX_COLUMN_COUNT,
-    columnSpan: 1,
-    count: group.blocks.length,
-  }));
-  const neighbours = [...visibleBlocks, ...overflowBlocks];
-  return { blocks: visibleBlocks.map((block) => widenBlock(block, neighbours)), overflowBlocks };
+  for (const group of groups) assignPlacements(group.blocks.sort(compareRanges));
+  return groups;
 }
 
-/** Counts the events of `layout` that lie wholly within `range`. */
-export function countEventsInRange(layout: TimeGridLayout, range: MinuteRange): number {
-  const isInRange = (block: MinuteRange): boolean =>
-    block.startMinute >= range.startMinute && block.endMinute <= range.endMinute;
-  return layout.overflowBlocks
-    .filter(isInRange)
-    .reduce((total, block) => total + block.count, layout.blocks.filter(isInRange).length);
+/** Returns the blocks of `groups` that lie wholly within `range`, by start. */
+export function listBlocksInRange(groups: readonly BlockGroup[], range: MinuteRange): TimeBlock[] {
+  return groups
+    .flatMap((group) => group.blocks)
+    .filter(
+      (block) => block.startMinute >= range.startMinute && block.endMinute <= range.endMinute,
+    );
 }

@@ -10,11 +10,13 @@ import type { CalendarContent, CalendarItem, EventItem } from './calendarItems';
 import { getWeekRange, isDayInRange } from './epochDays';
 import type { EpochDay } from './epochDays';
 import { layOutTimeGrid } from './timeGridLayout';
-import type { TimeGridLayout } from './timeGridLayout';
+import type { BlockGroup } from './timeGridLayout';
 
-export interface WeekColumn extends TimeGridLayout {
+export interface WeekColumn {
   day: EpochDay;
-  /** The items of the day that do not fit in the all-day row. */
+  groups: BlockGroup[];
+  allDayItems: CalendarItem[];
+  /** The number of `allDayItems` that have no bar. */
   hiddenAllDayCount: number;
 }
 
@@ -28,22 +30,22 @@ export interface WeekLayout {
 
 export const MAX_ALL_DAY_BAR_ROWS = 3;
 
-function isTimeGridItem(item: CalendarItem): boolean {
-  return item.recordType === 'events' && !item.record.allDay && !isMultiDayEvent(item);
+function isAllDayItem(item: CalendarItem): boolean {
+  return item.recordType !== 'events' || item.record.allDay || isMultiDayEvent(item);
 }
 
 /** Lays out one page of the week view. */
 export function layOutWeek(content: CalendarContent, weekStart: EpochDay): WeekLayout {
   const week = getWeekRange(weekStart);
   const weekItems = listCalendarItems(content, week).filter((item) => !isCompletedTask(item));
-  const allDayItems = weekItems.filter((item) => !isTimeGridItem(item));
-  const allDayBars = layOutBars(allDayItems, week, MAX_ALL_DAY_BAR_ROWS);
+  const allDayBars = layOutBars(weekItems.filter(isAllDayItem), week, MAX_ALL_DAY_BAR_ROWS);
 
   const columns = groupItemsByDay(weekItems, week).map(({ day, items }): WeekColumn => {
-    const timedItems = items.filter((item): item is EventItem => isTimeGridItem(item));
+    const allDayItems = items.filter(isAllDayItem);
+    const timedItems = items.filter((item): item is EventItem => !isAllDayItem(item));
     const barCount = allDayBars.filter((bar) => isDayInRange(day, bar)).length;
-    const hiddenAllDayCount = items.length - timedItems.length - barCount;
-    return { day, hiddenAllDayCount, ...layOutTimeGrid(timedItems, day) };
+    const hiddenAllDayCount = allDayItems.length - barCount;
+    return { day, groups: layOutTimeGrid(timedItems, day), allDayItems, hiddenAllDayCount };
   });
   const hasHiddenItems = columns.some((column) => column.hiddenAllDayCount > 0);
   const allDayRowCount = hasHiddenItems ? MAX_ALL_DAY_BAR_ROWS + 1 : countBarRows(allDayBars);

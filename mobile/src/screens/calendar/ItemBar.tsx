@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '../../components/Touchable';
 import type { Bar } from '../../lib/calendar/barLayout';
-import { describeItem } from '../../lib/calendar/describeItems';
 import type { EpochDay } from '../../lib/calendar/epochDays';
 import { radii } from '../../theme';
 import { ItemLabel } from './ItemLabel';
@@ -17,12 +15,13 @@ interface Props {
   bar: Bar;
   weekStart: EpochDay;
   columnWidth: number;
-  /** Without it, touches reach the day beneath. */
-  onPress?: () => void;
 }
 
-/** A bar across the columns of a week. An end is square where the item continues in another week. */
-export function ItemBar({ bar, weekStart, columnWidth, onPress }: Props): ReactNode {
+/**
+ * A bar across the columns of a week. An end is square where the item continues in another week.
+ * Touches reach the day beneath it.
+ */
+export function ItemBar({ bar, weekStart, columnWidth }: Props): ReactNode {
   const { item, firstDay, lastDay, rowIndex } = bar;
   const tint = useItemTint(item);
   const isStart = firstDay === item.firstDay;
@@ -37,31 +36,27 @@ export function ItemBar({ bar, weekStart, columnWidth, onPress }: Props): ReactN
       backgroundColor: tint.background,
     },
   ];
-  const content = (
-    <>
+
+  return (
+    <View aria-hidden style={style}>
       {isStart && item.lastDay > item.firstDay && (
         <View style={[styles.stripe, { backgroundColor: tint.solid }]} />
       )}
-      <ItemLabel item={item} style={styles.label} />
-    </>
-  );
-
-  return onPress ? (
-    <Touchable aria-label={describeItem(item)} onPress={onPress} style={style}>
-      {content}
-    </Touchable>
-  ) : (
-    <View aria-hidden style={[style, styles.inert]}>
-      {content}
+      <ItemLabel item={item} hasEllipsis={lastDay > firstDay} style={styles.label} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', height: BAR_HEIGHT, flexDirection: 'row', overflow: 'hidden' },
+  bar: {
+    position: 'absolute',
+    height: BAR_HEIGHT,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   start: { borderTopLeftRadius: radii.chip, borderBottomLeftRadius: radii.chip },
   end: { borderTopRightRadius: radii.chip, borderBottomRightRadius: radii.chip },
-  inert: { pointerEvents: 'none' },
   stripe: { width: 3 },
   label: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { buildBirthday, buildEvent } from '../../../../test/records';
 import { buildAgenda } from '../agendaRows';
 import { formatIsoDate, getLocalDate, parseIsoDate } from '../epochDays';
 import { layOutMonthWeek } from '../monthLayout';
-import { countEventsInRange } from '../timeGridLayout';
+import { listBlocksInRange, MIN_GROUP_MINUTES } from '../timeGridLayout';
 import { layOutWeek } from '../weekLayout';
 import {
   buildAllDayEvent,
@@ -29,6 +29,29 @@ function layOutMonday(events) {
   return layOutWeek(buildContent({ events }), MONDAY).columns[0];
 }
 
+function listMondayBlocks(events) {
+  return listBlocksInRange(layOutMonday(events).groups, WHOLE_DAY);
+}
+
+/** Runs `assertEvents` on seeded random events that start on Monday. */
+function checkRandomMondays(assertEvents) {
+  const minutePairs = fc.array(fc.tuple(fc.nat(1439), fc.nat(300)), { maxLength: 30, size: 'max' });
+  fc.assert(
+    fc.property(minutePairs, (startsAndDurations) => {
+      assertEvents(
+        startsAndDurations.map(([start, duration], index) =>
+          buildTimedEvent(
+            `Event ${index}`,
+            getLocalDate(MONDAY, start),
+            getLocalDate(MONDAY, start + duration),
+          ),
+        ),
+      );
+    }),
+    { seed: 1 },
+  );
+}
+
 describe.each([
   [
     'month',
@@ -42,8 +65,8 @@ describe.each([
     (content, weekStart) => {
       const { columns, allDayBars } = layOutWeek(content, weekStart);
       return columns.filter(
-        ({ day, blocks }) =>
-          blocks.length > 0 || allDayBars.some((bar) => bar.firstDay <= day && day <= bar.lastDay),
+        ({ day, groups }) =>
+          groups.length > 0 || allDayBars.some((bar) => bar.firstDay <= day && day <= bar.lastDay),
       );
     },
   ],
@@ -177,67 +200,77 @@ describe('layOutWeek', () => {
 
     const [saturday, sunday] = layOutWeek(buildContent({ events }), parseIsoDate(date)).columns;
 
-    expect([saturday.blocks[0].startMinute, sunday.blocks[0].startMinute]).toEqual([600, 600]);
+    expect([saturday.groups[0].startMinute, sunday.groups[0].startMinute]).toEqual([600, 600]);
   });
 
   test.each([
     ['09:00-09:05', { startMinute: 540, endMinute: 570 }],
     ['23:50-23:55', { startMinute: 1410, endMinute: 1440 }],
   ])('gives %s a block of 30 minutes within the day', (time, expected) => {
-    expect(layOutMonday(buildMondayEvents(time)).blocks).toMatchObject([expected]);
-  });
-
-  test('divides the column only among the blocks that overlap', () => {
-    const events = buildMondayEvents('09:00-11:00', '09:00-10:00', '10:00-11:00', '11:00-12:00');
-
-    expect(layOutMonday(events).blocks).toMatchObject([
-      { columnIndex: 0, columnCount: 2 },
-      { columnIndex: 1, columnCount: 2 },
-      { columnIndex: 1, columnCount: 2 },
-      { columnIndex: 0, columnCount: 1 },
-    ]);
+    expect(listMondayBlocks(buildMondayEvents(time))).toMatchObject([expected]);
   });
 
   test.each([
-    ['11:30-13:00', 1],
-    ['12:00-13:00', 2],
-  ])('beside %s, gives the block of 11:00-13:00 %i of 2 columns', (otherTime, expectedSpan) => {
-    const [block] = layOutMonday(buildMondayEvents('11:00-13:00', otherTime)).blocks;
+    [
+      ['09:00-10:00', '10:00-11:00'],
+      ['full', 'full'],
+    ],
+    [
+      ['11:00-13:00', '11:30-13:00'],
+      ['left', 'right'],
+    ],
+    [
+      ['11:00-13:00', '12:00-13:00'],
+      ['full', 'indented'],
+    ],
+    [
+      ['09:00-10:00', '09:30-11:00', '10:00-11:00'],
+      ['left', 'right', 'left'],
+    ],
+  ])('places the blocks of %j as %j', (times, expectedPlacements) => {
+    const blocks = listMondayBlocks(buildMondayEvents(...times));
 
-    expect(block.columnSpan).toBe(expectedSpan);
+    expect(blocks.map((block) => block.placement)).toEqual(expectedPlacements);
   });
 
-  test('counts the overlapping events that do not fit in three columns', () => {
-    const events = buildMondayEvents('09:00-12:00', '09:00-11:00', '09:30-10:30', '10:00-11:00');
+  test('counts the events that start beside two titles', () => {
+    const events = buildMondayEvents('09:00-12:00', '09:00-11:00', '09:00-10:00', '09:30-10:30');
 
-    expect(layOutMonday(events).overflowBlocks).toMatchObject([
-      { startMinute: 570, endMinute: 660, count: 2 },
-    ]);
+    expect(listMondayBlocks(events).map((block) => block.hiddenCount)).toEqual([0, 2, 0, 0]);
   });
 
   test('draws or counts every timed event', () => {
-    const minutePairs = fc.array(fc.tuple(fc.nat(1439), fc.nat(300)), { maxLength: 20 });
+    checkRandomMondays((events) => {
+      const drawnBlocks = listMondayBlocks(events).filter((block) => block.placement);
+      const hiddenCount = drawnBlocks.reduce((total, block) => total + block.hiddenCount, 0);
 
-    fc.assert(
-      fc.property(minutePairs, (startsAndDurations) => {
-        const events = startsAndDurations.map(([start, duration], index) =>
-          buildTimedEvent(
-            `Event ${index}`,
-            getLocalDate(MONDAY, start),
-            getLocalDate(MONDAY, start + duration),
-          ),
-        );
-
-        expect(countEventsInRange(layOutMonday(events), WHOLE_DAY)).toBe(events.length);
-      }),
-      { seed: 1 },
-    );
+      expect(drawnBlocks.length + hiddenCount).toBe(events.length);
+    });
   });
 
-  test('counts only the events that lie wholly above the visible hours', () => {
-    const column = layOutMonday(buildMondayEvents('06:00-07:00', '07:30-08:30', '09:00-10:00'));
+  test('makes touch targets of the minimum height that do not overlap', () => {
+    checkRandomMondays((events) => {
+      let previousEndMinute = 0;
+      for (const { startMinute, endMinute } of layOutMonday(events).groups) {
+        expect(startMinute).toBeGreaterThanOrEqual(previousEndMinute);
+        expect(endMinute - startMinute).toBeGreaterThanOrEqual(MIN_GROUP_MINUTES);
+        previousEndMinute = endMinute;
+      }
+    });
+  });
 
-    expect(countEventsInRange(column, { startMinute: 0, endMinute: 480 })).toBe(1);
+  test.each([
+    [['09:00-10:00', '10:00-11:00'], 2],
+    [['09:00-09:30', '10:00-10:30'], 2],
+    [['09:00-09:30', '09:30-10:00'], 1],
+  ])('gives the blocks of %j %i touch targets', (times, expectedCount) => {
+    expect(layOutMonday(buildMondayEvents(...times)).groups).toHaveLength(expectedCount);
+  });
+
+  test('lists only the events that lie wholly above the visible hours', () => {
+    const { groups } = layOutMonday(buildMondayEvents('06:00-07:00', '07:30-08:30', '09:00-10:00'));
+
+    expect(listBlocksInRange(groups, { startMinute: 0, endMinute: 480 })).toHaveLength(1);
   });
 
   test('counts the all-day items below the third row', () => {

@@ -32,6 +32,7 @@ export function AgendaTaskRow({ task, onPress }: { task: Task; onPress: () => vo
       }
       title={task.title}
       tone={isDone ? 'secondary' : 'text'}
+      isStruck={isDone}
       subtitle={
         <AgendaSubtitle
           text={`Task · ${describeTaskStatus(task, now, formats)}`}

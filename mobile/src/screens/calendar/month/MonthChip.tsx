@@ -7,8 +7,8 @@ import type { EventItem } from '../../../lib/calendar/calendarItems';
 import { getStartAndEndOnDay } from '../../../lib/calendar/describeItems';
 import type { EpochDay } from '../../../lib/calendar/epochDays';
 import { radii } from '../../../theme';
-import { ClippedTitle } from '../ClippedTitle';
 import { ItemIcon } from '../ItemIcon';
+import { TitleLine } from '../TitleLine';
 import { useItemTint } from '../useItemTint';
 import { CHIP_PADDING, wrapChipTitle, type CellMetrics } from './monthMetrics';
 
@@ -26,7 +26,9 @@ export function MonthChip({ item, day, metrics }: Props): ReactNode {
 
   return (
     <View testID="event-chip" style={[styles.chip, { backgroundColor: tint.background }]}>
-      <ClippedTitle lines={wrapChipTitle(item.record.title, metrics)} colour={tint.text} />
+      {wrapChipTitle(item.record.title, metrics).map((line, index) => (
+        <TitleLine key={index} text={line} colour={tint.text} />
+      ))}
       <View style={styles.detail}>
         <ItemIcon item={item} colour={tint.text} />
         <Text
@@ -45,7 +47,6 @@ export function MonthChip({ item, day, metrics }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   chip: {
-    alignItems: 'flex-start',
     paddingLeft: CHIP_PADDING.left,
     paddingTop: CHIP_PADDING.top,
     paddingBottom: CHIP_PADDING.bottom,

@@ -1,78 +1,85 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '../../../components/Touchable';
-import { useFormats } from '../../../hooks/useFormats';
-import { describeTimesOnDay } from '../../../lib/calendar/describeItems';
-import type { EpochDay } from '../../../lib/calendar/epochDays';
-import type { TimeBlock } from '../../../lib/calendar/timeGridLayout';
+import type { BlockPlacement, TimeBlock } from '../../../lib/calendar/timeGridLayout';
 import { wrapTitle } from '../../../lib/calendar/wrapTitle';
 import { radii, textStyles, usePalette } from '../../../theme';
-import { ClippedTitle } from '../ClippedTitle';
 import { ItemIcon } from '../ItemIcon';
+import { TitleLine } from '../TitleLine';
 import { useItemTint } from '../useItemTint';
 import { StickyLabel } from './StickyLabel';
-import { getBlockFrame, HOUR_HEIGHT } from './weekMetrics';
+import { HOUR_HEIGHT, MINUTE_HEIGHT } from './weekMetrics';
 
+const BLOCK_GAP = 1;
 const STRIPE_WIDTH = 2;
 const TEXT_INSET = 4;
-const MIN_WIDTH_FOR_ICON = 18;
 const ICON_AND_PADDING_HEIGHT = 16;
+
+/** Fractions of the day's width. */
+const PLACEMENTS: Record<BlockPlacement, { left: number; width: number; maxLineCount: number }> = {
+  full: { left: 0, width: 1, maxLineCount: 4 },
+  indented: { left: 0.12, width: 0.88, maxLineCount: 4 },
+  left: { left: 0, width: 0.5, maxLineCount: 1 },
+  right: { left: 0.5, width: 0.5, maxLineCount: 1 },
+};
 
 interface Props {
   block: TimeBlock;
-  day: EpochDay;
-  dateLabel: string;
+  placement: BlockPlacement;
+  groupStartMinute: number;
   dayWidth: number;
-  onPress: () => void;
 }
 
-export function EventBlock({ block, day, dateLabel, dayWidth, onPress }: Props): ReactNode {
-  const { item } = block;
+export function EventBlock({ block, placement, groupStartMinute, dayWidth }: Props): ReactNode {
+  const { item, startMinute, endMinute } = block;
   const palette = usePalette();
   const tint = useItemTint(item);
-  const formats = useFormats();
-  const frame = getBlockFrame(block, dayWidth);
+  const { left, width, maxLineCount } = PLACEMENTS[placement];
+  const frame = {
+    top: (startMinute - groupStartMinute) * MINUTE_HEIGHT + BLOCK_GAP,
+    left: left * dayWidth + BLOCK_GAP,
+    width: width * dayWidth - BLOCK_GAP,
+    height: (endMinute - startMinute) * MINUTE_HEIGHT - BLOCK_GAP,
+  };
+  const colours = {
+    backgroundColor: tint.background,
+    borderColor: tint.solid,
+    outlineColor: palette.background,
+  };
+
   const { fontSize, lineHeight } = textStyles.chip;
-  const maxLineCount = Math.floor((frame.height - ICON_AND_PADDING_HEIGHT) / lineHeight);
-  const lines = wrapTitle(item.record.title, (frame.width - TEXT_INSET) / fontSize, maxLineCount);
-  const spareHeight = frame.height - ICON_AND_PADDING_HEIGHT - lines.length * lineHeight;
+  const titleHeight = frame.height - ICON_AND_PADDING_HEIGHT;
+  const lines = wrapTitle(
+    item.record.title,
+    (frame.width - TEXT_INSET) / fontSize,
+    Math.min(maxLineCount, Math.floor(titleHeight / lineHeight)),
+  );
+  const spareHeight = titleHeight - lines.length * lineHeight;
   const label = (
     <>
-      <ClippedTitle lines={lines} colour={tint.text} />
-      {frame.width >= MIN_WIDTH_FOR_ICON && <ItemIcon item={item} colour={tint.text} />}
+      {lines.map((line, index) => (
+        <TitleLine key={index} text={line} colour={tint.text} />
+      ))}
+      <ItemIcon item={item} colour={tint.text} />
     </>
   );
 
   return (
-    <Touchable
-      aria-label={`${item.record.title}, ${dateLabel}, ${describeTimesOnDay(item, day, formats)}`}
-      onPress={onPress}
-      style={[
-        styles.block,
-        frame,
-        {
-          backgroundColor: tint.background,
-          borderColor: tint.solid,
-          outlineColor: palette.background,
-        },
-      ]}
-    >
+    <View style={[styles.block, frame, colours]}>
       {spareHeight > HOUR_HEIGHT ? (
-        <StickyLabel blockTop={frame.top} maxOffset={spareHeight}>
+        <StickyLabel blockTop={startMinute * MINUTE_HEIGHT} maxOffset={spareHeight}>
           {label}
         </StickyLabel>
       ) : (
         label
       )}
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   block: {
     position: 'absolute',
-    alignItems: 'flex-start',
     paddingTop: 2,
     paddingLeft: TEXT_INSET - STRIPE_WIDTH,
     borderLeftWidth: STRIPE_WIDTH,

@@ -6,7 +6,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormats } from '../../../hooks/useFormats';
 import { getLocalDate } from '../../../lib/calendar/epochDays';
-import { countEventsInRange, type MinuteRange } from '../../../lib/calendar/timeGridLayout';
+import { listBlocksInRange, type MinuteRange } from '../../../lib/calendar/timeGridLayout';
 import type { WeekColumn } from '../../../lib/calendar/weekLayout';
 import { formatCount } from '../../../lib/text/formatCount';
 import { radii, sizes, spacing, usePalette } from '../../../theme';
@@ -39,22 +39,22 @@ export function OffscreenMarkers({
   const { noun, icon, blockIndex } = EDGES[edge];
 
   return columns.map((column, index) => {
-    const count = countEventsInRange(column, hiddenMinutes);
-    const farthestBlock = column.blocks.at(blockIndex);
-    if (count === 0 || !farthestBlock) return null;
+    const blocks = listBlocksInRange(column.groups, hiddenMinutes);
+    const farthestBlock = blocks.at(blockIndex);
+    if (!farthestBlock) return null;
 
     const position = { left: HOUR_AXIS_WIDTH + index * columnWidth, width: columnWidth };
     return (
       <Touchable
         key={column.day}
-        aria-label={`${formatCount(count, noun)} on ${formatLongDate(getLocalDate(column.day))}`}
+        aria-label={`${formatCount(blocks.length, noun)} on ${formatLongDate(getLocalDate(column.day))}`}
         onPress={() => onPress(farthestBlock.startMinute)}
         style={[styles.target, styles[edge], position]}
       >
         <View style={[styles.marker, { backgroundColor: raised, borderColor: border }]}>
           <Icon name={icon} size={10} tone="text" />
           <Text variant="chip" isInGrid>
-            {count}
+            {blocks.length}
           </Text>
         </View>
       </Touchable>

@@ -1,5 +1,4 @@
 import { createContext, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { useRequiredContext } from '../../../hooks/useRequiredContext';
@@ -18,9 +17,5 @@ export function StickyLabel({ blockTop, maxOffset, children }: Props): ReactNode
   const position = useAnimatedStyle(() => ({
     transform: [{ translateY: clamp(gridOffset.get() - blockTop, 0, maxOffset) }],
   }));
-  return <Animated.View style={[styles.label, position]}>{children}</Animated.View>;
+  return <Animated.View style={position}>{children}</Animated.View>;
 }
-
-const styles = StyleSheet.create({
-  label: { alignItems: 'flex-start' },
-});

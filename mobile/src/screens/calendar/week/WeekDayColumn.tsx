@@ -2,39 +2,42 @@ import { selectionAsync } from 'expo-haptics';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { useCalendarActions } from '../../../hooks/useCalendarActions';
 import { useFormats } from '../../../hooks/useFormats';
-import { getItemKey } from '../../../lib/calendar/calendarItems';
+import { describeBlockGroup } from '../../../lib/calendar/describeItems';
 import { getLocalDate, type EpochDay } from '../../../lib/calendar/epochDays';
-import type { TimeGridLayout } from '../../../lib/calendar/timeGridLayout';
-import type { WeekColumn } from '../../../lib/calendar/weekLayout';
-import { formatCount } from '../../../lib/text/formatCount';
-import { radii, usePalette } from '../../../theme';
+import type { BlockGroup } from '../../../lib/calendar/timeGridLayout';
+import { usePalette } from '../../../theme';
 import { arePropsDeepEqual } from '../arePropsDeepEqual';
-import { EventBlock } from './EventBlock';
-import { DAY_HEIGHT, getBlockFrame, MINUTE_HEIGHT } from './weekMetrics';
+import { EventGroup } from './EventGroup';
+import type { EventGroupSelection } from './EventGroupSheet';
+import { DAY_HEIGHT, MINUTE_HEIGHT } from './weekMetrics';
 
 const SLOT_MINUTES = 30;
-const EMPTY_LAYOUT: TimeGridLayout = { blocks: [], overflowBlocks: [] };
+const NO_GROUPS: BlockGroup[] = [];
+
+/** A larger group opens the agenda, whose list is virtualised. */
+const MAX_SHEET_EVENT_COUNT = 12;
 
 interface Props {
-  column: WeekColumn;
+  day: EpochDay;
+  groups: BlockGroup[];
   width: number;
   onPressDay: (day: EpochDay) => void;
+  onSelectGroup: (selection: EventGroupSelection) => void;
 }
 
 export const WeekDayColumn = memo(function WeekDayColumn({
-  column,
+  day,
+  groups,
   width,
   onPressDay,
+  onSelectGroup,
 }: Props): ReactNode {
-  const { day } = column;
   // A page mounts during a swipe, so its blocks are rendered at a lower priority.
-  const { blocks, overflowBlocks } = useDeferredValue<TimeGridLayout>(column, EMPTY_LAYOUT);
+  const deferredGroups = useDeferredValue(groups, NO_GROUPS);
   const palette = usePalette();
-  const dateLabel = useFormats().formatLongDate(getLocalDate(day));
+  const formats = useFormats();
   const { openItem, openNewEvent } = useCalendarActions();
 
   function addEventAtSlot({ nativeEvent }: GestureResponderEvent): void {
@@ -43,38 +46,30 @@ export const WeekDayColumn = memo(function WeekDayColumn({
     openNewEvent(day, slotIndex * SLOT_MINUTES);
   }
 
+  function openGroup({ blocks }: BlockGroup): void {
+    const items = blocks.map((block) => block.item);
+    if (items.length > MAX_SHEET_EVENT_COUNT) onPressDay(day);
+    else if (items.length > 1) onSelectGroup({ day, items });
+    else if (items[0]) openItem(items[0]);
+  }
+
   return (
     <View style={{ width, height: DAY_HEIGHT }}>
       <Pressable
         role="button"
-        aria-label={`Hours of ${dateLabel}`}
+        aria-label={`Hours of ${formats.formatLongDate(getLocalDate(day))}`}
         onPress={() => onPressDay(day)}
         onLongPress={addEventAtSlot}
         style={[styles.slots, { borderColor: palette.border }]}
       />
-      {blocks.map((block) => (
-        <EventBlock
-          key={getItemKey(block.item)}
-          block={block}
-          day={day}
-          dateLabel={dateLabel}
+      {deferredGroups.map((group) => (
+        <EventGroup
+          key={group.startMinute}
+          group={group}
+          label={describeBlockGroup(group, day, formats)}
           dayWidth={width}
-          onPress={() => openItem(block.item)}
+          onPress={() => openGroup(group)}
         />
-      ))}
-      {overflowBlocks.map((block) => (
-        <Touchable
-          key={block.startMinute}
-          aria-label={formatCount(block.count, 'more event')}
-          onPress={() => onPressDay(day)}
-          style={[
-            styles.overflow,
-            getBlockFrame(block, width),
-            { backgroundColor: palette.control },
-          ]}
-        >
-          <Text variant="chipDetail" isCentred isInGrid>{`+\n${block.count}`}</Text>
-        </Touchable>
       ))}
     </View>
   );
@@ -82,5 +77,4 @@ export const WeekDayColumn = memo(function WeekDayColumn({
 
 const styles = StyleSheet.create({
   slots: { flex: 1, borderLeftWidth: 1, opacity: 0.6 },
-  overflow: { position: 'absolute', borderRadius: radii.chip, overflow: 'hidden' },
 });

@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Text } from '../../../components/Text';
-import { usePalette } from '../../../theme';
-import { BAR_ROW_HEIGHT } from '../ItemBar';
-import { DAY_HEADER_HEIGHT } from './WeekHeaderPage';
-import { HOUR_AXIS_WIDTH } from './weekMetrics';
+import { spacing, usePalette } from '../../../theme';
+import { DAY_HEADER_HEIGHT, getAllDayHeight, HOUR_AXIS_WIDTH } from './weekMetrics';
 
-const ALL_DAY_PADDING = 7;
+const BORDER_WIDTH = 1;
 
 /** The frame of the header pages (`children`). It grows to the all-day rows of the week in view. */
 export function WeekHeader({
@@ -16,7 +14,7 @@ export function WeekHeader({
   children,
 }: PropsWithChildren<{ allDayRowCount: number }>): ReactNode {
   const borderColor = usePalette().border;
-  const height = DAY_HEADER_HEIGHT + Math.max(1, allDayRowCount) * BAR_ROW_HEIGHT + ALL_DAY_PADDING;
+  const height = DAY_HEADER_HEIGHT + getAllDayHeight(allDayRowCount) + BORDER_WIDTH;
   const size = useAnimatedStyle(() => ({ height: withTiming(height, { duration: 180 }) }));
 
   return (
@@ -31,9 +29,9 @@ export function WeekHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { borderBottomWidth: 1 },
-  dayRow: { height: DAY_HEADER_HEIGHT, borderBottomWidth: 1 },
-  label: { width: HOUR_AXIS_WIDTH - 4, marginTop: ALL_DAY_PADDING, textAlign: 'right' },
+  header: { borderBottomWidth: BORDER_WIDTH },
+  dayRow: { height: DAY_HEADER_HEIGHT, borderBottomWidth: BORDER_WIDTH },
+  label: { width: HOUR_AXIS_WIDTH - 4, marginTop: spacing.lg, textAlign: 'right' },
   pages: {
     position: 'absolute',
     top: 0,

@@ -2,22 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useCalendarActions } from '../../../hooks/useCalendarActions';
 import { useFormats } from '../../../hooks/useFormats';
 import { useToday } from '../../../hooks/useToday';
-import { getItemKey } from '../../../lib/calendar/calendarItems';
 import { describeDay } from '../../../lib/calendar/describeItems';
 import { DAYS_PER_WEEK, getLocalDay, type EpochDay } from '../../../lib/calendar/epochDays';
-import { MAX_ALL_DAY_BAR_ROWS, type WeekLayout } from '../../../lib/calendar/weekLayout';
-import { formatCount } from '../../../lib/text/formatCount';
+import type { WeekLayout } from '../../../lib/calendar/weekLayout';
 import { spacing } from '../../../theme';
 import { DayNumber } from '../DayNumber';
-import { BAR_ROW_HEIGHT, ItemBar } from '../ItemBar';
 import { WeekdayInitial } from '../WeekdayInitial';
-
-export const DAY_HEADER_HEIGHT = 61;
+import { AllDayRow } from './AllDayRow';
+import { DAY_HEADER_HEIGHT } from './weekMetrics';
 
 interface Props {
   weekStart: EpochDay;
@@ -42,7 +37,6 @@ export function WeekHeaderPage({
 }: Props): ReactNode {
   const today = getLocalDay(useToday());
   const formats = useFormats();
-  const { openItem } = useCalendarActions();
   const pageWidth = columnWidth * DAYS_PER_WEEK;
   const position = useAnimatedStyle(() => ({
     transform: [{ translateX: (pageIndex - pagePosition.get()) * pageWidth }],
@@ -67,30 +61,12 @@ export function WeekHeaderPage({
           </Touchable>
         ))}
       </View>
-      <View style={styles.allDay}>
-        {layout.allDayBars.map((bar) => (
-          <ItemBar
-            key={getItemKey(bar.item)}
-            bar={bar}
-            weekStart={weekStart}
-            columnWidth={columnWidth}
-            onPress={() => openItem(bar.item)}
-          />
-        ))}
-        {layout.columns.map(
-          ({ day, hiddenAllDayCount }, index) =>
-            hiddenAllDayCount > 0 && (
-              <Touchable
-                key={day}
-                aria-label={formatCount(hiddenAllDayCount, 'more all-day item')}
-                onPress={() => onPressDay(day)}
-                style={[styles.overflow, { left: index * columnWidth, width: columnWidth }]}
-              >
-                <Text variant="chip" tone="secondary" isInGrid>{`+${hiddenAllDayCount}`}</Text>
-              </Touchable>
-            ),
-        )}
-      </View>
+      <AllDayRow
+        weekStart={weekStart}
+        layout={layout}
+        columnWidth={columnWidth}
+        onPressDay={onPressDay}
+      />
     </Animated.View>
   );
 }
@@ -98,12 +74,4 @@ export function WeekHeaderPage({
 const styles = StyleSheet.create({
   days: { height: DAY_HEADER_HEIGHT, flexDirection: 'row' },
   day: { gap: spacing.xs, paddingTop: spacing.xs },
-  allDay: { flex: 1, marginTop: spacing.xs },
-  overflow: {
-    position: 'absolute',
-    top: MAX_ALL_DAY_BAR_ROWS * BAR_ROW_HEIGHT,
-    height: BAR_ROW_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

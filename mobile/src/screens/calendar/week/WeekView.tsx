@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -9,6 +9,7 @@ import { DAYS_PER_WEEK, getWeekRange, getWeekStart } from '../../../lib/calendar
 import { layOutWeek } from '../../../lib/calendar/weekLayout';
 import type { CalendarViewProps } from '../calendarViewProps';
 import { useWeekLayouts } from '../useWeekLayouts';
+import { EventGroupSheet, type EventGroupSelection } from './EventGroupSheet';
 import { NowLine } from './NowLine';
 import { WeekDayColumn } from './WeekDayColumn';
 import { WeekHeader } from './WeekHeader';
@@ -38,6 +39,14 @@ export const WeekView = memo(function WeekView({
     }
     pagePosition.set(position);
   });
+
+  // The selection outlasts `isSheetOpen`, so that the sheet keeps its rows while it closes.
+  const [selection, setSelection] = useState<EventGroupSelection>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectGroup = useCallback((nextSelection: EventGroupSelection) => {
+    setSelection(nextSelection);
+    setIsSheetOpen(true);
+  }, []);
 
   const visibleWeek = weeks[pageIndex] ?? initialWeek;
   const { allDayRowCount, columns } = getWeekLayout(visibleWeek);
@@ -85,7 +94,9 @@ export const WeekView = memo(function WeekView({
               {getWeekLayout(weekStart).columns.map((column) => (
                 <WeekDayColumn
                   key={column.day}
-                  column={column}
+                  day={column.day}
+                  groups={column.groups}
+                  onSelectGroup={selectGroup}
                   width={columnWidth}
                   onPressDay={onPressDay}
                 />
@@ -95,6 +106,13 @@ export const WeekView = memo(function WeekView({
           )}
         />
       </WeekTimeGrid>
+      {selection && (
+        <EventGroupSheet
+          {...selection}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 });
