@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { findAccessibilityViolations } from './accessibility';
+import { findAccessibilityViolations, findSmallTargets } from './accessibility';
 
 const MAX_ATTEMPT_COUNT = 6;
 const COLOR_SCHEMES = ['dark', 'light'] as const;
@@ -25,7 +25,7 @@ async function resetSheetOffset(page: Page) {
   });
 }
 
-/** Saves `screenshots/<width>/<name>-<theme>.png` in both themes and checks each with axe. */
+/** Saves `screenshots/<width>/<name>-<theme>.png` in both themes and checks target sizes and axe. */
 export async function captureScreen(page: Page, name: string) {
   const { width } = page.viewportSize()!;
   const outputDirectory = path.join('screenshots', String(width));
@@ -42,6 +42,7 @@ export async function captureScreen(page: Page, name: string) {
     );
   }
 
+  expect.soft(await findSmallTargets(page), name).toEqual([]);
   if (test.info().project.name !== 'screens-390' || process.env.SCREENSHOT_DRAFT) return;
   // axe runs last, because a toast or a request can time out during it.
   for (const colorScheme of COLOR_SCHEMES) {
