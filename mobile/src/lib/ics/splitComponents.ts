@@ -16,6 +16,9 @@ export interface SplitCalendar {
 // Other properties, such as attendees and attachments, are most of an export and often malformed.
 const USED_PROPERTY =
   /^(BEGIN|END|UID|SUMMARY|LOCATION|DESCRIPTION|STATUS|CLASS|SEQUENCE|DTSTART|DTEND|DURATION|RRULE|EXRULE|RDATE|EXDATE|RECURRENCE-ID|ACTION|TRIGGER|TZID|TZOFFSETFROM|TZOFFSETTO|X-WR-CALNAME|X-MICROSOFT-CDO-ALLDAYEVENT)[;:]/i;
+// A generator that fills in a template leaves the properties that do not apply without a value.
+const EMPTY_PROPERTY = /^(DTEND|DURATION|RRULE|EXRULE|RDATE|EXDATE|RECURRENCE-ID)[^:]*:\s*$/i;
+const RULE_PROPERTY = /^(RRULE|EXRULE)/i;
 const COMPONENT_BEGIN = /^BEGIN:(VEVENT|VTODO|VJOURNAL|VTIMEZONE)$/i;
 const COMPONENT_END = /^END:(VEVENT|VTODO|VJOURNAL|VTIMEZONE)$/i;
 const CHUNK_LENGTH = 32_768;
@@ -46,13 +49,18 @@ function* splitIntoChunks(text: string): Generator<string> {
   }
 }
 
+/** ical.js rejects a rule that has lower-case values or spaces after its commas. */
+function normalizeLine(line: string): string {
+  return RULE_PROPERTY.test(line) ? line.toUpperCase().replace(/\s/g, '') : line.trimEnd();
+}
+
 function listUsedLines(text: string): string[] {
   return text
     .replace(/[\r\n]+/g, '\n')
     .replace(/\n[ \t]/g, '')
     .split('\n')
-    .filter((line) => USED_PROPERTY.test(line))
-    .map((line) => line.trimEnd());
+    .filter((line) => USED_PROPERTY.test(line) && !EMPTY_PROPERTY.test(line))
+    .map(normalizeLine);
 }
 
 /**

@@ -152,6 +152,12 @@ describe('times', () => {
       '2027-01-11T17:00',
     ],
     ['a missing DTEND', [START], '2027-01-11T08:00', '2027-01-11T08:00'],
+    [
+      'properties without a value',
+      [START, 'DTEND:', 'RRULE:', 'EXDATE;VALUE=DATE:', 'RECURRENCE-ID: '],
+      '2027-01-11T08:00',
+      '2027-01-11T08:00',
+    ],
     ['DURATION', [START, 'DURATION:PT1H30M'], '2027-01-11T08:00', '2027-01-11T09:30'],
     [
       'a day of DURATION across DST',

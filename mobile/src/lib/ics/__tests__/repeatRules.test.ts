@@ -13,6 +13,7 @@ describe('a rule that the model can express', () => {
       'FREQ=WEEKLY;INTERVAL=2;WKST=SU;BYDAY=TH,TU',
       { repeat: 'weekly', repeatInterval: 2, repeatWeekdays: [2, 4] },
     ],
+    ['freq=weekly;byday=tu, th', { repeat: 'weekly', repeatWeekdays: [2, 4] }],
     ['FREQ=WEEKLY;BYHOUR=17;BYMINUTE=0;BYSECOND=0', { repeat: 'weekly' }],
     ['FREQ=WEEKLY;COUNT=2;UNTIL=20270601', { repeatUntil: '2027-01-19' }],
     ['FREQ=MONTHLY;BYMONTHDAY=12', { repeat: 'monthly' }],
