@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { buildLargeCalendar } from '../test/calendarFiles';
+import { buildCalendarFile, buildLargeCalendar } from '../test/calendarFiles';
 import { callApi, createFamily, joinFamily } from './support/accounts';
 import { LAUNCH_TIME, showView } from './support/calendar';
 import {
@@ -16,6 +16,10 @@ import { expect, test, type OpenApp } from './support/fixtures';
 import { getNotifications } from './support/notifications';
 
 const GOOGLE_EXPORT = readFileSync('src/lib/ics/__tests__/fixtures/google.ics', 'utf8');
+const SPLIT_SERIES = buildCalendarFile(
+  ['UID:club', 'SUMMARY:Club', 'DTSTART:20270112T160000Z', 'RRULE:FREQ=WEEKLY'],
+  ['UID:club', 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270126T160000Z', 'DTSTART:20270126T170000Z'],
+);
 
 async function openSubscribedAgenda(openApp: OpenApp) {
   const { owner } = await createFamily();
@@ -38,6 +42,24 @@ test('a file imported as shared appears on another member’s calendar', async (
   await pressButton(page, 'Import 4 events');
 
   await expect(getRow(memberPage, 'Swimming (late session)')).toBeVisible();
+});
+
+test('a series that changes from one date on is imported as two series', async ({ openApp }) => {
+  const { owner } = await createFamily();
+  const page = await openApp(owner);
+  await openSource(page, 'From a file');
+  await chooseCalendarFile(page, SPLIT_SERIES);
+
+  await pressButton(page, 'Import 2 events');
+
+  await getVisibleText(page, 'Imported 2 events').waitFor();
+  const { events } = await callApi(owner, 'GET', '/sync');
+  expect(events).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ title: 'Club', repeat: 'weekly', repeatUntil: '2027-01-25' }),
+      expect.objectContaining({ title: 'Club', repeat: 'weekly', repeatUntil: null }),
+    ]),
+  );
 });
 
 test('importing a file again finds nothing new', async ({ openApp }) => {
