@@ -2,7 +2,6 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
-from starlette.middleware.gzip import GZipMiddleware
 
 from kinweek.config import Settings
 from kinweek.database import Database
@@ -49,7 +48,6 @@ def build_api() -> FastAPI:
         max_bytes=MAX_BODY_BYTES,
         max_bytes_by_path={"/me/photo": MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES},
     )
-    app.add_middleware(GZipMiddleware, minimum_size=sync.MIN_GZIP_BYTES, compresslevel=4)
     app.add_middleware(RequestContextMiddleware)
     return app
 

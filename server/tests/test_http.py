@@ -56,6 +56,17 @@ def test_large_response_is_compressed(owner, path):
     assert int(response.headers["Content-Length"]) < len(response.content) / 10
 
 
+def test_batch_result_is_compressed(owner):
+    assert owner.import_events(10).headers["Content-Encoding"] == "gzip"
+
+
+def test_long_activity_page_is_compressed(owner):
+    for _ in range(10):
+        owner.create_record("tasks")
+
+    assert owner.get("/activity").headers["Content-Encoding"] == "gzip"
+
+
 def test_sync_page_is_not_compressed_for_a_client_without_gzip(owner):
     owner.import_events(10)
 

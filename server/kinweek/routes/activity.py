@@ -1,6 +1,7 @@
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Request, Response
 
 from kinweek.routes.dependencies import ContextDep, FamilyWriteDep, MembershipDep
+from kinweek.routes.responses import build_json_response
 from kinweek.schemas.activity import ActivityPage, PushRequest
 from kinweek.schemas.fields import Cursor
 from kinweek.services.activity_feed import read_activity_page
@@ -11,10 +12,10 @@ router = APIRouter(tags=["activity"])
 
 @router.get("/activity", response_model=ActivityPage)
 async def get_activity_page(
-    membership: MembershipDep, context: ContextDep, since: Cursor | None = None
+    request: Request, membership: MembershipDep, context: ContextDep, since: Cursor | None = None
 ) -> Response:
     content = await read_activity_page(context.database, membership, since)
-    return Response(content, media_type="application/json")
+    return build_json_response(request, content)
 
 
 @router.post("/push", status_code=204)

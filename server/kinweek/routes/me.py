@@ -1,5 +1,5 @@
 import anyio
-from fastapi import APIRouter, Response, UploadFile
+from fastapi import APIRouter, Request, Response, UploadFile
 
 from kinweek.routes.dependencies import (
     AccountWriteDep,
@@ -8,6 +8,7 @@ from kinweek.routes.dependencies import (
     ReadSessionDep,
     WriteSessionDep,
 )
+from kinweek.routes.responses import build_json_response
 from kinweek.schemas.sync import AccountExport
 from kinweek.schemas.users import User, UserUpdate
 from kinweek.services import accounts, export, photos, users
@@ -36,10 +37,10 @@ async def delete_account(account: AccountWriteDep) -> None:
 
 @router.get("/me/export", response_model=AccountExport)
 async def export_account(
-    caller: CallerDep, context: ContextDep, session: ReadSessionDep
+    request: Request, caller: CallerDep, context: ContextDep, session: ReadSessionDep
 ) -> Response:
     content = await export.export_account(session, context.settings, caller.user_id)
-    return Response(content, media_type="application/json")
+    return build_json_response(request, content)
 
 
 @router.put("/me/photo")

@@ -38,13 +38,20 @@ def add_record_routes(record_type: RecordType[Any]) -> None:
 
     record_write = Depends(open_record_write, scope="function")
 
-    async def create_record(body: RecordCreate, write: FamilyWriteDep) -> Response:
-        return build_json_response(await writes.create_record(write, record_type, body))
+    async def create_record(
+        request: Request, body: RecordCreate, write: FamilyWriteDep
+    ) -> Response:
+        content = await writes.create_record(write, record_type, body)
+        return build_json_response(request, content)
 
     async def update_record(
-        record_id: RecordId, body: RecordUpdate, write: Annotated[FamilyWrite, record_write]
+        request: Request,
+        record_id: RecordId,
+        body: RecordUpdate,
+        write: Annotated[FamilyWrite, record_write],
     ) -> Response:
-        return build_json_response(await writes.update_record(write, record_type, record_id, body))
+        content = await writes.update_record(write, record_type, record_id, body)
+        return build_json_response(request, content)
 
     async def delete_record(
         record_id: RecordId, updated_at: UpdatedAt, write: Annotated[FamilyWrite, record_write]
@@ -67,24 +74,29 @@ for synced_type in RECORD_TYPES:
     add_record_routes(synced_type)
 
 
-@router.post("/events/batch")
-async def create_event_batch(body: EventBatch, write: FamilyWriteDep) -> EventBatchResult:
-    return await import_events(write, body.events)
+@router.post("/events/batch", response_model=EventBatchResult)
+async def create_event_batch(request: Request, body: EventBatch, write: FamilyWriteDep) -> Response:
+    result = await import_events(write, body.events)
+    return build_json_response(request, result.model_dump_json())
 
 
 @router.post("/list-items/{id}/restore", response_model=ListItem)
 async def restore_list_item(
-    record_id: RecordId, write: FamilyWriteDep, updated_at: OptionalUpdatedAt = None
+    request: Request,
+    record_id: RecordId,
+    write: FamilyWriteDep,
+    updated_at: OptionalUpdatedAt = None,
 ) -> Response:
-    return build_json_response(
-        await writes.restore_record(write, LIST_ITEMS, record_id, updated_at)
-    )
+    content = await writes.restore_record(write, LIST_ITEMS, record_id, updated_at)
+    return build_json_response(request, content)
 
 
 @router.post("/gift-ideas/{id}/restore", response_model=GiftIdea)
 async def restore_gift_idea(
-    record_id: RecordId, write: FamilyWriteDep, updated_at: OptionalUpdatedAt = None
+    request: Request,
+    record_id: RecordId,
+    write: FamilyWriteDep,
+    updated_at: OptionalUpdatedAt = None,
 ) -> Response:
-    return build_json_response(
-        await writes.restore_record(write, GIFT_IDEAS, record_id, updated_at)
-    )
+    content = await writes.restore_record(write, GIFT_IDEAS, record_id, updated_at)
+    return build_json_response(request, content)
