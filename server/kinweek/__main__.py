@@ -1,6 +1,7 @@
 """Start one production server process."""
 
 import argparse
+import gc
 
 import uvicorn
 
@@ -19,6 +20,8 @@ def main() -> None:
     parser.add_argument("--host", default="127.0.0.1", help="default: %(default)s")
     parser.add_argument("--port", type=int, default=8000, help="default: %(default)s")
     arguments = parser.parse_args()
+    # Imported objects live as long as the process, so the garbage collector need not scan them.
+    gc.freeze()
     uvicorn.run(
         app,
         host=arguments.host,

@@ -1,5 +1,5 @@
 from kinweek.models.accounts import AuthSession, Photo, RateLimitCounter, SignInCode, User
-from kinweek.models.base import Base
+from kinweek.models.base import Base, ColumnValues
 from kinweek.models.families import Activity, Family, Subscription
 from kinweek.models.records import (
     RECORD_MODELS,
@@ -20,6 +20,7 @@ __all__ = [
     "Base",
     "Birthday",
     "CalendarFeed",
+    "ColumnValues",
     "Event",
     "Family",
     "FieldEdit",

@@ -1,9 +1,13 @@
 from datetime import date, datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, DateTime, Double, Integer, MetaData, Text, Uuid
+from sqlalchemy import Date, DateTime, Double, Integer, MetaData, Text, Uuid, inspect
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, registry
+
+# A row's values by column name.
+ColumnValues = dict[str, Any]
 
 
 class Base(DeclarativeBase):
@@ -26,3 +30,8 @@ class Base(DeclarativeBase):
             list[UUID]: ARRAY(Uuid, dimensions=1),
         },
     )
+
+    def get_column_values(self) -> ColumnValues:
+        """Return every column's value without loading any; an unset attribute gives None."""
+        values = inspect(self).dict
+        return {column.key: values.get(column.key) for column in self.__table__.columns}

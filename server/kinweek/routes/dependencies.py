@@ -1,5 +1,5 @@
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 from dataclasses import dataclass
 from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
@@ -118,7 +118,7 @@ async def run_family_write(
 ) -> AsyncIterator[FamilyWrite]:
     context = await get_context(request)
     claims = read_claims(context, credentials)
-    async with context.database.open_write_session() as session:
+    async with aclosing(context.database.open_write_session()) as session:
         write = await begin_family_write(session, claims, model, record_id)
         check_family_header(request, write.family.id)
         yield write

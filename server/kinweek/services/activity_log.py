@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from kinweek.models import Activity
+from kinweek.models import Activity, ColumnValues
 from kinweek.schemas.activity import Action
 from kinweek.schemas.records import RecordTypeName
 from kinweek.services.family_write import FamilyWrite
@@ -26,22 +26,22 @@ class ActivitySubject:
     time_zone: str | None = None
 
 
-def build_activity(write: FamilyWrite, action: Action, subject: ActivitySubject) -> Activity:
-    return Activity(
-        id=uuid4(),
-        family_id=write.family.id,
-        created_at=write.cursor,
-        server_updated_at=write.cursor,
-        author_id=write.user_id,
-        actor_id=write.user_id,
-        action=action,
-        count=1,
+def build_activity(write: FamilyWrite, action: Action, subject: ActivitySubject) -> ColumnValues:
+    return {
+        "id": uuid4(),
+        "family_id": write.family.id,
+        "created_at": write.cursor,
+        "server_updated_at": write.cursor,
+        "author_id": write.user_id,
+        "actor_id": write.user_id,
+        "action": action,
+        "count": 1,
         **vars(subject),
-    )
+    }
 
 
 def log_activity(write: FamilyWrite, action: Action, subject: ActivitySubject) -> Activity:
-    entry = build_activity(write, action, subject)
+    entry = Activity(**build_activity(write, action, subject))
     write.session.add(entry)
     return entry
 

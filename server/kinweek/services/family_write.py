@@ -5,7 +5,7 @@ cursor misses no row.
 """
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -28,6 +28,7 @@ from sqlalchemy.orm import aliased
 from kinweek.errors import ForbiddenError, NotFamilyMemberError
 from kinweek.models import AuthSession, Family, SyncedRecord, User
 from kinweek.services.live import CHANGE_CHANNEL
+from kinweek.services.parameters import inline_constant
 from kinweek.services.sessions import (
     IS_ACTIVE_SESSION,
     TokenClaims,
@@ -35,7 +36,7 @@ from kinweek.services.sessions import (
     build_session_parameters,
 )
 
-SQL_CURSOR_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
+SQL_CURSOR_FORMAT = inline_constant('YYYY-MM-DD"T"HH24:MI:SS.US"Z"')
 
 
 @dataclass(frozen=True)
@@ -69,20 +70,24 @@ class FamilyWrite:
 def build_locked_family(*criteria: ColumnElement[bool]) -> type[Family]:
     """Return an alias of Family. Selecting it locks the row and advances its cursor."""
     next_cursor = func.greatest(
-        func.clock_timestamp(), Family.server_updated_at + timedelta(microseconds=1)
+        func.clock_timestamp(), Family.server_updated_at + inline_constant("1 microsecond")
     )
     statement = (
         update(Family)
         .where(*criteria)
-        .values(server_updated_at=next_cursor, record_count_bound=Family.record_count_bound + 1)
+        .values(
+            server_updated_at=next_cursor,
+            record_count_bound=Family.record_count_bound + inline_constant(1),
+        )
     )
     return aliased(Family, statement.returning(Family).cte())
 
 
 def build_lock_statement(family: type[Family]) -> Select[Family, Any]:
     """Return a statement that selects a locked `family` and notifies on commit."""
-    payload = func.concat(family.id, " ", func.to_char(family.server_updated_at, SQL_CURSOR_FORMAT))
-    statement = select(family, func.pg_notify(CHANGE_CHANNEL, payload))
+    cursor = func.to_char(family.server_updated_at, SQL_CURSOR_FORMAT)
+    payload = func.concat(family.id, inline_constant(" "), cursor)
+    statement = select(family, func.pg_notify(inline_constant(CHANGE_CHANNEL), payload))
     return statement.execution_options(populate_existing=True)
 
 

@@ -13,7 +13,6 @@ from sqlalchemy import (
     Text,
     cast,
     func,
-    literal_column,
     select,
     true,
 )
@@ -21,12 +20,12 @@ from sqlalchemy import (
 from kinweek.models import User
 from kinweek.schemas.base import Schema
 from kinweek.schemas.users import Member
-from kinweek.services.parameters import FAMILY_ID, USER_ID
+from kinweek.services.parameters import FAMILY_ID, USER_ID, inline_constant
 from kinweek.services.records.record_type import RecordType
 
-SQL_INSTANT_FORMAT = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""", Text)
+SQL_INSTANT_FORMAT = inline_constant('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
 # The familyId of a private record that is exported while its owner is between families.
-NO_FAMILY_ID = UUID(int=0)
+NO_FAMILY_ID = inline_constant(UUID(int=0))
 
 
 def build_schema_columns(source: FromClause, schema: type[Schema]) -> list[Label[Any]]:
@@ -45,7 +44,7 @@ def build_schema_columns(source: FromClause, schema: type[Schema]) -> list[Label
 def build_json_array(name: str, rows: Subquery) -> Label[str]:
     """Return a column `name` whose value is the text of a JSON array of `rows`."""
     array = cast(func.json_agg(rows.table_valued()), Text)
-    return select(func.coalesce(array, "[]")).select_from(rows).label(name)
+    return select(func.coalesce(array, inline_constant("[]"))).select_from(rows).label(name)
 
 
 def build_records_json(record_type: RecordType[Any], *criteria: ColumnElement[bool]) -> Label[str]:
@@ -57,8 +56,9 @@ def build_records_json(record_type: RecordType[Any], *criteria: ColumnElement[bo
         .lateral()
     )
     record_json = func.coalesce(model.cached_json, cast(func.to_json(fields.table_valued()), Text))
+    elements = func.string_agg(record_json, inline_constant(","))
     return (
-        select(func.concat("[", func.string_agg(record_json, ","), "]"))
+        select(func.concat(inline_constant("["), elements, inline_constant("]")))
         .join_from(model, fields, true())
         .where(model.deleted_at.is_(None), model.build_visibility_filter(USER_ID), *criteria)
         .label(record_type.name)

@@ -21,8 +21,7 @@ PRIVATE_MODELS: list[type[SyncedRecord]] = [record_type.model for record_type in
 
 def copy_record(original: SyncedRecord, user_id: UUID, copy_ids: dict[UUID, UUID]) -> SyncedRecord:
     """Return a copy of `original` that refers to nothing in its family."""
-    values = {column.key: getattr(original, column.key) for column in original.__table__.columns}
-    copy = type(original)(**values)
+    copy = type(original)(**original.get_column_values())
     copy.id = copy_ids[original.id]
     copy.family_id = None
     copy.updated_by = user_id

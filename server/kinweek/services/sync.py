@@ -10,7 +10,6 @@ from sqlalchemy import (
     any_,
     case,
     func,
-    literal,
     select,
     union_all,
 )
@@ -34,7 +33,7 @@ from kinweek.services.json_queries import (
     build_records_json,
     merge_json,
 )
-from kinweek.services.parameters import FAMILY_ID, SINCE, USER_ID
+from kinweek.services.parameters import FAMILY_ID, SINCE, USER_ID, inline_constant
 from kinweek.services.records.registry import RECORD_TYPES
 from kinweek.services.sessions import Membership
 
@@ -48,7 +47,7 @@ def build_page_cursor() -> ScalarSelect[datetime]:
             select(model.server_updated_at)
             .where(model.family_id == FAMILY_ID, model.server_updated_at > SINCE)
             .order_by(model.server_updated_at)
-            .limit(PAGE_SIZE)
+            .limit(inline_constant(PAGE_SIZE))
             for model in RECORD_MODELS
         )
     )
@@ -79,9 +78,9 @@ def build_removal_filter(model: type[SyncedRecord]) -> ColumnElement[bool]:
 def build_removed_json() -> Label[str]:
     rows = union_all(
         *(
-            select(literal(record_type.name).label("recordType"), record_type.model.id).where(
-                build_page_filter(record_type.model), build_removal_filter(record_type.model)
-            )
+            select(
+                inline_constant(record_type.name).label("recordType"), record_type.model.id
+            ).where(build_page_filter(record_type.model), build_removal_filter(record_type.model))
             for record_type in RECORD_TYPES
         )
     )

@@ -24,14 +24,13 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import insert
 
-from kinweek.models import Activity, Base, SyncedRecord
+from kinweek.models import Activity, Base, ColumnValues, SyncedRecord
 from kinweek.services.family_write import FamilyWrite
 
 ACTIVITY_TABLE = Base.metadata.tables[Activity.__tablename__]
 
 
-def encode_row(row: Base) -> str:
-    values = {column.key: getattr(row, column.key) for column in row.__table__.columns}
+def encode_row(values: ColumnValues) -> str:
     return to_json(values).decode()
 
 
@@ -64,17 +63,20 @@ def build_update_statement(table: Table) -> Executable:
     return add_activity_insert(statement.returning(table.c.id).cte())
 
 
-def build_parameters(record: SyncedRecord, entry: Activity | None) -> dict[str, str | None]:
-    return {"record": encode_row(record), "entry": encode_row(entry) if entry else None}
+def build_parameters(record: SyncedRecord, entry: ColumnValues | None) -> dict[str, str | None]:
+    return {
+        "record": encode_row(record.get_column_values()),
+        "entry": encode_row(entry) if entry else None,
+    }
 
 
-async def insert_row(write: FamilyWrite, record: SyncedRecord, entry: Activity | None) -> bool:
+async def insert_row(write: FamilyWrite, record: SyncedRecord, entry: ColumnValues | None) -> bool:
     """Return False, having stored nothing, if a row already has `record.id`."""
     statement = build_insert_statement(record.__table__)
     return await write.session.scalar(statement, build_parameters(record, entry)) is not None
 
 
-async def update_row(write: FamilyWrite, record: SyncedRecord, entry: Activity | None) -> None:
+async def update_row(write: FamilyWrite, record: SyncedRecord, entry: ColumnValues | None) -> None:
     """Overwrite the row of `record`, which must have been read under the lock of `write`."""
     statement = build_update_statement(record.__table__)
     # Otherwise the session would flush the same changes.

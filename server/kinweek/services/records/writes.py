@@ -10,7 +10,7 @@ from pydantic import ValidationError
 
 from kinweek.clock import get_current_time
 from kinweek.errors import ApiError, EditConflictError, InvalidFieldError, RecordDeletedError
-from kinweek.models import Activity
+from kinweek.models import ColumnValues
 from kinweek.schemas.activity import Action
 from kinweek.schemas.records import Record, RecordCreate, RecordUpdate
 from kinweek.services.activity_log import build_activity, log_import
@@ -35,7 +35,9 @@ def cap_edit_time(updated_at: datetime) -> datetime:
 def serialize_record(record_type: RecordType[ModelT], record: ModelT) -> Record:
     """Return the response for `record`. Raises InvalidFieldError if its fields disagree."""
     try:
-        return record_type.schema.model_validate(record, by_alias=False, by_name=True)
+        return record_type.schema.model_validate(
+            record.get_column_values(), by_alias=False, by_name=True
+        )
     except ValidationError as error:
         detail = error.errors()[0]
         raise InvalidFieldError(str(detail["loc"][0]), detail["msg"]) from error
@@ -55,7 +57,7 @@ def build_conflict_error(
 
 def build_record_activity(
     write: FamilyWrite, record_type: RecordType[ModelT], record: ModelT, action: Action | None
-) -> Activity | None:
+) -> ColumnValues | None:
     if action is None or record.private_owner_id:
         return None
     return build_activity(write, action, record_type.describe_record(record, action))
