@@ -2,11 +2,12 @@
 
 import psycopg
 from alembic import command
+from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import make_url
 
-from kinweek.config import EnvironmentSettings, load_settings
-from kinweek.database import CONNECTION_TIMEOUT_SECONDS, load_alembic_config
+from kinweek.config import SERVER_DIRECTORY, EnvironmentSettings, load_settings
+from kinweek.database import CONNECTION_TIMEOUT_SECONDS
 
 DEFAULT_DATABASE_NAME = "kinweek_dev"
 
@@ -58,6 +59,10 @@ def create_database(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     execute_on_server(database_url, sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"))
+
+
+def load_alembic_config(database_url: str) -> Config:
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
 def migrate_database(database_url: str) -> None:

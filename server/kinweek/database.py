@@ -1,16 +1,15 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from functools import cache
 from typing import Any
 
-from alembic.config import Config
-from alembic.script import ScriptDirectory
 from sqlalchemy import URL, make_url, text
 from sqlalchemy.exc import ProgrammingError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 
-from kinweek.config import SERVER_DIRECTORY, DatabaseSettings
+from kinweek.config import DatabaseSettings
 
+# The latest migration. Asking Alembic for it would add 8 MiB of imports to each process.
+HEAD_REVISION = "0002"
 CONNECTION_TIMEOUT_SECONDS = 5
 # Instants are formatted in SQL, so the zone is fixed. JIT costs more than it saves on a sync page.
 SESSION_OPTIONS = (
@@ -59,7 +58,7 @@ class Database:
                 revision = await connection.scalar(text("SELECT version_num FROM alembic_version"))
             except ProgrammingError:
                 return False
-        return bool(revision == get_head_revision())
+        return bool(revision == HEAD_REVISION)
 
     async def close_pools(self) -> None:
         await self.read_engine.dispose()
@@ -74,13 +73,3 @@ async def open_database(settings: DatabaseSettings) -> AsyncIterator[Database]:
         yield database
     finally:
         await database.close_pools()
-
-
-def load_alembic_config(database_url: str | None = None) -> Config:
-    """Return Alembic's configuration. Migrations use `database_url`, or else DATABASE_URL."""
-    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
-
-
-@cache
-def get_head_revision() -> str | None:
-    return ScriptDirectory.from_config(load_alembic_config()).get_current_head()

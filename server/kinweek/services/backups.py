@@ -4,8 +4,8 @@ from collections import defaultdict
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import Range
+from sqlalchemy import delete, func, select
+from sqlalchemy.dialects.postgresql import TSTZRANGE, Range
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kinweek.models import AuthSession, Family, SignInCode
@@ -13,6 +13,11 @@ from kinweek.schemas.base import Schema
 from kinweek.services.family_write import FamilyWrite, lock_family
 from kinweek.services.invites import assign_invite_code
 from kinweek.services.members import remove_member
+from kinweek.services.parameters import SINCE
+
+LOST_RANGE = func.unnest(Family.lost_cursor_ranges, type_=TSTZRANGE).column_valued()
+# If SINCE covers changes that a restore discarded, the cursor of that backup; otherwise null.
+BACKUP_CURSOR = select(func.lower(LOST_RANGE)).where(LOST_RANGE.contains(SINCE)).scalar_subquery()
 
 
 class LoggedRemoval(Schema):
@@ -20,11 +25,6 @@ class LoggedRemoval(Schema):
     user_id: UUID
     owner_id: UUID
     cursor: datetime
-
-
-def find_backup_cursor(family: Family, since: datetime) -> datetime | None:
-    """If `since` covers changes that a restore discarded, return the cursor of that backup."""
-    return next((lost.lower for lost in family.lost_cursor_ranges if since in lost), None)
 
 
 async def repeat_removal(session: AsyncSession, family: Family, removal: LoggedRemoval) -> None:

@@ -13,6 +13,7 @@ from sqlalchemy import (
     select,
     union_all,
 )
+from sqlalchemy.orm import defer
 
 from kinweek.clock import get_current_time
 from kinweek.config import Settings
@@ -23,7 +24,7 @@ from kinweek.schemas import users as user_schemas
 from kinweek.schemas.families import FamilyCounts
 from kinweek.schemas.fields import MIN_INSTANT
 from kinweek.schemas.sync import SyncHeader
-from kinweek.services.backups import find_backup_cursor
+from kinweek.services.backups import BACKUP_CURSOR
 from kinweek.services.billing import get_subscription_status
 from kinweek.services.caps import BIRTHDAY_COUNT, LIST_COUNT
 from kinweek.services.families import serialize_family
@@ -97,18 +98,30 @@ JSON_COLUMNS = [
 ]
 EMPTY_PAGE_JSON = {column.name: "[]" for column in JSON_COLUMNS} | {MEMBERS_JSON.name: "null"}
 
+# A result with an array or range is part of a reference cycle in psycopg, so it would hold the
+# page's megabytes until the next garbage collection.
+DEFERRED_COLUMNS = (
+    Family.member_ids,
+    Family.child_ids,
+    Family.former_member_ids,
+    Family.lost_cursor_ranges,
+)
+
 # One statement reads one snapshot, so the cursor, the membership and the rows agree.
 SELECT_PAGE = (
     select(
         User,
         Family,
         PAGE_CURSOR.label("cursor"),
+        BACKUP_CURSOR.label("backup_cursor"),
+        func.cardinality(Family.member_ids).label("member_count"),
         LIST_COUNT.label("list_count"),
         BIRTHDAY_COUNT.label("birthday_count"),
         *JSON_COLUMNS,
     )
     .join_from(User, Family)
     .where(User.id == USER_ID, Family.id == FAMILY_ID)
+    .options(*(defer(column, raiseload=True) for column in DEFERRED_COLUMNS))
 )
 
 
@@ -142,12 +155,12 @@ async def read_sync_page(
     if row is None:
         raise NotFamilyMemberError
 
-    family: Family = row["Family"]
-    if since is not None and (backup_cursor := find_backup_cursor(family, since)):
-        return build_empty_page(membership, backup_cursor)
+    if row["backup_cursor"]:
+        return build_empty_page(membership, row["backup_cursor"])
 
+    family: Family = row["Family"]
     usage = FamilyCounts(
-        members=len(family.member_ids), lists=row["list_count"], birthdays=row["birthday_count"]
+        members=row["member_count"], lists=row["list_count"], birthdays=row["birthday_count"]
     )
     header = SyncHeader(
         cursor=row["cursor"],
