@@ -8,7 +8,7 @@ from kinweek.clock import get_current_time
 from kinweek.database import Database
 from kinweek.models import Activity, User
 from kinweek.schemas import activity as schemas
-from kinweek.services.json_queries import build_json_array, build_schema_columns, merge_json
+from kinweek.services.json_queries import build_rows_json, build_schema_columns, merge_json
 from kinweek.services.parameters import FAMILY_ID, SINCE, USER_ID
 from kinweek.services.records.registry import RECORD_TYPES
 from kinweek.services.sessions import Membership
@@ -52,7 +52,7 @@ ENTRIES = (
     .subquery()
 )
 SELECT_ENTRIES_JSON = select(
-    build_json_array("entries", select(*build_schema_columns(ENTRIES, schemas.Activity)).subquery())
+    build_rows_json("entries", select(*build_schema_columns(ENTRIES, schemas.Activity)).subquery())
 )
 
 
@@ -63,7 +63,7 @@ async def read_activity_page(
     cutoff = get_current_time() - ACTIVITY_RETENTION
     since = max(since or cutoff, cutoff)
     if since >= membership.cursor:
-        return merge_json(header, {"entries": "[]"})
+        return merge_json(header, {"entries": ""})
 
     parameters = {
         "family_id": membership.family_id,

@@ -30,8 +30,8 @@ from kinweek.services.caps import BIRTHDAY_COUNT, LIST_COUNT
 from kinweek.services.families import serialize_family
 from kinweek.services.json_queries import (
     MEMBERS_JSON,
-    build_json_array,
     build_records_json,
+    build_rows_json,
     merge_json,
 )
 from kinweek.services.parameters import FAMILY_ID, SINCE, USER_ID, inline_constant
@@ -85,7 +85,7 @@ def build_removed_json() -> Label[str]:
             for record_type in RECORD_TYPES
         )
     )
-    return build_json_array("removed", rows.subquery())
+    return build_rows_json("removed", rows.subquery())
 
 
 JSON_COLUMNS = [
@@ -96,7 +96,7 @@ JSON_COLUMNS = [
     ),
     build_removed_json(),
 ]
-EMPTY_PAGE_JSON = {column.name: "[]" for column in JSON_COLUMNS} | {MEMBERS_JSON.name: "null"}
+EMPTY_PAGE_JSON = {column.name: "" for column in JSON_COLUMNS} | {MEMBERS_JSON.name: None}
 
 # A result with an array or range is part of a reference cycle in psycopg, so it would hold the
 # page's megabytes until the next garbage collection.
