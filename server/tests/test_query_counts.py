@@ -72,6 +72,21 @@ def test_delete_costs_two_queries(owner):
     assert len(statements) == 2
 
 
+def test_create_binds_only_the_values_that_vary(owner):
+    with capture_queries() as statements:
+        owner.create_record("events")
+
+    assert [statement.count("%(") for statement in statements] == [3, 2]
+
+
+def test_batch_sends_its_events_as_one_parameter(owner):
+    with capture_queries() as statements:
+        read_json(owner.import_events(100))
+
+    [statement] = [statement for statement in statements if "INSERT INTO events" in statement]
+    assert statement.count("%(") == 1
+
+
 def test_query_count_of_a_batch_is_independent_of_its_size(owner):
     with capture_queries() as small_batch_statements:
         read_json(owner.import_events(2))

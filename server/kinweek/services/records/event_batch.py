@@ -11,6 +11,7 @@ from kinweek.services.caps import check_record_limit
 from kinweek.services.family_write import FamilyWrite
 from kinweek.services.records.events import EVENTS
 from kinweek.services.records.lookup import get_record, list_records
+from kinweek.services.records.storage import insert_rows
 from kinweek.services.records.writes import build_record
 
 
@@ -35,12 +36,13 @@ async def import_events(write: FamilyWrite, bodies: list[EventCreate]) -> EventB
     series_ids: dict[UUID | None, UUID] = {event.id: event.id for event in related_events}
     unowned_ids = {event.id for event in related_events if event.owner_id != write.user_id}
 
-    replayed_events: list[Event] = []
+    replayed_ids: list[UUID] = []
     new_events: list[Event] = []
+    pending_events: list[Event] = []
     # Series come before their edited occurrences.
     for body in sorted(bodies, key=lambda body: body.series_id is not None):
         if body.id in used_ids:
-            replayed_events.append(await get_record(write, Event, body.id))
+            replayed_ids.append(body.id)
         elif body.source_ref and body.source_ref in ids_by_source_ref:
             series_ids[body.id] = ids_by_source_ref[body.source_ref]
         else:
@@ -49,12 +51,18 @@ async def import_events(write: FamilyWrite, bodies: list[EventCreate]) -> EventB
             # So does a personal one, which cannot inherit another member as its owner.
             if body.visibility == "personal" and body.series_id in unowned_ids:
                 body.series_id = None
+            # `build_record` reads the series from the database.
+            if body.series_id:
+                await insert_rows(write, pending_events)
+                pending_events.clear()
             new_event = await build_record(write, EVENTS, body)
-            write.session.add(new_event)
+            pending_events.append(new_event)
             new_events.append(new_event)
             used_ids.add(body.id)
             series_ids[body.id] = ids_by_source_ref[body.source_ref] = body.id
 
+    await insert_rows(write, pending_events)
+    replayed_events = [await get_record(write, Event, event_id) for event_id in replayed_ids]
     await check_record_limit(write, len(new_events))
     if shared_count := sum(event.visibility == "shared" for event in new_events):
         await log_import(write, EVENTS.name, shared_count)
