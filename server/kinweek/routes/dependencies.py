@@ -118,6 +118,7 @@ async def run_family_write(
 ) -> AsyncIterator[FamilyWrite]:
     context = await get_context(request)
     claims = read_claims(context, credentials)
+    # The session's own context manager would start a task only to close it.
     async with aclosing(context.database.open_write_session()) as session:
         write = await begin_family_write(session, claims, model, record_id)
         check_family_header(request, write.family.id)
