@@ -48,7 +48,7 @@ def build_page_cursor() -> ScalarSelect[datetime]:
             select(model.server_updated_at)
             .where(model.family_id == FAMILY_ID, model.server_updated_at > SINCE)
             .order_by(model.server_updated_at)
-            .limit(inline_constant(PAGE_SIZE))
+            .limit(PAGE_SIZE)
             for model in RECORD_MODELS
         )
     )

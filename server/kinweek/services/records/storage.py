@@ -1,6 +1,6 @@
 """Stores a record and its activity entry, or a batch of records, with one statement.
 
-Rows are sent as JSON parameters, which takes a fraction of the CPU time of an ORM flush.
+Sending rows as JSON parameters takes a fraction of the CPU time of an ORM flush.
 The models' column defaults do not apply, so the caller sets every required attribute.
 """
 
