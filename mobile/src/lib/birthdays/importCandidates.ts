@@ -14,6 +14,8 @@ export interface DeviceBirthday extends BirthDate {
   name: string;
   /** The id of the contact or event on this device. */
   sourceRef: string;
+  /** Whether the device's calendar marks the event as private. */
+  isPrivate?: boolean;
 }
 
 export interface ImportCandidate extends DeviceBirthday {
@@ -57,6 +59,11 @@ export function listImportCandidates(
     keys.forEach((key) => candidateKeys.add(key));
     return { ...entry, normalizedName: normalizeText(entry.name), duplicateOf };
   });
+}
+
+/** A duplicate or a private event is imported only if the user ticks it. */
+export function isSelectedByDefault({ duplicateOf, isPrivate }: ImportCandidate): boolean {
+  return duplicateOf === null && !isPrivate;
 }
 
 /** Keeps the candidates whose name contains every word of `query`. */

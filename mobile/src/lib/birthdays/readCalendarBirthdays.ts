@@ -71,7 +71,12 @@ export async function readCalendarBirthdays(
     const name = findPersonName(event, birthdayCalendarIds.includes(event.calendarId));
     if (name) {
       const date = { month: event.start.getMonth() + 1, day: event.start.getDate(), year: null };
-      birthdaysById.set(event.id, { sourceRef: event.id, name, ...date });
+      birthdaysById.set(event.id, {
+        sourceRef: event.id,
+        name,
+        isPrivate: event.isPrivate,
+        ...date,
+      });
     }
   }
   return deduplicatePeople([...birthdaysById.values()]);

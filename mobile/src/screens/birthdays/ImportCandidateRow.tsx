@@ -18,23 +18,28 @@ interface Props {
   onSelectionChange: (candidates: ImportCandidate[], isSelected: boolean) => void;
 }
 
+function getBadgeLabel({ duplicateOf, isPrivate }: ImportCandidate): string | undefined {
+  if (duplicateOf) return DUPLICATE_LABELS[duplicateOf];
+  return isPrivate ? 'Private' : undefined;
+}
+
 export const ImportCandidateRow = memo(function ImportCandidateRow({
   candidate,
   isSelected,
   onSelectionChange,
 }: Props): ReactNode {
   const dateText = formatBirthDate(candidate, useFormats());
-  const duplicateLabel = candidate.duplicateOf && DUPLICATE_LABELS[candidate.duplicateOf];
+  const badgeLabel = getBadgeLabel(candidate);
 
   return (
     <OptionRow
       isMultiple
-      aria-label={joinLabelParts([candidate.name, dateText, duplicateLabel])}
+      aria-label={joinLabelParts([candidate.name, dateText, badgeLabel])}
       title={candidate.name}
       subtitle={
         <View style={styles.details}>
           <Text variant="secondary">{dateText}</Text>
-          {duplicateLabel && <Badge label={duplicateLabel} tone="secondary" />}
+          {badgeLabel && <Badge label={badgeLabel} tone="secondary" />}
         </View>
       }
       isSelected={isSelected}

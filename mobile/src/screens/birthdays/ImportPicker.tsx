@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,9 +8,11 @@ import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { VirtualList } from '../../components/VirtualList';
 import { useRecords } from '../../hooks/useRecords';
 import {
   filterImportCandidates,
+  isSelectedByDefault,
   listImportCandidates,
   type DeviceBirthday,
   type ImportCandidate,
@@ -46,13 +47,13 @@ export function ImportPicker({ source, deviceBirthdays }: Props): ReactNode {
     );
   }, []);
 
-  function isSelected({ sourceRef, duplicateOf }: ImportCandidate): boolean {
-    return choices.get(sourceRef) ?? duplicateOf === null;
+  function isSelected(candidate: ImportCandidate): boolean {
+    return choices.get(candidate.sourceRef) ?? isSelectedByDefault(candidate);
   }
 
   const selection = candidates.filter(isSelected);
-  // "Select all" omits duplicates, unless there is nothing else to select.
-  const newMatches = matches.filter(({ duplicateOf }) => duplicateOf === null);
+  // "Select all" omits duplicates and private events, unless there is nothing else to select.
+  const newMatches = matches.filter(isSelectedByDefault);
   const selectAllTargets = newMatches.length > 0 ? newMatches : matches;
   const areAllSelected = selectAllTargets.every(isSelected);
 
@@ -101,7 +102,7 @@ export function ImportPicker({ source, deviceBirthdays }: Props): ReactNode {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={(candidate) => candidate.sourceRef}
         renderItem={({ item, index }) => (

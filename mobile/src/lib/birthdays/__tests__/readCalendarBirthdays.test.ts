@@ -1,4 +1,5 @@
 import type { DeviceEvent } from '../../../services/deviceCalendar';
+import { isSelectedByDefault, listImportCandidates } from '../importCandidates';
 import { readCalendarBirthdays } from '../readCalendarBirthdays';
 
 function readBirthdays(overrides: Partial<DeviceEvent>[]) {
@@ -44,6 +45,14 @@ test.each([{ rule: null }, { allDay: false }, { title: 'Wedding anniversary' }])
     expect(await readBirthdays([fields])).toEqual([]);
   },
 );
+
+test('does not preselect a birthday that the calendar marks as private', async () => {
+  const birthdays = await readBirthdays([{ isPrivate: true }, { title: "Ben's birthday" }]);
+
+  const candidates = listImportCandidates(birthdays, []);
+
+  expect(candidates.filter(isSelectedByDefault)).toMatchObject([{ name: 'Ben' }]);
+});
 
 test('lists an event of the iOS birthdays calendar whatever its title', async () => {
   const birthdays = await readBirthdays([
