@@ -48,6 +48,11 @@ function getBucketIndex(id: string): number {
   return parseInt(id.slice(-2), 16) & (BUCKET_COUNT - 1);
 }
 
+/** Orders new `ids` so that each batch of an import changes a few buckets instead of most. */
+export function sortIdsByBucket(ids: readonly string[]): string[] {
+  return [...ids].sort((first, second) => getBucketIndex(first) - getBucketIndex(second));
+}
+
 function parseBucket(text: string | null | undefined): Bucket | undefined {
   const records = parseStoredValue<AnyRecord[]>(text);
   const isValid = Array.isArray(records) && records.every((record) => record?.id);
@@ -75,13 +80,23 @@ export async function loadRecordCache(
   scope: StorageScope,
   queryClient: QueryClient,
 ): Promise<RecordCache> {
+  // `getQueryData` hashes its key on every call, and every mounted row reads after every change.
+  const queryCache = queryClient.getQueryCache();
+  const checkpointQuery = queryCache.build<Checkpoint>(queryClient, { queryKey: [CHECKPOINT_KEY] });
   // A deep comparison would cost O(all records) per page. The checkpoint keeps the default, which
   // preserves the identity of an unchanged family and of unchanged members.
-  queryClient.setQueryDefaults(['records'], { structuralSharing: false });
-  const getCheckpoint = (): Checkpoint =>
-    queryClient.getQueryData<Checkpoint>([CHECKPOINT_KEY]) ?? EMPTY_CHECKPOINT;
+  const recordQueries = new Map(
+    RECORD_TYPES.map((recordType) => {
+      const options = { queryKey: ['records', recordType], structuralSharing: false };
+      return [recordType, queryCache.build<Buckets>(queryClient, options)];
+    }),
+  );
+  const getCheckpoint = (): Checkpoint => checkpointQuery.state.data ?? EMPTY_CHECKPOINT;
+  const setCheckpoint = (value: Checkpoint): void => void checkpointQuery.setData(value);
   const getBuckets = (recordType: RecordType): Buckets =>
-    queryClient.getQueryData<Buckets>(['records', recordType]) ?? EMPTY_BUCKETS;
+    recordQueries.get(recordType)?.state.data ?? EMPTY_BUCKETS;
+  const setBuckets = (recordType: RecordType, buckets: Buckets): void =>
+    void recordQueries.get(recordType)?.setData(buckets);
 
   const texts = await scope.readAvailable();
   const storedBuckets = new Map<RecordType, readonly (Bucket | undefined)[]>();
@@ -91,8 +106,8 @@ export async function loadRecordCache(
       return texts.has(key) ? parseBucket(texts.get(key)) : emptyBucket;
     });
     storedBuckets.set(recordType, buckets);
-    queryClient.setQueryData(
-      ['records', recordType],
+    setBuckets(
+      recordType,
       buckets.map((bucket) => bucket ?? new Map()),
     );
   }
@@ -106,7 +121,8 @@ export async function loadRecordCache(
     checkpoint.cursor = null;
     checkpoint.isComplete = false;
   }
-  let storedCheckpoint = queryClient.setQueryData<Checkpoint>([CHECKPOINT_KEY], checkpoint);
+  setCheckpoint(checkpoint);
+  let storedCheckpoint = getCheckpoint();
 
   return {
     getCheckpoint,
@@ -120,12 +136,9 @@ export async function loadRecordCache(
           .filter((removal) => removal.recordType === recordType)
           .map((removal) => removal.id);
         const buckets = previous.cursor === null ? EMPTY_BUCKETS : getBuckets(recordType);
-        queryClient.setQueryData(
-          ['records', recordType],
-          applyChanges(buckets, page[recordType], removedIds),
-        );
+        setBuckets(recordType, applyChanges(buckets, page[recordType], removedIds));
       }
-      queryClient.setQueryData<Checkpoint>([CHECKPOINT_KEY], {
+      setCheckpoint({
         cursor: page.cursor,
         isComplete: previous.isComplete || !page.hasMore,
         family: page.family ?? previous.family,
@@ -135,14 +148,14 @@ export async function loadRecordCache(
     },
 
     resetCursor() {
-      queryClient.setQueryData<Checkpoint>([CHECKPOINT_KEY], { ...getCheckpoint(), cursor: null });
+      setCheckpoint({ ...getCheckpoint(), cursor: null });
     },
 
     async persistChanges() {
       const currentCheckpoint = getCheckpoint();
       if (currentCheckpoint === storedCheckpoint) return;
       // A full sync replaces the buckets, so the cursor that covered the old ones goes first.
-      if (storedCheckpoint?.cursor === null && !(await scope.tryRemove([CHECKPOINT_KEY]))) return;
+      if (storedCheckpoint.cursor === null && !(await scope.tryRemove([CHECKPOINT_KEY]))) return;
 
       for (const recordType of RECORD_TYPES) {
         const buckets = getBuckets(recordType);

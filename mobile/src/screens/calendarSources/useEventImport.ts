@@ -9,6 +9,7 @@ import type { ImportedEvent } from '../../lib/ics/importedEvent';
 import { planEventImport, selectNewEvents } from '../../lib/ics/planEventImport';
 import { formatCount } from '../../lib/text/formatCount';
 import { useEngine } from '../../store/EngineProvider';
+import { sortIdsByBucket } from '../../sync/recordCache';
 
 export interface EventImport {
   /** The events that are not in the calendar yet. It does not change during a run. */
@@ -43,9 +44,10 @@ export function useEventImport(events: readonly ImportedEvent[]): EventImport {
     const reportProgress = (count: number): void => {
       if (!signal.aborted) setImportedCount(count);
     };
+    const ids = sortIdsByBucket(newEvents.map(() => randomUUID()));
     const { creates, seriesEdits } = planEventImport(events, engine.getRecords('events'), {
       visibility,
-      createId: randomUUID,
+      createId: () => ids.pop() ?? randomUUID(),
     });
     setErrorMessage(undefined);
     reportProgress(0);

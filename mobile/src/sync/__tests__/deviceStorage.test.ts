@@ -1,7 +1,8 @@
 import { createTestDevice, runPendingWork } from '../../../test/createTestDevice';
 import { buildFirstSyncPage, failRequest } from '../../../test/createTestEngine';
-import { buildEvent, buildListItem } from '../../../test/records';
+import { buildEvent, buildListItem, createId } from '../../../test/records';
 import { StorageError } from '../../api/errors';
+import { sortIdsByBucket } from '../recordCache';
 import { buildItemCreate, buildUpdate, getItemNames } from './edits';
 import storageSample from './storageSampleV1.json';
 
@@ -181,6 +182,17 @@ describe('storage writes', () => {
 
     expect(entries).toHaveLength(5);
     expect(entries.map(([, text]) => text).join('').length).toBeLessThan(6000);
+  });
+
+  test('of 100 out of 2,560 imported events are 3 buckets and the cursor', async () => {
+    const ids = sortIdsByBucket(Array.from({ length: 2560 }, createId));
+    const device = await createTestDevice();
+    const multiSet = jest.spyOn(device.storage, 'multiSet');
+    device.queuePage({ events: ids.slice(0, 100).map((id) => buildEvent({ id })) });
+
+    await device.engine.synchronize();
+
+    expect(multiSet.mock.calls.flatMap(([entries]) => entries)).toHaveLength(4);
   });
 
   test.each([
