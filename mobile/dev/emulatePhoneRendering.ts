@@ -2,7 +2,7 @@ import { enableScreens } from 'react-native-screens';
 
 const PHONE_CSS = `
   * { scrollbar-width: none }
-  #root { flex-direction: column }
+  #root { flex-direction: column; user-select: none }
   input, textarea { outline: none }
   textarea { field-sizing: content }
   /* A hidden screen or tab keeps its layout. Without one, FlashList measures every row as 0 high. */

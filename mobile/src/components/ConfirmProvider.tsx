@@ -1,9 +1,10 @@
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { ConfirmContext, type ConfirmOptions } from '../hooks/useConfirm';
 import { useOverlay } from '../hooks/useOverlay';
+import { useWindow } from '../hooks/useWindow';
 import { AreaContext, radii, spacing, type Area } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -17,7 +18,7 @@ interface ConfirmRequest extends ConfirmOptions {
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useWindow();
   // On iOS, Paper splits a style between two nested views, so a percentage would clip the content.
   const dialogSize = { width: Math.min(0.86 * width, MAX_DIALOG_WIDTH), maxHeight: 0.85 * height };
   useOverlay(request !== null);

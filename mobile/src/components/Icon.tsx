@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import { useToneColour, type Tone } from '../theme';
 
@@ -21,5 +22,18 @@ export const Icon = memo(function Icon({
   colour,
 }: Props): ReactNode {
   const toneColour = useToneColour(tone);
-  return <Ionicons aria-hidden name={name} size={size} color={colour ?? toneColour} />;
+  // The font is loaded before the first screen, so Ionicons' two wrapping components add only cost.
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: colour ?? toneColour }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily() },
 });

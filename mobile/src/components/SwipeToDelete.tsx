@@ -1,4 +1,11 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -28,6 +35,9 @@ export function getDeleteActionProps(onDelete: () => void): AccessibilityProps {
 export function SwipeToDelete({ recordId, onDelete, children }: Props): ReactNode {
   const palette = usePalette();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // Most rows are never swiped, so the button is mounted by the first drag.
+  const [hasBeenDragged, setHasBeenDragged] = useState(false);
+  const handleDragStart = useCallback(() => setHasBeenDragged(true), []);
 
   useEffect(() => swipeableRef.current?.reset(), [recordId]);
 
@@ -40,15 +50,18 @@ export function SwipeToDelete({ recordId, onDelete, children }: Props): ReactNod
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={handleDragStart}
       childrenContainerStyle={{ backgroundColor: palette.card }}
       renderRightActions={() => (
-        <View aria-hidden style={{ backgroundColor: palette.error }}>
-          <Touchable tabIndex={-1} onPress={handleDelete} style={styles.action}>
-            <Icon name="trash" size={18} tone="onAccent" />
-            <Text variant="caption" tone="onAccent" isInGrid>
-              Delete
-            </Text>
-          </Touchable>
+        <View aria-hidden style={[styles.action, { backgroundColor: palette.error }]}>
+          {hasBeenDragged && (
+            <Touchable tabIndex={-1} onPress={handleDelete} style={styles.button}>
+              <Icon name="trash" size={18} tone="onAccent" />
+              <Text variant="caption" tone="onAccent" isInGrid>
+                Delete
+              </Text>
+            </Touchable>
+          )}
         </View>
       )}
     >
@@ -58,5 +71,6 @@ export function SwipeToDelete({ recordId, onDelete, children }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1, width: 80, alignItems: 'center', justifyContent: 'center' },
+  action: { width: 80 },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -43,7 +43,7 @@ export function Text({
       maxFontSizeMultiplier={isInGrid ? maxFontScales.grid : maxFontScales.reflowing}
       {...textProps}
       style={[
-        textStyles[variant],
+        variantStyles[variant],
         { color: colour ?? toneColour },
         weight && { fontFamily: fontFamilies[weight] },
         isCentred ? styles.centred : styles.leading,
@@ -54,6 +54,8 @@ export function Text({
     />
   );
 }
+
+const variantStyles = StyleSheet.create(textStyles);
 
 const styles = StyleSheet.create({
   // Without an alignment, a right-to-left name moves to the opposite edge of its row.

@@ -28,8 +28,11 @@ export function useInitialRecord<Type extends RecordType>(
 
 /** Whether the record has an unsent edit: at once when offline, after a delay when online. */
 export function useIsPending(recordType: RecordType, id: string): boolean {
-  const isUnsent = useEngineValue((engine) => engine.hasUnsentEdit(recordType, id));
-  const isUnsentOffline = useEngineValue((engine) => isUnsent && !engine.getSyncStatus().isOnline);
+  const editState = useEngineValue((engine) => {
+    if (!engine.hasUnsentEdit(recordType, id)) return 'sent';
+    return engine.getSyncStatus().isOnline ? 'sending' : 'offline';
+  });
+  const isUnsent = editState !== 'sent';
   // An id instead of a flag, because a list recycles its rows.
   const [pendingId, setPendingId] = useState<string>();
 
@@ -39,7 +42,7 @@ export function useIsPending(recordType: RecordType, id: string): boolean {
     return () => clearTimeout(timer);
   }, [id, isUnsent]);
 
-  const isPending = isUnsentOffline || (isUnsent && pendingId === id);
+  const isPending = editState === 'offline' || (isUnsent && pendingId === id);
   // Once shown, the badge stays until the edit is sent, also when the connection returns.
   const nextPendingId = isPending ? id : undefined;
   if (nextPendingId !== pendingId) setPendingId(nextPendingId);

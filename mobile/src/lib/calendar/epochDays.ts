@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, minutesInHour } from 'date-fns/constants';
 
 /** A calendar date with no time zone, as the count of days since 1970-01-01. */
 export type EpochDay = number;
@@ -69,4 +69,8 @@ export function getIsoBounds(range: DayRange): { lowerBound: string; upperBound:
     lowerBound: formatIsoDate(range.firstDay - MAX_ZONE_DAY_DIFFERENCE),
     upperBound: formatIsoDate(range.lastDay + 1 + MAX_ZONE_DAY_DIFFERENCE),
   };
+}
+
+export function getMinuteOfDay(date: Date): number {
+  return date.getHours() * minutesInHour + date.getMinutes();
 }

@@ -1,7 +1,7 @@
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { minutesInDay } from 'date-fns/constants';
 
 import type { EventItem } from './calendarItems';
-import { getLocalDay } from './epochDays';
+import { getLocalDay, getMinuteOfDay } from './epochDays';
 import type { EpochDay } from './epochDays';
 
 /** Wall-clock minutes after midnight. `endMinute` is exclusive. */
@@ -33,10 +33,6 @@ export const MIN_GROUP_MINUTES = 51;
 
 /** The top part of a block, which holds its title and which no other block may cover. */
 const TITLE_MINUTES = 45;
-
-export function getMinuteOfDay(date: Date): number {
-  return date.getHours() * minutesInHour + date.getMinutes();
-}
 
 function compareRanges(first: MinuteRange, second: MinuteRange): number {
   return first.startMinute - second.startMinute || second.endMinute - first.endMinute;

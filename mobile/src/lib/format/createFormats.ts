@@ -1,7 +1,7 @@
 import type { Day } from 'date-fns';
 import { format } from 'date-fns/format';
 
-import { getLocalDay } from '../calendar/epochDays';
+import { getLocalDay, getMinuteOfDay } from '../calendar/epochDays';
 
 export interface LocaleSettings {
   languageTag: string;
@@ -46,20 +46,24 @@ function isMonthBeforeDay(languageTag: string): boolean {
   return text.indexOf('11') < text.indexOf('25');
 }
 
+function memoizeByTimeOfDay(formatTime: (date: Date) => string): (date: Date) => string {
+  const textsByMinute: string[] = [];
+  return (date) => (textsByMinute[getMinuteOfDay(date)] ??= formatTime(date));
+}
+
 export function createFormats(settings: LocaleSettings): Formats {
   const isMonthFirst = isMonthBeforeDay(settings.languageTag);
   const dayMonthPattern = isMonthFirst ? 'MMM d' : 'd MMM';
   const longDayMonthPattern = isMonthFirst ? 'MMMM d' : 'd MMMM';
   const yearPattern = isMonthFirst ? ', y' : ' y';
 
-  function formatTime(date: Date): string {
-    return format(date, settings.uses24HourClock ? 'H:mm' : 'h:mm aaa');
-  }
-
-  function formatCompactTime(date: Date): string {
-    if (settings.uses24HourClock) return formatTime(date);
-    return format(date, date.getMinutes() === 0 ? 'haaa' : 'h:mmaaaaa');
-  }
+  // A calendar repeats a few times of day, and `format` parses its pattern on every call.
+  const formatTime = memoizeByTimeOfDay((date) =>
+    format(date, settings.uses24HourClock ? 'H:mm' : 'h:mm aaa'),
+  );
+  const formatCompactTime = settings.uses24HourClock
+    ? formatTime
+    : memoizeByTimeOfDay((date) => format(date, date.getMinutes() === 0 ? 'haaa' : 'h:mmaaaaa'));
 
   function formatShortDate(date: Date, today: Date): string {
     const isCurrentYear = date.getFullYear() === today.getFullYear();

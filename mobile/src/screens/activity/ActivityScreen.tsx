@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Skeleton } from '../../components/Skeleton';
+import { VirtualList } from '../../components/VirtualList';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useCurrentUser, useMembers } from '../../hooks/useFamily';
 import { useFormats } from '../../hooks/useFormats';
@@ -61,7 +61,7 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>): ReactNo
   return (
     <Screen>
       <ScreenHeader title="Recent activity" subtitle="Last 30 days" />
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}

@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 
 import { CardSegment } from '../../components/CardSegment';
 import { LoadGate } from '../../components/LoadGate';
 import { SectionLabel } from '../../components/SectionLabel';
+import { VirtualList } from '../../components/VirtualList';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useRecords } from '../../hooks/useRecords';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -40,7 +41,7 @@ export function BirthdayList({ emptyState }: { emptyState: ReactNode }): ReactNo
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       renderItem={renderRow}

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DateTile } from '../../components/DateTile';
 import { Icon } from '../../components/Icon';
@@ -8,6 +8,7 @@ import { PendingBadge } from '../../components/PendingBadge';
 import { Row } from '../../components/Row';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { Text } from '../../components/Text';
+import { useWindow } from '../../hooks/useWindow';
 import { describeAge, describeCountdown } from '../../lib/birthdays/upcomingBirthdays';
 import { DAYS_PER_WEEK } from '../../lib/calendar/epochDays';
 import { joinDetails } from '../../lib/text/joinDetails';
@@ -19,7 +20,7 @@ const MIN_WIDTH_FOR_TRAILING_COUNTDOWN = 350;
 
 export const BirthdayRow = memo(function BirthdayRow(props: BirthdayItemProps): ReactNode {
   const { birthday, date, age, daysUntil, buttonProps, requestDelete } = useBirthdayButton(props);
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_COUNTDOWN;
   const isSoon = daysUntil <= DAYS_PER_WEEK;
   const countdown = describeCountdown(daysUntil);

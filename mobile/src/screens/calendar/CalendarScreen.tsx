@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -8,6 +8,7 @@ import { useCalendarActions } from '../../hooks/useCalendarActions';
 import { useCalendarContent } from '../../hooks/useCalendarContent';
 import { useCalendarFilter } from '../../hooks/useCalendarFilter';
 import { useCalendarPosition } from '../../hooks/useCalendarPosition';
+import { useWindow } from '../../hooks/useWindow';
 import { isContentEmpty } from '../../lib/calendar/calendarItems';
 import { filterContent } from '../../lib/calendar/filterContent';
 import { spacing } from '../../theme';
@@ -22,7 +23,7 @@ const VIEWS = { month: MonthView, week: WeekView, agenda: AgendaView };
 
 export function CalendarScreen(): ReactNode {
   const isFocused = useIsFocused();
-  const { width } = useWindowDimensions();
+  const { width } = useWindow();
   const position = useCalendarPosition();
   const { hiddenIds, clearFilter } = useCalendarFilter();
   const { openNewEvent } = useCalendarActions();

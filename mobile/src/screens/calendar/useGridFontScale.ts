@@ -1,8 +1,7 @@
-import { useWindowDimensions } from 'react-native';
-
+import { useWindow } from '../../hooks/useWindow';
 import { maxFontScales } from '../../theme';
 
 /** Returns the factor by which the system's text size scales a Text with `isInGrid`. */
 export function useGridFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, maxFontScales.grid);
+  return Math.min(useWindow().fontScale, maxFontScales.grid);
 }

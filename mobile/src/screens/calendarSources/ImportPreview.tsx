@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { CalendarEvent } from '../../api/types';
@@ -10,6 +9,7 @@ import { OptionRow } from '../../components/OptionRow';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
+import { VirtualList } from '../../components/VirtualList';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useFormats } from '../../hooks/useFormats';
 import { useToday } from '../../hooks/useToday';
@@ -134,7 +134,7 @@ export function ImportPreview({ calendar, changeSourceLabel, onChangeSource }: P
 
   return (
     <>
-      <FlashList
+      <VirtualList
         tabIndex={0}
         data={rows}
         keyExtractor={(row) => row.key}

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ListItem } from '../../api/types';
 import { useSettledValue } from '../../hooks/useSettledValue';
-import { useStableArray } from '../../hooks/useStableArray';
+import { useStableValue } from '../../hooks/useStableValue';
 import {
   applySettledVersions,
   buildDetailRows,
@@ -46,7 +46,7 @@ export function ItemList({
     prepareReorder,
   );
 
-  const layoutItems = useStableArray(
+  const layoutItems = useStableValue(
     isLayoutLocked ? settledItems : applySettledVersions(items, settledItems),
   );
   const rows = useMemo(

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   memo,
   useCallback,
@@ -12,6 +12,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SectionLabel } from '../../components/SectionLabel';
+import { VirtualList } from '../../components/VirtualList';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { ItemListRow } from '../../lib/lists/itemRows';
 import { spacing } from '../../theme';
@@ -64,7 +65,7 @@ export const ItemRowList = memo(function ItemRowList({
   );
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       renderItem={renderRow}

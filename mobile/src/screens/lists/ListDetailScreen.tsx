@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { BottomBar } from '../../components/BottomBar';
@@ -17,6 +17,7 @@ import { useListItems } from '../../hooks/useListItems';
 import { useNow } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecords';
 import { useTemporaryState } from '../../hooks/useTemporaryState';
+import { useWindow } from '../../hooks/useWindow';
 import { getListIcon } from '../../lib/lists/listIcons';
 import { describeProgress, getListProgress, isListComplete } from '../../lib/lists/listProgress';
 import { getUpcomingReminder } from '../../lib/lists/listReminder';
@@ -34,7 +35,7 @@ export function ListDetailScreen({ navigation, route }: ScreenProps<'ListDetail'
   const list = useRecord('lists', listId);
   const items = useListItems(listId);
   const now = useNow();
-  const visibleHeight = useWindowDimensions().height - useKeyboardState((state) => state.height);
+  const visibleHeight = useWindow().height - useKeyboardState((state) => state.height);
   const { clearBoughtItems } = useItemActions();
   const [highlightedItemId, setHighlightedItemId] = useTemporaryState(
     HIGHLIGHT_DURATION_MS,

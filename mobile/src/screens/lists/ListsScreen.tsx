@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -7,6 +6,7 @@ import { LoadGate } from '../../components/LoadGate';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { VirtualList } from '../../components/VirtualList';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useRecords } from '../../hooks/useRecords';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -44,7 +44,7 @@ export function ListsScreen(): ReactNode {
           </>
         }
       />
-      <FlashList
+      <VirtualList
         data={summaries}
         renderItem={({ item: summary }) => <ListCard {...summary} />}
         keyExtractor={(summary) => summary.list.id}

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   memo,
   useEffect,
@@ -15,6 +15,7 @@ import { Icon } from '../../components/Icon';
 import { LoadGate } from '../../components/LoadGate';
 import { Row } from '../../components/Row';
 import { SectionLabel } from '../../components/SectionLabel';
+import { VirtualList } from '../../components/VirtualList';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSearchSections } from '../../hooks/useSearchSections';
@@ -79,7 +80,7 @@ export const SearchResults = memo(function SearchResults({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       renderItem={renderRow}

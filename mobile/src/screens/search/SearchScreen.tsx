@@ -13,14 +13,12 @@ import type { ScreenProps } from '../../navigation/types';
 import { AreaContext, sizes, spacing } from '../../theme';
 import { SearchResults } from './SearchResults';
 
-const QUERY_DEBOUNCE_MS = 20;
-
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactNode {
   const scope = route.params?.scope;
   const inputRef = useRef<NativeTextInput>(null);
   const [query, setQuery] = useState('');
-  // The screen is painted before the records are indexed, and each keystroke before its results.
-  const debouncedQuery = useDebouncedValue<string | null>(query, QUERY_DEBOUNCE_MS, null);
+  // The screen renders before the records are indexed, and each keystroke before its results.
+  const debouncedQuery = useDebouncedValue<string | null>(query, 0, null);
 
   const clearQuery = useCallback(() => {
     setQuery('');

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useWindow } from '../../hooks/useWindow';
 import { spacing } from '../../theme';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
@@ -11,7 +12,7 @@ import { EmailStep } from './EmailStep';
 const TALL_SCREEN_HEIGHT = 700;
 
 export function SignInScreen(): ReactNode {
-  const { height } = useWindowDimensions();
+  const { height } = useWindow();
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
   useAndroidBack(isCodeSent, () => setIsCodeSent(false));

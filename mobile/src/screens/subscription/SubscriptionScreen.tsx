@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar';
 import { Mark } from '../../components/Mark';
@@ -13,6 +13,7 @@ import { useEngineValue } from '../../hooks/useEngineValue';
 import { useSubscriptionStatus } from '../../hooks/useFamily';
 import { usePurchaseRecovery } from '../../hooks/usePurchaseRecovery';
 import { useToast } from '../../hooks/useToast';
+import { useWindow } from '../../hooks/useWindow';
 import { describeReachedLimit, isPremiumStatus } from '../../lib/subscription/capacity';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
@@ -27,7 +28,7 @@ const MIN_HEIGHT_FOR_HERO = 700;
 
 export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscription'>): ReactNode {
   const { reachedLimit, requestedCount = 1 } = route.params ?? {};
-  const hasHero = useWindowDimensions().height >= MIN_HEIGHT_FOR_HERO;
+  const hasHero = useWindow().height >= MIN_HEIGHT_FOR_HERO;
   const showToast = useToast();
   const isPremium = isPremiumStatus(useSubscriptionStatus());
   const reason = useEngineValue(

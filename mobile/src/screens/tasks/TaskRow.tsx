@@ -20,12 +20,15 @@ import { describeTask } from '../../lib/tasks/describeTask';
 import { spacing } from '../../theme';
 import { TaskDetails } from './TaskDetails';
 
-interface Props {
+export interface TaskRowActions {
+  onToggle: (task: Task) => void;
+  onAssign: (task: Task) => void;
+}
+
+interface Props extends TaskRowActions {
   task: Task;
   isOverdue: boolean;
   canDelete: boolean;
-  onToggle: (task: Task) => void;
-  onAssign: (task: Task) => void;
 }
 
 export const TaskRow = memo(function TaskRow({

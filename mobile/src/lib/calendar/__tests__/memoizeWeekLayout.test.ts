@@ -20,6 +20,19 @@ function addEvent(fields) {
   return { events: [...CONTENT.events, buildEvent(fields)] };
 }
 
+test.each([0, 6])('matches the uncached layout for 20 weeks from day offset %i', (dayOffset) => {
+  const getLayout = memoizeWeekLayout(layOutMonthWeek);
+  const events = Array.from({ length: 150 }, (_, index) =>
+    buildEvent({ start: getInstant(index) }),
+  );
+  const content = { ...CONTENT, events };
+  const weekStarts = Array.from({ length: 20 }, (_, index) => WEEK_START + dayOffset + 7 * index);
+
+  expect(weekStarts.map((weekStart) => getLayout(content, weekStart))).toEqual(
+    weekStarts.map((weekStart) => layOutMonthWeek(content, weekStart)),
+  );
+});
+
 test.each([
   ['an event', addEvent({ start: getInstant(14) })],
   ['a task', { tasks: [buildTask({ dueAt: getInstant(-7) })] }],

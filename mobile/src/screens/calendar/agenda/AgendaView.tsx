@@ -1,10 +1,11 @@
-import { FlashList, type ListRenderItemInfo, type ViewToken } from '@shopify/flash-list';
+import type { ListRenderItemInfo, ViewToken } from '@shopify/flash-list';
 import { addYears } from 'date-fns/addYears';
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
+import { VirtualList } from '../../../components/VirtualList';
 import { useFeedStore } from '../../../hooks/useFeedStore';
 import { useFormats } from '../../../hooks/useFormats';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
@@ -67,7 +68,7 @@ export const AgendaView = memo(function AgendaView({
   );
 
   return (
-    <FlashList
+    <VirtualList
       testID="agenda-rows"
       data={rows}
       keyExtractor={(row) => row.key}

@@ -51,8 +51,7 @@ const styles = StyleSheet.create({
     paddingTop: CHIP_PADDING.top,
     paddingBottom: CHIP_PADDING.bottom,
     borderRadius: radii.chip,
-    overflow: 'hidden',
   },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  time: { flexShrink: 0, letterSpacing: -0.2 },
+  time: { flexShrink: 1, letterSpacing: -0.2 },
 });

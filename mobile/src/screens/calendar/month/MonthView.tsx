@@ -1,7 +1,8 @@
 import { memo, useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFormats } from '../../../hooks/useFormats';
+import { useWindow } from '../../../hooks/useWindow';
 import {
   DAYS_PER_WEEK,
   getWeekRange,
@@ -23,7 +24,10 @@ import { MonthWeekRow } from './MonthWeekRow';
 const INITIAL_OFFSET = { x: 0, y: 40_000 };
 
 /** How far beyond the screen weeks are rendered. */
-const DRAW_DISTANCE = 250;
+const DRAW_DISTANCE = 400;
+
+/** The least part of the screen that the header and the tab bar cover. */
+const MIN_BARS_HEIGHT = 180;
 
 /** A week counts as visible once this much of it shows. */
 const MIN_VISIBLE_HEIGHT = 52;
@@ -39,7 +43,7 @@ export const MonthView = memo(function MonthView({
   onPressDay,
 }: CalendarViewProps): ReactNode {
   const palette = usePalette();
-  const screen = useWindowDimensions();
+  const screen = useWindow();
   const fontScale = useGridFontScale();
   const initialWeek = getWeekStart(initialDay, useFormats().weekStartsOn);
   const scrollViewRef = useRef<ScrollView>(null);
@@ -67,7 +71,7 @@ export const MonthView = memo(function MonthView({
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const drawnOffsets = {
     top: topWeek.top - drawDistance,
-    bottom: topWeek.top + screen.height + drawDistance,
+    bottom: topWeek.top + screen.height - MIN_BARS_HEIGHT + drawDistance,
   };
 
   return (

@@ -28,9 +28,17 @@ interface Props {
   placement: BlockPlacement;
   groupStartMinute: number;
   dayWidth: number;
+  /** Leaves the space below the title of a half-width block to a "+N" label. */
+  isCrowded: boolean;
 }
 
-export function EventBlock({ block, placement, groupStartMinute, dayWidth }: Props): ReactNode {
+export function EventBlock({
+  block,
+  placement,
+  groupStartMinute,
+  dayWidth,
+  isCrowded,
+}: Props): ReactNode {
   const { item, startMinute, endMinute } = block;
   const palette = usePalette();
   const tint = useItemTint(item);
@@ -60,7 +68,7 @@ export function EventBlock({ block, placement, groupStartMinute, dayWidth }: Pro
       {lines.map((line, index) => (
         <TitleLine key={index} text={line} colour={tint.text} />
       ))}
-      <ItemIcon item={item} colour={tint.text} />
+      {(maxLineCount > 1 || !isCrowded) && <ItemIcon item={item} colour={tint.text} />}
     </>
   );
 
@@ -86,6 +94,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.chip,
     outlineWidth: 1,
     outlineStyle: 'solid',
-    overflow: 'hidden',
   },
 });

@@ -24,10 +24,11 @@ export function EventGroup({ group, label, dayWidth, onPress }: Props): ReactNod
   const { startMinute, endMinute, blocks } = group;
   const palette = usePalette();
   const labelledBlocks = blocks.filter((block) => block.hiddenCount > 0);
+  const isCrowded = labelledBlocks.length > 0;
   const frame = {
     top: startMinute * MINUTE_HEIGHT,
     height: (endMinute - startMinute) * MINUTE_HEIGHT,
-    backgroundColor: labelledBlocks.length > 0 ? palette.control : undefined,
+    backgroundColor: isCrowded ? palette.control : undefined,
   };
 
   return (
@@ -41,6 +42,7 @@ export function EventGroup({ group, label, dayWidth, onPress }: Props): ReactNod
               placement={block.placement}
               groupStartMinute={startMinute}
               dayWidth={dayWidth}
+              isCrowded={isCrowded}
             />
           ),
       )}

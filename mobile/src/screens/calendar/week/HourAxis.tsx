@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
 import { useNow } from '../../../hooks/useNow';
-import { getMinuteOfDay } from '../../../lib/calendar/timeGridLayout';
+import { getMinuteOfDay } from '../../../lib/calendar/epochDays';
 import { radii, useAccent, usePalette } from '../../../theme';
 import { HOUR_AXIS_WIDTH, HOUR_HEIGHT, MINUTE_HEIGHT } from './weekMetrics';
 

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../../hooks/useNow';
 import {
   getLocalDay,
+  getMinuteOfDay,
   getWeekRange,
   isDayInRange,
   type EpochDay,
 } from '../../../lib/calendar/epochDays';
-import { getMinuteOfDay } from '../../../lib/calendar/timeGridLayout';
 import { useAccent } from '../../../theme';
 import { MINUTE_HEIGHT } from './weekMetrics';
 

@@ -1,9 +1,10 @@
 import { memo, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useFormats } from '../../../hooks/useFormats';
+import { useWindow } from '../../../hooks/useWindow';
 import { listScrollableWeeks, SCROLLABLE_WEEK_COUNT } from '../../../lib/calendar/calendarPosition';
 import { DAYS_PER_WEEK, getWeekRange, getWeekStart } from '../../../lib/calendar/epochDays';
 import { layOutWeek } from '../../../lib/calendar/weekLayout';
@@ -27,7 +28,7 @@ export const WeekView = memo(function WeekView({
   const weeks = useMemo(() => listScrollableWeeks(initialWeek), [initialWeek]);
   const getWeekLayout = useWeekLayouts(content, layOutWeek);
   // Android pages by whole pixels, so a fractional width would add up to a visible offset.
-  const pageWidth = PixelRatio.roundToNearestPixel(useWindowDimensions().width - HOUR_AXIS_WIDTH);
+  const pageWidth = PixelRatio.roundToNearestPixel(useWindow().width - HOUR_AXIS_WIDTH);
   const columnWidth = pageWidth / DAYS_PER_WEEK;
 
   const pagePosition = useSharedValue(SCROLLABLE_WEEK_COUNT);

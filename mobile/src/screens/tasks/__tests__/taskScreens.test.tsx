@@ -8,12 +8,16 @@ import { enterText, pressControl } from '../../../../test/interactions';
 import { buildFamily, buildMember, buildTask, USER_ID } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
 import { CardSegment } from '../../../components/CardSegment';
+import { VirtualList } from '../../../components/VirtualList';
 import { TaskEditorScreen } from '../TaskEditorScreen';
 import { TasksScreen } from '../TasksScreen';
 
 // Every task row renders one CardSegment, so its calls count the row renders.
 jest.mock('../../../components/CardSegment', () => ({
   CardSegment: jest.fn(jest.requireActual('../../../components/CardSegment').CardSegment),
+}));
+jest.mock('../../../components/VirtualList', () => ({
+  VirtualList: jest.fn(jest.requireActual('../../../components/VirtualList').VirtualList),
 }));
 
 const tom = buildMember({ displayName: 'Tom' });
@@ -52,6 +56,16 @@ describe('Tasks', () => {
     await pressControl('checkbox', 'Dishes');
 
     expect(CardSegment).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not render the list again for a tick', async () => {
+    await renderTasks({ tasks: ['Bins', 'Dishes'].map((title) => buildTask({ title })) });
+    await screen.findByText('Dishes');
+    VirtualList.mockClear();
+
+    await pressControl('checkbox', 'Dishes');
+
+    expect(VirtualList).not.toHaveBeenCalled();
   });
 
   test('describes a row with its status, assignee and rotation', async () => {
