@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createFamily, createRecord, joinFamily, type Account } from './support/accounts';
-import { getCheckbox, getVisibleText, openTab, pressButton } from './support/controls';
+import { getCheckbox, getVisibleText, openTab, pressButton, swipeRow } from './support/controls';
 import { expect, test, type OpenApp } from './support/fixtures';
 
 /** Creates Maya, Tom and the list "Weekly shop" with Eggs, Jam and Bread. */
@@ -146,4 +146,14 @@ test('a corrected aisle is remembered after the item is deleted', async ({ openA
   await addItem(page, 'jam');
 
   await expect(page.getByRole('heading', { name: 'Deli & chilled' })).toBeVisible();
+});
+
+test('a swipe reveals the button that deletes an item', async ({ openApp }) => {
+  const page = await openList(openApp, (await createFamilyWithList()).maya);
+  await swipeRow(page, 'Jam');
+
+  await getVisibleText(page, 'Delete').click();
+
+  await expect(getCheckbox(page, 'Jam')).toBeHidden();
+  await expect(getVisibleText(page, 'Deleted Jam')).toBeVisible();
 });

@@ -7,6 +7,7 @@ import {
   openTab,
   pressButton,
   scrollToRow,
+  swipeRow,
 } from '../support/controls';
 import { test } from '../support/fixtures';
 import { createCrowdedFamily, LONGEST_TITLE, signInDemoOwner } from '../support/sampleFamilies';
@@ -52,6 +53,16 @@ test('the first task, offline', async ({ openApp }) => {
 
   await page.getByRole('radio', { name: 'Overdue' }).click();
   await captureScreen(page, 'tasks-empty-filter');
+});
+
+test('a swiped task', async ({ openApp }) => {
+  const { owner } = await createFamily();
+  await createRecord(owner, 'tasks', { title: 'Book the dentist', assigneeId: owner.id });
+  const page = await openApp(owner);
+  await openTab(page, 'Tasks');
+  await swipeRow(page, 'Book the dentist');
+  await getVisibleText(page, 'Delete').waitFor();
+  await captureScreen(page, 'tasks-swiped');
 });
 
 test('tasks of a crowded family', async ({ openApp }) => {

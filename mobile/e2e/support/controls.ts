@@ -35,3 +35,19 @@ export async function scrollToRow(page: Page, title: string) {
 export async function answerDialog(page: Page, name: string) {
   await page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
 }
+
+/** Drags the row of the checkbox `name` to the left, which reveals its Delete button. */
+export async function swipeRow(page: Page, name: string) {
+  await getCheckbox(page, name).hover();
+  const { y, height } = (await getCheckbox(page, name).boundingBox())!;
+  // Playwright's touchscreen can only tap, and a drag with the mouse ends in a click.
+  const session = await page.context().newCDPSession(page);
+  for (const [index, x] of [220, 200, 170, 140, 110, 80].entries()) {
+    const type = index === 0 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [{ x, y: y + height / 2 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
