@@ -5,18 +5,13 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, usePalette } from '../theme';
-import { Button } from './Button';
-import { Text } from './Text';
+import { SheetHeader, SheetHeaderContext, type SheetHeaderProps } from './SheetHeader';
 
 export const SHEET_ANIMATION_MS = 220;
-const HEADER_INDICES = [0];
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 
-export interface SheetProps extends PropsWithChildren {
-  title: string;
+export interface SheetProps extends PropsWithChildren<SheetHeaderProps> {
   isOpen: boolean;
-  onClose: () => void;
-  closeLabel?: 'Done' | 'Cancel';
   /** Leaves vertical drags to the content, for a wheel picker. */
   isDragDisabled?: boolean;
 }
@@ -26,7 +21,7 @@ export function SheetPanel({
   title,
   isOpen,
   onClose,
-  closeLabel = 'Done',
+  closeLabel,
   isDragDisabled,
   children,
 }: SheetProps): ReactNode {
@@ -63,40 +58,33 @@ export function SheetPanel({
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        animatedIndex={animatedIndex}
-        animationConfigs={ANIMATION_CONFIG}
-        backgroundComponent={null}
-        handleComponent={null}
-        enablePanDownToClose
-        enableOverDrag={false}
-        enableContentPanningGesture={!isDragDisabled}
-        topInset={insets.top + spacing.xl}
-        onClose={isOpen ? onClose : undefined}
-        style={[
-          styles.sheet,
-          { backgroundColor: palette.background, boxShadow: `0 0 0 1px ${palette.border}` },
-        ]}
-      >
-        <BottomSheetScrollView stickyHeaderIndices={HEADER_INDICES}>
-          <View style={[styles.header, { backgroundColor: palette.background }]}>
-            <View style={[styles.handle, { backgroundColor: palette.switchTrack }]} />
-            <View style={styles.titleRow}>
-              <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-                {title}
-              </Text>
-              <Button label={closeLabel} variant="text" isCompact onPress={onClose} />
-            </View>
-          </View>
-          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+      <SheetHeaderContext value={{ title, onClose, closeLabel }}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animatedIndex={animatedIndex}
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundComponent={null}
+          handleComponent={SheetHeader}
+          enablePanDownToClose
+          enableOverDrag={false}
+          enableContentPanningGesture={!isDragDisabled}
+          topInset={insets.top + spacing.xl}
+          onClose={isOpen ? onClose : undefined}
+          style={[
+            styles.sheet,
+            { backgroundColor: palette.background, boxShadow: `0 0 0 1px ${palette.border}` },
+          ]}
+        >
+          <BottomSheetScrollView
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
             {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetHeaderContext>
     </View>
   );
 }
@@ -108,9 +96,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     overflow: 'hidden',
   },
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   content: { paddingHorizontal: spacing.lg },
-  handle: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
-  title: { flex: 1, minWidth: 0, marginLeft: spacing.xs, marginVertical: spacing.sm },
 });
