@@ -26,7 +26,12 @@ export function CardSegment({ isFirst, isLast, style, ...viewProps }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  segment: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  // The divider is on top, because FlashList can let a cell cover the previous one by a pixel.
+  segment: { borderWidth: 1, borderBottomWidth: 0, overflow: 'hidden' },
+  first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Member } from '../api/types';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { FORMER_MEMBER_COLOUR, spacing } from '../theme';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
@@ -30,6 +31,7 @@ export function MemberOption({
   isSelected,
   onPress,
 }: Props): ReactNode {
+  const hasRoomForIcon = !useIsNarrowScreen() || columnCount <= 4;
   const ringColour = isSelected ? (member?.colour ?? FORMER_MEMBER_COLOUR) : 'transparent';
   return (
     <Touchable
@@ -43,7 +45,7 @@ export function MemberOption({
         <Avatar member={member} size={AVATAR_SIZE} />
       </View>
       <View style={styles.caption}>
-        {isSelected && <Icon name="checkmark-circle" size={13} tone="accent" />}
+        {isSelected && hasRoomForIcon && <Icon name="checkmark-circle" size={13} tone="accent" />}
         <Text
           variant="caption"
           weight={isSelected ? 'semibold' : 'regular'}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useMembers } from '../hooks/useFamily';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { spacing } from '../theme';
 import { MemberOption } from './MemberOption';
 import { Text } from './Text';
@@ -28,12 +27,11 @@ export function MemberPicker({
   onClear,
 }: Props): ReactNode {
   const members = useMembers();
-  const isNarrow = useIsNarrowScreen();
   const optionCount = members.length + (onClear ? 1 : 0);
   const optionProps = {
     role: isMultiple ? 'checkbox' : 'radio',
     // A fifth column avoids a last row with a single avatar.
-    columnCount: !isNarrow && optionCount > 4 && optionCount % 4 === 1 ? 5 : 4,
+    columnCount: optionCount > 4 && optionCount % 4 === 1 ? 5 : 4,
   } as const;
 
   return (

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   labels: { flex: 1 },
-  labelsBesideValue: { maxWidth: '62%' },
-  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  labelsBesideValue: { flexShrink: 1 },
+  value: { flex: 1, minWidth: '33%', textAlign: 'right' },
   accessory: { marginLeft: -spacing.sm, marginRight: -2 },
 });

@@ -31,7 +31,7 @@ export function ScreenHeader({ title, subtitle, leaveButton = 'back', actions }:
       </View>
       <View style={styles.titles}>
         {title !== undefined && (
-          <Text role="heading" variant="header" numberOfLines={1} isCentred>
+          <Text role="heading" variant="header" isInGrid numberOfLines={1} isCentred>
             {title}
           </Text>
         )}

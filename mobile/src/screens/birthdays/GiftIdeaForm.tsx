@@ -88,7 +88,7 @@ export function GiftIdeaForm({ birthdayId, initialGiftIdea }: Props): ReactNode 
           control={control}
           name="price"
           label="Price estimate"
-          placeholder="Price estimate (optional)"
+          placeholder="Price (optional)"
           icon="pricetag-outline"
           unit={currencyCode}
           getError={getPriceError}

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useWindow } from '../../hooks/useWindow';
 import { textStyles } from '../../theme';
 import { useGridFontScale } from './useGridFontScale';
 
 const NO_BREAK_SPACE = '\u00A0';
+const MIN_REGULAR_SCREEN_WIDTH = 360;
 
 interface Props {
   text: string;
@@ -16,11 +17,11 @@ interface Props {
 }
 
 /**
- * Draws as many whole characters of `text` as fit on one line. Without `hasEllipsis`, the rest
- * wraps between characters, to lines that the fixed height hides.
+ * Draws as much of `text` as fits on one line. Without `hasEllipsis`, the rest wraps between
+ * characters, to lines that the fixed height hides; iOS clips the line at its edge instead.
  */
 export function TitleLine({ text, colour, hasEllipsis }: Props): ReactNode {
-  const variant = useIsNarrowScreen() ? 'narrowChip' : 'chip';
+  const variant = useWindow().width < MIN_REGULAR_SCREEN_WIDTH ? 'narrowChip' : 'chip';
   const height = textStyles[variant].lineHeight * useGridFontScale();
   return (
     <Text
