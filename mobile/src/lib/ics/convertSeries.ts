@@ -132,7 +132,7 @@ function expandPart(part: SeriesPart, context: ConversionContext): ImportedEvent
   );
   const excludedStarts = new Set(exclusionRules.flatMap(listStarts));
   const starts = [start, ...ruleStarts, ...addedStarts].filter((time) => !excludedStarts.has(time));
-  return buildOccurrences(part, starts);
+  return buildOccurrences(part, starts).map((event) => ({ ...event, isExpanded: true }));
 }
 
 /** Returns a repeating event if the model can express `part`. Throws SkippedEventError. */

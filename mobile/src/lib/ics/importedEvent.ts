@@ -17,6 +17,8 @@ export type ImportedEvent = EventSchedule &
     isPrivate?: boolean;
     /** For an edited occurrence in a later part of a split series, the `sourceRef` of that part. */
     rangeRef?: string;
+    /** Whether the event is one occurrence of a rule that the event model cannot express. */
+    isExpanded?: boolean;
   };
 
 export interface SkippedEvent {

@@ -1,9 +1,8 @@
 import type { CalendarEvent, CreateFields } from '../../api/types';
-import { parseIsoDate } from '../calendar/epochDays';
-import { getStartDay } from '../events/eventDraft';
 import type { RecordEdit } from '../records/recordEdit';
 import { findSeriesRef } from './importedEvent';
 import type { ImportedEvent } from './importedEvent';
+import { isContinuation } from './isContinuation';
 
 interface ImportPlan {
   /** Each series precedes its edited occurrences. */
@@ -31,16 +30,6 @@ export function selectNewEvents(
   return events.filter(
     (event) => !sourceRefs.has(event.sourceRef) && !contentKeys.has(getContentKey(event)),
   );
-}
-
-/** The rest of a split series has its UID or, from a calendar app that assigns a new one, its title. */
-function isContinuation(newEvent: ImportedEvent, event: ImportedEvent): boolean {
-  const seriesRef = findSeriesRef(event.sourceRef) ?? event.sourceRef;
-  const isSameSeries =
-    findSeriesRef(newEvent.sourceRef) === seriesRef || newEvent.title === event.title;
-  const lastDay = event.repeatUntil ? parseIsoDate(event.repeatUntil) : Infinity;
-  const hasLaterDates = newEvent.repeat !== 'none' || getStartDay(newEvent) > lastDay;
-  return isSameSeries && hasLaterDates;
 }
 
 /** Removes from `series`, an earlier import of `event`, the dates that its source no longer has. */
@@ -84,7 +73,7 @@ export function planEventImport(
   );
 
   const newEvents = selectNewEvents(events, existingEvents);
-  const creates = newEvents.map(({ isPrivate, rangeRef, ...event }) => {
+  const creates = newEvents.map(({ isPrivate, isExpanded, rangeRef, ...event }) => {
     const id = createId();
     if (event.repeat !== 'none') seriesIdByRef.set(event.sourceRef, id);
     const seriesId = seriesIdByRef.get(rangeRef ?? findSeriesRef(event.sourceRef)) ?? null;

@@ -57,6 +57,7 @@ describe('a split series', () => {
 
   test.each([
     ['THISANDFUTURE', [SERIES, [...RANGE, 'SUMMARY:Late club']]],
+    ['an expanded rule', [SERIES, [...RANGE, 'RRULE:FREQ=MONTHLY;BYDAY=3TU']]],
     ['a new UID', [ENDED_SERIES, ['UID:2', 'SUMMARY:Club', LATER_START, 'RRULE:FREQ=WEEKLY']]],
   ])('ends the series of an earlier import where %s continues it', (_, components) => {
     const { seriesEdits } = planImport(parseEvents(...components).events, [existingSeries]);
@@ -69,6 +70,36 @@ describe('a split series', () => {
   test('keeps a later end if nothing continues the series', () => {
     expect(planImport(parseEvents(ENDED_SERIES).events, [existingSeries]).seriesEdits).toEqual([]);
   });
+
+  test.each([
+    ['a series that overlaps it', ['UID:2', 'DTSTART:20270114T090000Z', 'RRULE:FREQ=WEEKLY']],
+    [
+      'a series that starts weeks later',
+      ['UID:2', 'DTSTART:20270202T160000Z', 'RRULE:FREQ=WEEKLY'],
+    ],
+    ['a single event', ['UID:2', LATER_START]],
+    ['its postponed last occurrence', ['UID:1', 'RECURRENCE-ID:20270112T160000Z', LATER_START]],
+  ])('keeps a later end if the new event with its title is %s', (_, lines) => {
+    const { events } = parseEvents(ENDED_SERIES, ['SUMMARY:Club', ...lines]);
+
+    expect(planImport(events, [existingSeries]).seriesEdits).not.toContainEqual(
+      expect.objectContaining({ fields: expect.objectContaining({ repeatUntil: '2027-01-18' }) }),
+    );
+  });
+
+  test.each(['a@google.com', 'a_R20270112T160000@google.com'])(
+    'ends the series %s where Google continues it with another title',
+    (uid) => {
+      const { events } = parseEvents(
+        [`UID:${uid}`, ...ENDED_SERIES.slice(1)],
+        ['UID:a_R20270119T160000@google.com', 'SUMMARY:Chess', LATER_START, 'RRULE:FREQ=WEEKLY'],
+      );
+
+      const { seriesEdits } = planImport(events, [{ ...existingSeries, sourceRef: uid }]);
+
+      expect(seriesEdits).toMatchObject([{ fields: { repeatUntil: '2027-01-18' } }]);
+    },
+  );
 
   test('adds no second series if the range begins at the first occurrence', () => {
     const range = ['UID:1', 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270112T160000Z', LATER_START];
