@@ -4,11 +4,13 @@ import { getSkipReason, SkippedEventError } from './errors';
 import { selectMasters, selectOverrides } from './eventGroups';
 import type { EventGroup, Override } from './eventGroups';
 import { formatFloatingTime, toFloatingTime } from './floatingTime';
+import type { FloatingTime } from './floatingTime';
 import { addSeries, addSkippedEvent, getOccurrenceRef, getSourceRef } from './importedEvent';
 import type { ConvertedSeries, ParsedCalendar } from './importedEvent';
 import { readText } from './readProperties';
-import type { Component } from './readProperties';
-import { readSeries, toSeriesTime } from './readSeries';
+import type { Component, SourceTime } from './readProperties';
+import { findOriginalStart, readSeries } from './readSeries';
+import type { Series } from './readSeries';
 import { buildSingleEvent, readSourceEvent } from './readSourceEvent';
 import type { Steps } from './runSteps';
 import { getUnchangedPart, listRanges, readChangedPart } from './splitSeries';
@@ -16,6 +18,11 @@ import type { SeriesRange } from './splitSeries';
 
 interface GroupContext extends ConversionContext {
   calendar: ParsedCalendar;
+}
+
+interface SplitSeries {
+  series: Series;
+  ranges: SeriesRange[];
 }
 
 function isCancelled(component: Component): boolean {
@@ -42,13 +49,13 @@ function addOrSkip(calendar: ParsedCalendar, component: Component, add: () => vo
   }
 }
 
-/** Adds the occurrences of `master` that no override changes. Returns the ranges that follow them. */
+/** Adds the occurrences of `master` that no override changes. */
 function addMaster(
   master: Component,
   sourceRef: string,
   { singleOverrides, rangeOverrides }: EventGroup,
   context: GroupContext,
-): SeriesRange[] {
+): SplitSeries {
   if (isCancelled(master)) throw new SkippedEventError('cancelled');
   const series = readSeries(master, sourceRef, singleOverrides, context.resolveZone);
   const ranges = listRanges(series, selectOverrides(rangeOverrides, master), context.resolveZone);
@@ -60,7 +67,7 @@ function addMaster(
     [...singleOverrides, ...rangeOverrides].every(({ component }) => isCancelled(component));
   if (isEmpty) throw new SkippedEventError('noOccurrences');
   addSeries(context.calendar, applyPrivacy(convertedPart, [master]));
-  return ranges;
+  return { series, ranges };
 }
 
 function addRange(range: SeriesRange, group: EventGroup, context: GroupContext): void {
@@ -70,17 +77,17 @@ function addRange(range: SeriesRange, group: EventGroup, context: GroupContext):
 
 function addSingleOverride(
   { component, originalStart }: Override,
+  replacedStart: FloatingTime,
   { uid, masters }: EventGroup,
   ranges: SeriesRange[],
   { calendar, resolveZone }: GroupContext,
 ): void {
-  const occurrenceKey = formatFloatingTime(toFloatingTime(originalStart));
-  const sourceRef = getOccurrenceRef(getSourceRef(uid), occurrenceKey);
-  const event = buildSingleEvent(readSourceEvent(component, resolveZone), sourceRef);
-  const range = ranges.findLast(
-    ({ series, minStart }) => minStart <= toSeriesTime(originalStart, series.source, resolveZone),
-  );
-  const events = [range ? { ...event, rangeRef: range.sourceRef } : event];
+  const getRef = (start: FloatingTime): string =>
+    getOccurrenceRef(getSourceRef(uid), formatFloatingTime(start));
+  const event = buildSingleEvent(readSourceEvent(component, resolveZone), getRef(replacedStart));
+  const range = ranges.findLast(({ minStart }) => minStart <= replacedStart);
+  const alternateRef = getRef(toFloatingTime(originalStart));
+  const events = [{ ...event, alternateRef, rangeRef: range?.sourceRef }];
   const revisions = [...(range?.revisions ?? masters), component];
   addSeries(calendar, applyPrivacy({ events, isExpanded: false }, revisions));
 }
@@ -95,24 +102,31 @@ export function* addEventGroup(group: EventGroup, context: GroupContext): Steps 
     return yield* addEventGroup({ ...group, masters: components, rangeOverrides: [] }, context);
   }
 
-  const ranges: SeriesRange[] = [];
+  const addedMasters: SplitSeries[] = [];
   for (const [id, master] of selectMasters(group)) {
     addOrSkip(calendar, master, () => {
-      ranges.push(...addMaster(master, getSourceRef(id), group, context));
+      addedMasters.push(addMaster(master, getSourceRef(id), group, context));
     });
     yield;
   }
   if (masters.length > 0 && masters.every(isCancelled)) return;
 
+  const ranges = addedMasters.flatMap((master) => master.ranges);
   for (const range of ranges) {
     if (isCancelled(range.override)) continue;
     addOrSkip(calendar, range.override, () => addRange(range, group, context));
     yield;
   }
-  for (const override of selectOverrides(singleOverrides, masters[0])) {
-    const { component } = override;
+
+  const series = addedMasters[0]?.series;
+  const getStart = (time: SourceTime): FloatingTime =>
+    series ? findOriginalStart(series, time, context.resolveZone) : toFloatingTime(time);
+  for (const override of selectOverrides(singleOverrides, masters[0], getStart)) {
+    const { component, originalStart } = override;
     if (isCancelled(component)) continue;
-    addOrSkip(calendar, component, () => addSingleOverride(override, group, ranges, context));
+    addOrSkip(calendar, component, () =>
+      addSingleOverride(override, getStart(originalStart), group, ranges, context),
+    );
     yield;
   }
 }

@@ -106,7 +106,6 @@ function buildRepeatingEvent(part: SeriesPart, rule: SeriesRule): ImportedEvent[
   const shiftedRule = shiftRepeatRule(repeatRule, startDay, { firstDay, lastDay }, dayShift);
   if (!shiftedRule || !canStoreStart(source, firstStart)) return undefined;
 
-  // Generators often state an exception with another time of day, so its day decides.
   const excludedDays = series.excludedStarts
     .filter((start) => !extraStarts.includes(start))
     .map((start) => splitFloatingTime(start).day)

@@ -1,5 +1,6 @@
 import { SkippedEventError } from './errors';
 import { toFloatingTime } from './floatingTime';
+import type { FloatingTime } from './floatingTime';
 import { readParameter, readText, readTime } from './readProperties';
 import type { Component, SourceTime } from './readProperties';
 
@@ -69,12 +70,16 @@ function inheritText({ component, originalStart }: Override, master?: Component)
 }
 
 /** Returns the latest revision for each original start. */
-export function selectOverrides(overrides: Override[], master?: Component): Override[] {
+export function selectOverrides(
+  overrides: Override[],
+  master?: Component,
+  getStart: (time: SourceTime) => FloatingTime = toFloatingTime,
+): Override[] {
   if (overrides.length === 0) return overrides;
   const overrideByStart = new Map(
     [...overrides]
       .sort((first, second) => getSequence(first.component) - getSequence(second.component))
-      .map((override) => [toFloatingTime(override.originalStart), override]),
+      .map((override) => [getStart(override.originalStart), override]),
   );
   return [...overrideByStart.values()].map((override) => inheritText(override, master));
 }

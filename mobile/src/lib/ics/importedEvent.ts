@@ -17,6 +17,11 @@ export type ImportedEvent = EventSchedule &
     isPrivate?: boolean;
     /** For an edited occurrence in a later part of a split series, the `sourceRef` of that part. */
     rangeRef?: string;
+    /**
+     * Another `sourceRef` that a stored copy of an edited occurrence can have. It names the
+     * RECURRENCE-ID as the file states it, whereas `sourceRef` names the start in the series' zone.
+     */
+    alternateRef?: string;
     /** Whether the event is one occurrence of a rule that the event model cannot express. */
     isExpanded?: boolean;
   };

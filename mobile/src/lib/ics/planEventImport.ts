@@ -25,10 +25,15 @@ export function selectNewEvents(
   events: readonly ImportedEvent[],
   existingEvents: readonly CalendarEvent[],
 ): ImportedEvent[] {
-  const sourceRefs = new Set(existingEvents.map(({ sourceRef }) => sourceRef));
+  const sourceRefs = new Set<string | undefined>(
+    existingEvents.flatMap(({ sourceRef }) => sourceRef ?? []),
+  );
   const contentKeys = new Set(existingEvents.map(getContentKey));
   return events.filter(
-    (event) => !sourceRefs.has(event.sourceRef) && !contentKeys.has(getContentKey(event)),
+    (event) =>
+      !sourceRefs.has(event.sourceRef) &&
+      !sourceRefs.has(event.alternateRef) &&
+      !contentKeys.has(getContentKey(event)),
   );
 }
 
@@ -73,7 +78,7 @@ export function planEventImport(
   );
 
   const newEvents = selectNewEvents(events, existingEvents);
-  const creates = newEvents.map(({ isPrivate, isExpanded, rangeRef, ...event }) => {
+  const creates = newEvents.map(({ isPrivate, isExpanded, rangeRef, alternateRef, ...event }) => {
     const id = createId();
     if (event.repeat !== 'none') seriesIdByRef.set(event.sourceRef, id);
     const seriesId = seriesIdByRef.get(rangeRef ?? findSeriesRef(event.sourceRef)) ?? null;

@@ -4,7 +4,7 @@ import type ICAL from 'ical.js';
 import { toTimestamp, toWallClockTime } from '../calendar/timeZones';
 import type { ZoneResolver } from './createZoneResolver';
 import type { Override } from './eventGroups';
-import { toFloatingTime } from './floatingTime';
+import { splitFloatingTime, toFloatingTime } from './floatingTime';
 import type { FloatingTime } from './floatingTime';
 import { readTimes } from './readProperties';
 import type { Component, SourceTime } from './readProperties';
@@ -26,10 +26,15 @@ export interface Series {
   start: FloatingTime;
   rules: SeriesRule[];
   exclusionRules: SeriesRule[];
+  /** The time of day of every start that `rules` give, if they have only one. */
+  ruleTimeOfDay: number | undefined;
   addedStarts: FloatingTime[];
   excludedStarts: FloatingTime[];
 }
 
+type SeriesStarts = Pick<Series, 'source' | 'start' | 'ruleTimeOfDay' | 'addedStarts'>;
+
+const SUB_DAILY_FREQUENCIES = ['SECONDLY', 'MINUTELY', 'HOURLY'];
 const END_OF_DAY = millisecondsInDay - 1;
 const NOON = millisecondsInDay / 2;
 const ZONE_OFFSET_STEP = 15 * millisecondsInMinute;
@@ -58,9 +63,44 @@ export function toSeriesTime(
   return toFloatingTime({ day, timeOfDay: isUsualStart ? start.timeOfDay : timeOfDay });
 }
 
+/**
+ * Returns the start of `series` that `time` names. Generators often state an exception with another
+ * time of day, so its day decides if the rules give at most one start a day.
+ */
+export function alignToStart(series: SeriesStarts, time: FloatingTime): FloatingTime {
+  const { start, ruleTimeOfDay, addedStarts } = series;
+  if (ruleTimeOfDay === undefined || time === start || addedStarts.includes(time)) return time;
+  return toFloatingTime({ day: splitFloatingTime(time).day, timeOfDay: ruleTimeOfDay });
+}
+
+/** Returns the start of `series` that `time`, an EXDATE or a RECURRENCE-ID, names. */
+export function findOriginalStart(
+  series: SeriesStarts,
+  time: SourceTime,
+  resolveZone: ZoneResolver,
+): FloatingTime {
+  return alignToStart(series, toSeriesTime(time, series.source, resolveZone));
+}
+
+function findRuleTimeOfDay(rules: SeriesRule[], { start }: SourceEvent): number | undefined {
+  const startTime = new Date(start.timeOfDay);
+  const timesOfDay = rules.map(({ pattern: { freq, parts } }) => {
+    const {
+      BYHOUR: hours = [startTime.getUTCHours()],
+      BYMINUTE: minutes = [startTime.getUTCMinutes()],
+      BYSECOND: seconds = [startTime.getUTCSeconds()],
+    } = parts;
+    const hasSeveralTimes =
+      SUB_DAILY_FREQUENCIES.includes(freq) ||
+      [hours, minutes, seconds].some((values) => values.length > 1);
+    return hasSeveralTimes ? undefined : Date.UTC(1970, 0, 1, hours[0], minutes[0], seconds[0]);
+  });
+  return new Set(timesOfDay).size === 1 ? timesOfDay[0] : undefined;
+}
+
 /** Deletes the time parts that repeat DTSTART. RFC 5545 ignores all of them in an all-day rule. */
 function deleteRedundantParts({ freq, parts }: ICAL.Recur, { allDay, start }: SourceEvent): void {
-  if (['SECONDLY', 'MINUTELY', 'HOURLY'].includes(freq)) return;
+  if (SUB_DAILY_FREQUENCIES.includes(freq)) return;
   const startTime = new Date(start.timeOfDay);
   const isRedundant = (values: number[] | undefined, startValue: number): boolean =>
     allDay || (values?.length === 1 && values[0] === startValue);
@@ -89,14 +129,19 @@ export function readSeries(
     });
   }
 
-  return {
+  const rules = readSeriesRules('rrule');
+  const series = {
     component,
     source,
     sourceRef,
     start: toFloatingTime(source.start),
-    rules: readSeriesRules('rrule'),
+    rules,
     exclusionRules: readSeriesRules('exrule'),
+    ruleTimeOfDay: findRuleTimeOfDay(rules, source),
     addedStarts: readTimes(component, 'rdate').map(convertTime),
-    excludedStarts: readTimes(component, 'exdate').concat(overriddenTimes).map(convertTime),
   };
+  const excludedStarts = [...readTimes(component, 'exdate'), ...overriddenTimes].map((time) =>
+    findOriginalStart(series, time, resolveZone),
+  );
+  return { ...series, excludedStarts };
 }

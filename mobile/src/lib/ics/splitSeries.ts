@@ -3,9 +3,9 @@ import type { Override } from './eventGroups';
 import { formatFloatingTime, toFloatingTime } from './floatingTime';
 import type { FloatingTime } from './floatingTime';
 import { getOccurrenceRef } from './importedEvent';
-import { readValues } from './readProperties';
+import { readTimes, readValues } from './readProperties';
 import type { Component } from './readProperties';
-import { readSeries, toSeriesTime } from './readSeries';
+import { alignToStart, findOriginalStart, readSeries, toSeriesTime } from './readSeries';
 import type { Series } from './readSeries';
 import { readSourceEvent } from './readSourceEvent';
 import type { SourceEvent } from './readSourceEvent';
@@ -40,7 +40,7 @@ export function listRanges(
   const sortedOverrides = overrides
     .map(({ component, originalStart }) => ({
       override: component,
-      minStart: toSeriesTime(originalStart, series.source, resolveZone),
+      minStart: findOriginalStart(series, originalStart, resolveZone),
     }))
     .sort((first, second) => first.minStart - second.minStart);
   const components = sortedOverrides.map(({ override }) => override);
@@ -70,6 +70,21 @@ function hasOwnRule(override: Component, master: Component): boolean {
   return rules.length > 0 && JSON.stringify(rules) !== JSON.stringify(readValues(master, 'rrule'));
 }
 
+/** Reads the override of `range` as a new series. The master's EXDATEs move with its start. */
+function readOwnSeries(
+  { series, override, sourceRef, minStart }: SeriesRange,
+  singleOverrides: readonly Override[],
+  resolveZone: ZoneResolver,
+): Series {
+  const newSeries = readSeries(override, sourceRef, singleOverrides, resolveZone);
+  const shift = newSeries.start - minStart;
+  const inheritedStarts = readTimes(series.component, 'exdate')
+    .map((time) => findOriginalStart(series, time, resolveZone))
+    .filter((start) => start >= minStart)
+    .map((start) => alignToStart(newSeries, start + shift));
+  return { ...newSeries, excludedStarts: [...newSeries.excludedStarts, ...inheritedStarts] };
+}
+
 /** Applies the override of a range to the occurrences in it. Throws SkippedEventError. */
 export function readChangedPart(
   range: SeriesRange,
@@ -78,8 +93,7 @@ export function readChangedPart(
 ): SeriesPart {
   const { series, override } = range;
   if (hasOwnRule(override, series.component)) {
-    const newSeries = readSeries(override, range.sourceRef, singleOverrides, resolveZone);
-    return getUnchangedPart(newSeries, range.maxStart);
+    return getUnchangedPart(readOwnSeries(range, singleOverrides, resolveZone), range.maxStart);
   }
   const source = readSourceEvent(override, resolveZone);
   if (source.allDay || series.source.allDay) {

@@ -1,6 +1,6 @@
 import { buildEvent, createId } from '../../../../test/records';
 import { planEventImport } from '../planEventImport';
-import { parseEvents } from './parseEvents';
+import { buildSeries, parseEvents } from './parseEvents';
 
 const SERIES = ['UID:1', 'SUMMARY:Club', 'DTSTART:20270112T160000Z', 'RRULE:FREQ=WEEKLY'];
 const MOVED_OCCURRENCE = ['UID:1', 'RECURRENCE-ID:20270119T160000Z', 'DTSTART:20270120T160000Z'];
@@ -41,6 +41,29 @@ test('removes a newly moved occurrence from the series of an earlier import', ()
   expect(seriesEdits).toMatchObject([
     { id: existingSeries.id, fields: { excludedDates: ['2027-01-19'] } },
   ]);
+});
+
+test.each(['RECURRENCE-ID:20270209T160000Z', 'RECURRENCE-ID;TZID=Europe/Berlin:20270209T000000'])(
+  'does not add an imported occurrence of an expanded rule again for %s',
+  (recurrenceId) => {
+    const expandedSeries = buildSeries('FREQ=MONTHLY;BYDAY=2TU');
+    const existingEvents = parseEvents(expandedSeries).events.map((event) => buildEvent(event));
+
+    const { events } = parseEvents(expandedSeries, [
+      'UID:1',
+      recurrenceId,
+      'DTSTART:20270209T180000Z',
+    ]);
+
+    expect(planImport(events, existingEvents).creates).toEqual([]);
+  },
+);
+
+test('omits a moved occurrence that is stored under its RECURRENCE-ID in UTC', () => {
+  const [, movedOccurrence] = parseEvents(buildSeries('FREQ=WEEKLY'), MOVED_OCCURRENCE).events;
+  const existingEvent = buildEvent({ sourceRef: '1#2027-01-19T16:00:00' });
+
+  expect(planImport([movedOccurrence], [existingEvent]).creates).toEqual([]);
 });
 
 describe('a split series', () => {

@@ -119,6 +119,20 @@ describe.each([
     expect(events).toEqual([]);
   });
 
+  test('excludes the occurrence on the day of an EXDATE at midnight', () => {
+    const calendar = parseEvents([...buildSeries(rule), 'EXDATE:20270209T000000']);
+
+    expect(listDates(calendar)).toEqual(['2027-01-12', '2027-03-09']);
+  });
+
+  test('moves the occurrence on the day of a RECURRENCE-ID at midnight', () => {
+    const lines = ['UID:1', 'RECURRENCE-ID:20270209T000000', 'DTSTART:20270210T090000Z'];
+
+    const calendar = parseEvents(buildSeries(rule), lines);
+
+    expect(listDates(calendar)).toEqual(['2027-01-12', '2027-02-10', '2027-03-09']);
+  });
+
   test('excludes the first occurrence', () => {
     const calendar = parseEvents([...buildSeries(rule), 'EXDATE:20270112T160000Z']);
 
@@ -162,6 +176,15 @@ describe('any other rule', () => {
 
     expect(listDates(calendar)).toEqual(['2028-02-29']);
   });
+
+  test.each(['FREQ=DAILY;BYHOUR=17,19;COUNT=2', 'FREQ=HOURLY;INTERVAL=2;COUNT=2'])(
+    'ignores an EXDATE at another time for %s, which gives several starts a day',
+    (rule) => {
+      const calendar = parseEvents([...buildSeries(rule), 'EXDATE:20270112T000000']);
+
+      expect(listStarts(calendar)).toEqual(['2027-01-12T16:00', '2027-01-12T18:00']);
+    },
+  );
 
   test('gives each occurrence its own sourceRef', () => {
     const { events } = parseEvents(buildSeries('FREQ=HOURLY;INTERVAL=2;COUNT=3'));

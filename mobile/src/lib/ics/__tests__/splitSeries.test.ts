@@ -116,6 +116,16 @@ test('uses a new RRULE of the override', () => {
   ]);
 });
 
+test.each([
+  ['20270119T170000', '2027-01-26'],
+  ['20270120T180000', '2027-01-27'],
+])('keeps an EXDATE in a range with a new RRULE from %s', (newStart, expectedDate) => {
+  const series = [...FOUR_TUESDAYS, 'EXDATE:20270126T160000Z'];
+  const range = buildRange('20270119', newStart, 'RRULE:FREQ=WEEKLY;COUNT=3');
+
+  expect(parseEvents(series, range).events[1].excludedDates).toEqual([expectedDate]);
+});
+
 test('does not restart the COUNT of an RRULE that the override repeats', () => {
   const range = buildRange('20270126', '20270126T180000', 'RRULE:FREQ=WEEKLY;COUNT=4');
 
