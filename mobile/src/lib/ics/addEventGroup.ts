@@ -1,7 +1,7 @@
 import { convertSeriesPart } from './convertSeries';
 import type { ConversionContext } from './convertSeries';
 import { getSkipReason, SkippedEventError } from './errors';
-import { selectMasters, selectOverrides } from './eventGroups';
+import { isCancelled, selectMasters, selectOverrides } from './eventGroups';
 import type { EventGroup, Override } from './eventGroups';
 import { formatFloatingTime, toFloatingTime } from './floatingTime';
 import type { FloatingTime } from './floatingTime';
@@ -25,10 +25,6 @@ interface SplitSeries {
   ranges: SeriesRange[];
 }
 
-function isCancelled(component: Component): boolean {
-  return readText(component, 'status').toUpperCase() === 'CANCELLED';
-}
-
 /** RFC 5545 requires an unknown CLASS to be treated as PRIVATE. */
 function isPrivate(component: Component): boolean {
   return !['', 'PUBLIC'].includes(readText(component, 'class').trim().toUpperCase());
@@ -49,6 +45,13 @@ function addOrSkip(calendar: ParsedCalendar, component: Component, add: () => vo
   }
 }
 
+/** Throws SkippedEventError if neither `part` nor one of `overrides` gives an event. */
+function assertHasOccurrences(part: ConvertedSeries, overrides: Override[]): void {
+  if (part.events.length === 0 && overrides.every(({ component }) => isCancelled(component))) {
+    throw new SkippedEventError('noOccurrences');
+  }
+}
+
 /** Adds the occurrences of `master` that no override changes. */
 function addMaster(
   master: Component,
@@ -61,18 +64,18 @@ function addMaster(
   const ranges = listRanges(series, selectOverrides(rangeOverrides, master), context.resolveZone);
   const part = getUnchangedPart(series, (ranges[0]?.minStart ?? Infinity) - 1);
   const convertedPart = convertSeriesPart(part, context);
-
-  const isEmpty =
-    convertedPart.events.length === 0 &&
-    [...singleOverrides, ...rangeOverrides].every(({ component }) => isCancelled(component));
-  if (isEmpty) throw new SkippedEventError('noOccurrences');
+  assertHasOccurrences(convertedPart, [...singleOverrides, ...rangeOverrides]);
   addSeries(context.calendar, applyPrivacy(convertedPart, [master]));
   return { series, ranges };
 }
 
 function addRange(range: SeriesRange, group: EventGroup, context: GroupContext): void {
   const part = readChangedPart(range, group.singleOverrides, context.resolveZone);
-  addSeries(context.calendar, applyPrivacy(convertSeriesPart(part, context), range.revisions));
+  const convertedPart = convertSeriesPart(part, context);
+  if (range.minStart <= context.expansionEnd) {
+    assertHasOccurrences(convertedPart, group.singleOverrides);
+  }
+  addSeries(context.calendar, applyPrivacy(convertedPart, range.revisions));
 }
 
 function addSingleOverride(
@@ -94,16 +97,15 @@ function addSingleOverride(
 
 /** Adds the events of one UID to `context.calendar`, or lists them there as skipped. */
 export function* addEventGroup(group: EventGroup, context: GroupContext): Steps {
-  const { masters, singleOverrides, rangeOverrides } = group;
+  const { masters, singleOverrides } = group;
   const { calendar } = context;
-  if (masters.length === 0 && rangeOverrides.length > 0) {
-    // An invitation to the rest of a series comes without the series.
-    const components = rangeOverrides.map(({ component }) => component);
-    return yield* addEventGroup({ ...group, masters: components, rangeOverrides: [] }, context);
+  const { masterById, supersededMasters } = selectMasters(group);
+  for (const master of supersededMasters) {
+    addSkippedEvent(calendar, readText(master, 'summary'), 'superseded');
   }
 
   const addedMasters: SplitSeries[] = [];
-  for (const [id, master] of selectMasters(group)) {
+  for (const [id, master] of masterById) {
     addOrSkip(calendar, master, () => {
       addedMasters.push(addMaster(master, getSourceRef(id), group, context));
     });

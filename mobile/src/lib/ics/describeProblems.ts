@@ -4,6 +4,7 @@ import type { CalendarErrorCode, SkipReason } from './errors';
 
 export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   cancelled: 'It was cancelled',
+  superseded: 'The file replaces it with a newer version',
   notEvent: 'It’s a to-do or note, not an event',
   malformed: 'Its entry in the file is damaged',
   invalidDate: 'Its date is missing or not valid',

@@ -31,6 +31,7 @@ export function assertCalendarSize(byteCount: number): void {
 
 export type SkipReason =
   | 'cancelled'
+  | 'superseded'
   | 'notEvent'
   | 'malformed'
   | 'invalidDate'

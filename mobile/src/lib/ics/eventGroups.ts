@@ -1,3 +1,4 @@
+import { groupByKey } from '../records/groupByKey';
 import { SkippedEventError } from './errors';
 import { toFloatingTime } from './floatingTime';
 import type { FloatingTime } from './floatingTime';
@@ -20,10 +21,25 @@ export interface EventGroup {
   rangeOverrides: Override[];
 }
 
+interface MasterSelection {
+  /** The events to import, by an id that is unique in the file. */
+  masterById: Map<string, Component>;
+  /** The earlier revisions that have another title or start, and so may be different events. */
+  supersededMasters: Component[];
+}
+
 const TEXT_PROPERTIES = ['summary', 'location', 'description'];
 
 function getSequence(component: Component): number {
   return Number(readText(component, 'sequence'));
+}
+
+function compareBySequence(first: Component, second: Component): number {
+  return getSequence(first) - getSequence(second);
+}
+
+export function isCancelled(component: Component): boolean {
+  return readText(component, 'status').toUpperCase() === 'CANCELLED';
 }
 
 /** Identifies an event whose UID is missing or shared with other events. */
@@ -49,14 +65,37 @@ export function addToGroup(groups: Map<string, EventGroup>, component: Component
   }
 }
 
-/** Returns the latest revisions by a unique id. Some generators give all their events one UID. */
-export function selectMasters({ uid, masters }: EventGroup): Map<string, Component> {
-  const latestSequence = masters.reduce((max, master) => Math.max(max, getSequence(master)), -1);
-  const latestMasters = masters.filter((master) => getSequence(master) === latestSequence);
-  const isUidShared = latestMasters.length > 1 && new Set(latestMasters.map(getContentId)).size > 1;
-  return new Map(
-    latestMasters.map((master) => [isUidShared ? `${uid} ${getContentId(master)}` : uid, master]),
-  );
+function hasDifferentEvents(components: Component[]): boolean {
+  return components.length > 1 && new Set(components.map(getContentId)).size > 1;
+}
+
+/**
+ * Separates the events of a UID from their earlier revisions. Some generators give all their events
+ * one UID, which shows in different events with the same SEQUENCE.
+ */
+export function selectMasters({ uid, masters }: EventGroup): MasterSelection {
+  if (masters.length <= 1) {
+    return { masterById: new Map(masters.map((master) => [uid, master])), supersededMasters: [] };
+  }
+  const sortedMasters = [...masters].sort(compareBySequence);
+  const revisions = [...groupByKey(sortedMasters, getSequence).values()];
+  const isUidShared = revisions.some(hasDifferentEvents);
+  const latestMaster = hasDifferentEvents(revisions.at(-1) ?? [])
+    ? undefined
+    : sortedMasters.at(-1);
+  const masterByContentId = new Map(sortedMasters.map((master) => [getContentId(master), master]));
+
+  const selection: MasterSelection = { masterById: new Map(), supersededMasters: [] };
+  for (const [contentId, master] of masterByContentId) {
+    if (master === latestMaster) {
+      selection.masterById.set(uid, master);
+    } else if (isUidShared) {
+      selection.masterById.set(`${uid} ${contentId}`, master);
+    } else {
+      selection.supersededMasters.push(master);
+    }
+  }
+  return selection;
 }
 
 /** An override without a SUMMARY states only what changed, so its other text is the master's. */
@@ -78,8 +117,20 @@ export function selectOverrides(
   if (overrides.length === 0) return overrides;
   const overrideByStart = new Map(
     [...overrides]
-      .sort((first, second) => getSequence(first.component) - getSequence(second.component))
+      .sort((first, second) => compareBySequence(first.component, second.component))
       .map((override) => [getStart(override.originalStart), override]),
   );
   return [...overrideByStart.values()].map((override) => inheritText(override, master));
+}
+
+/** An invitation to the rest of a series has no master, so its first active range becomes one. */
+export function ensureMaster(group: EventGroup): EventGroup {
+  if (group.masters.length > 0) return group;
+  const overrides = [...selectOverrides(group.rangeOverrides)].sort(
+    (first, second) => toFloatingTime(first.originalStart) - toFloatingTime(second.originalStart),
+  );
+  const firstRange = overrides.find(({ component }) => !isCancelled(component)) ?? overrides[0];
+  if (!firstRange) return group;
+  const rangeOverrides = overrides.slice(overrides.indexOf(firstRange) + 1);
+  return { ...group, masters: [firstRange.component], rangeOverrides };
 }

@@ -5,7 +5,7 @@ import { toWallClockTime } from '../calendar/timeZones';
 import { addEventGroup } from './addEventGroup';
 import { createZoneResolver } from './createZoneResolver';
 import { assertCalendarSize, getSkipReason, SkippedEventError } from './errors';
-import { addToGroup } from './eventGroups';
+import { addToGroup, ensureMaster } from './eventGroups';
 import type { EventGroup } from './eventGroups';
 import { createExpansionBudget } from './expandRule';
 import { toFloatingTime } from './floatingTime';
@@ -50,7 +50,7 @@ function* parseInSteps(text: string, { timeZone, now }: ParseOptions): Steps<Par
     expansionEnd: toFloatingTime({ day: expansionEndDay, timeOfDay: 0 }) - 1,
     budget: createExpansionBudget(),
   };
-  for (const group of groups.values()) yield* addEventGroup(group, context);
+  for (const group of groups.values()) yield* addEventGroup(ensureMaster(group), context);
   return calendar;
 }
 

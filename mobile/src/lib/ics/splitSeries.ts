@@ -65,9 +65,12 @@ export function getUnchangedPart(series: Series, maxStart: FloatingTime): Series
   return { series, source, sourceRef, minStart: -Infinity, maxStart, shift: 0 };
 }
 
-function hasOwnRule(override: Component, master: Component): boolean {
+function beginsOwnSeries(override: Component, master: Component): boolean {
   const rules = readValues(override, 'rrule');
-  return rules.length > 0 && JSON.stringify(rules) !== JSON.stringify(readValues(master, 'rrule'));
+  const masterRules = readValues(master, 'rrule');
+  // A master that is itself a range override lends its rule only to a range that states none.
+  if (master.properties.has('recurrence-id')) return rules.length > 0 || masterRules.length === 0;
+  return rules.length > 0 && JSON.stringify(rules) !== JSON.stringify(masterRules);
 }
 
 /** Reads the override of `range` as a new series. The master's EXDATEs move with its start. */
@@ -92,7 +95,7 @@ export function readChangedPart(
   resolveZone: ZoneResolver,
 ): SeriesPart {
   const { series, override } = range;
-  if (hasOwnRule(override, series.component)) {
+  if (beginsOwnSeries(override, series.component)) {
     return getUnchangedPart(readOwnSeries(range, singleOverrides, resolveZone), range.maxStart);
   }
   const source = readSourceEvent(override, resolveZone);

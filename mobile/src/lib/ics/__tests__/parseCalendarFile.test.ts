@@ -243,6 +243,30 @@ describe('identity', () => {
 
     expect(events.map(({ title }) => title)).toEqual(expectedTitles);
   });
+
+  describe('different events with one UID', () => {
+    const TRIP = ['UID:1', 'SUMMARY:Trip', 'SEQUENCE:0', 'DTSTART:20270125T170000'];
+    const PLAY = ['UID:1', 'SUMMARY:Play', 'SEQUENCE:1', 'DTSTART:20270126T170000'];
+    const FAIR = ['UID:1', 'SUMMARY:Fair', 'SEQUENCE:0', 'DTSTART:20270127T170000'];
+
+    test('are all kept if two have the same SEQUENCE', () => {
+      const { events } = parseEvents(TRIP, PLAY, FAIR);
+
+      expect(events.map(({ title }) => title).sort()).toEqual(['Fair', 'Play', 'Trip']);
+    });
+
+    test('leave the UID as the sourceRef of the one with the highest SEQUENCE', () => {
+      const { events } = parseEvents(TRIP, PLAY, FAIR);
+
+      expect(events.filter(({ sourceRef }) => sourceRef === '1')).toMatchObject([
+        { title: 'Play' },
+      ]);
+    });
+
+    test('are listed as superseded if they can be earlier revisions', () => {
+      expect(parseEvents(TRIP, PLAY).skipped).toEqual([{ title: 'Trip', reason: 'superseded' }]);
+    });
+  });
 });
 
 describe('skipped events', () => {

@@ -138,6 +138,38 @@ test('imports a range whose series is not in the file', () => {
   expect(events).toMatchObject([{ start: '2027-01-26T17:00:00.000Z', repeat: 'weekly' }]);
 });
 
+describe('two ranges whose series is not in the file', () => {
+  const WEEKLY = 'RRULE:FREQ=WEEKLY';
+  const firstRange = buildRange('20270112', '20270113T170000', 'SEQUENCE:1');
+  const secondRange = buildRange('20270126', '20270128T180000', 'SEQUENCE:2');
+
+  test('become consecutive series', () => {
+    expect(parseEvents([...secondRange, WEEKLY], [...firstRange, WEEKLY]).events).toMatchObject([
+      { start: '2027-01-13T16:00:00.000Z', repeat: 'weekly', repeatUntil: '2027-01-25' },
+      { start: '2027-01-28T17:00:00.000Z', repeat: 'weekly', repeatUntil: null },
+    ]);
+  });
+
+  test('become single events without a rule', () => {
+    expect(listStarts(parseEvents(firstRange, secondRange))).toEqual([
+      '2027-01-13T16:00',
+      '2027-01-28T17:00',
+    ]);
+  });
+
+  test('give the second if the first is cancelled', () => {
+    const calendar = parseEvents([...firstRange, 'STATUS:CANCELLED'], secondRange);
+
+    expect(listStarts(calendar)).toEqual(['2027-01-28T17:00']);
+  });
+});
+
+test('lists a range that begins after the end of its series', () => {
+  const { skipped } = parseEvents(FOUR_TUESDAYS, buildRange('20270302', '20270302T180000'));
+
+  expect(skipped).toEqual([{ title: 'Club', reason: 'noOccurrences' }]);
+});
+
 test('moves the later occurrences of an expanded rule', () => {
   const series = buildSeries('FREQ=MONTHLY;BYDAY=2TU;COUNT=3');
 
