@@ -21,7 +21,7 @@ interface OffsetSample {
 }
 
 const IANA_NAME_SUFFIX =
-  /(?:^|\/)((?:Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Canada|Etc|Europe|Indian|Pacific|US)\/[\w/+-]+|UTC)$/;
+  /(?:^|\/)((?:Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Canada|Etc|Europe|Indian|Pacific|US)\/[\w/+-]+|UTC)$/i;
 const DEFAULT_TERRITORY = '001';
 const DAYS_PER_YEAR = 366;
 
@@ -31,10 +31,22 @@ const IANA_NAME_BY_WINDOWS_NAME = new Map<string, string>(
   ),
 );
 
+const canonicalNames = new Map<string, string>();
+
+/** `Intl` accepts a zone name in any letter case, whereas the server needs the exact one. */
+function getCanonicalName(timeZone: string): string {
+  const name =
+    canonicalNames.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
+  canonicalNames.set(timeZone, name);
+  return name;
+}
+
 /** Resolves an IANA name, also behind a vendor's path, or a Windows name. */
 export function findIanaZone(zoneId: string): string | undefined {
   const name = IANA_NAME_SUFFIX.exec(zoneId)?.[1] ?? IANA_NAME_BY_WINDOWS_NAME.get(zoneId);
-  return name && findSupportedTimeZone(name) ? name : undefined;
+  const supportedName = name && findSupportedTimeZone(name);
+  return supportedName ? getCanonicalName(supportedName) : undefined;
 }
 
 function readOffset(observance: Component, name: string): number {

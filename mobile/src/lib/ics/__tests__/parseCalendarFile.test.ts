@@ -126,6 +126,15 @@ describe('a large file', () => {
 });
 
 describe('times', () => {
+  test.each(['America/New_york', 'america/new_york'])(
+    'corrects the spelling of TZID=%s',
+    (zoneId) => {
+      const { events } = parseEvents([`DTSTART;TZID=${zoneId}:20270111T090000`]);
+
+      expect(events).toMatchObject([{ timeZone: 'America/New_York' }]);
+    },
+  );
+
   test.each([
     [
       'a floating time',
