@@ -48,7 +48,7 @@ function addOrSkip(calendar: ParsedCalendar, component: Component, add: () => vo
 /** Throws SkippedEventError if neither `part` nor one of `overrides` gives an event. */
 function assertHasOccurrences(part: ConvertedSeries, overrides: Override[]): void {
   if (part.events.length === 0 && overrides.every(({ component }) => isCancelled(component))) {
-    throw new SkippedEventError('noOccurrences');
+    throw new SkippedEventError(part.isRecentOnly ? 'unboundedRule' : 'noOccurrences');
   }
 }
 

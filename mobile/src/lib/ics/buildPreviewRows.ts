@@ -83,10 +83,10 @@ export function buildPreviewRows(
       listEntries([...privateTitles], 'Stays personal: only you will see it'),
     ),
     ...buildSectionRows('skipped', skipped),
-    ...buildSectionRows(
-      'expanded',
-      listEntries(calendar.expandedTitles, 'Each date is added for the next two years'),
-    ),
+    ...buildSectionRows('expanded', [
+      ...listEntries(calendar.expandedTitles, 'Each date is added for the next two years'),
+      ...listEntries(calendar.recentOnlyTitles, 'Only the past year and the next two are added'),
+    ]),
     ...buildSectionRows(
       'shortened',
       listEntries(calendar.shortenedTitles, 'Long text is cut short and ends with “…”'),

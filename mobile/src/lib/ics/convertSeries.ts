@@ -7,7 +7,7 @@ import type { RepeatRule } from '../calendar/recurrence';
 import { toTimestamp, toWallClockTime } from '../calendar/timeZones';
 import type { WallClockTime } from '../calendar/timeZones';
 import type { ZoneResolver } from './createZoneResolver';
-import { expandRule } from './expandRule';
+import { exceedsRuleLimit, expandRule } from './expandRule';
 import type { ExpansionBudget } from './expandRule';
 import { formatFloatingTime, splitFloatingTime, toFloatingTime } from './floatingTime';
 import type { FloatingTime } from './floatingTime';
@@ -22,6 +22,8 @@ import type { SeriesPart } from './splitSeries';
 
 export interface ConversionContext {
   resolveZone: ZoneResolver;
+  /** The earliest start that an expanded rule with too many occurrences may give. */
+  recentStart: FloatingTime;
   /** The latest start that an expanded rule may give. */
   expansionEnd: FloatingTime;
   budget: ExpansionBudget;
@@ -119,19 +121,31 @@ function buildRepeatingEvent(part: SeriesPart, rule: SeriesRule): ImportedEvent[
   return [event, ...extraEvents];
 }
 
-function expandPart(part: SeriesPart, context: ConversionContext): ImportedEvent[] {
+function expandPart(
+  part: SeriesPart,
+  { recentStart, expansionEnd, budget }: ConversionContext,
+): ConvertedSeries {
   const { start, rules, exclusionRules, addedStarts } = part.series;
-  const end = Math.min(part.maxStart, context.expansionEnd - part.shift);
+  const end = Math.min(part.maxStart, expansionEnd - part.shift);
   const listStarts = ({ pattern, until }: SeriesRule): FloatingTime[] =>
-    expandRule(pattern, start, Math.min(until, end), context.budget);
+    expandRule(pattern, { start, recentStart, until: Math.min(until, end) }, budget);
 
+  const expansions = rules.map((rule) => ({ rule, starts: listStarts(rule) }));
   // DTSTART is the first of an RRULE's COUNT occurrences, even if the rule does not give it.
-  const ruleStarts = rules.flatMap((rule) =>
-    [...new Set([start, ...listStarts(rule)])].slice(0, rule.pattern.count || Infinity),
+  const ruleStarts = expansions.flatMap(({ rule, starts }) =>
+    [...new Set([start, ...starts])].slice(0, rule.pattern.count || Infinity),
   );
   const excludedStarts = new Set(exclusionRules.flatMap(listStarts));
-  const starts = [start, ...ruleStarts, ...addedStarts].filter((time) => !excludedStarts.has(time));
-  return buildOccurrences(part, starts).map((event) => ({ ...event, isExpanded: true }));
+  const isRecentOnly =
+    part.minStart < recentStart && expansions.some(({ starts }) => exceedsRuleLimit(starts));
+  const includedStarts = [start, ...ruleStarts, ...addedStarts].filter(
+    (time) => !excludedStarts.has(time) && (!isRecentOnly || time >= recentStart),
+  );
+  const events = buildOccurrences(part, includedStarts).map((event) => ({
+    ...event,
+    isExpanded: true,
+  }));
+  return { events, isExpanded: true, isRecentOnly };
 }
 
 /** Returns a repeating event if the model can express `part`. Throws SkippedEventError. */
@@ -146,5 +160,5 @@ export function convertSeriesPart(part: SeriesPart, context: ConversionContext):
   }
   const hasOneRule = rule && rules.length === 1 && exclusionRules.length === 0;
   const events = hasOneRule ? buildRepeatingEvent(part, rule) : undefined;
-  return { events: events ?? expandPart(part, context), isExpanded: !events };
+  return events ? { events, isExpanded: false } : expandPart(part, context);
 }

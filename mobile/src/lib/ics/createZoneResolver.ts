@@ -57,12 +57,12 @@ function readOffset(observance: Component, name: string): number {
 function listOffsetSamples(definition: Component, today: EpochDay): OffsetSample[] {
   const observances = definition.subcomponents;
   const start = toFloatingTime({ day: today, timeOfDay: 0 });
-  const until = start + DAYS_PER_YEAR * millisecondsInDay;
+  const range = { start, recentStart: start, until: start + DAYS_PER_YEAR * millisecondsInDay };
   const budget = createExpansionBudget();
   const transitionSamples = observances.flatMap((observance) => {
     const [rule] = readRules(observance, 'rrule');
     if (!rule || rule.until || rule.pattern.count) return [];
-    const transitions = expandRule(rule.pattern, start, until, budget).map(splitFloatingTime);
+    const transitions = expandRule(rule.pattern, range, budget).map(splitFloatingTime);
     return transitions.flatMap(({ day }) => [
       { day: day - 1, offset: readOffset(observance, 'tzoffsetfrom') },
       { day: day + 2, offset: readOffset(observance, 'tzoffsetto') },

@@ -17,6 +17,15 @@ export interface ExpansionBudget {
   iterationCount: number;
 }
 
+interface ExpansionRange {
+  /** The rule's DTSTART. */
+  start: FloatingTime;
+  /** Only the starts from this time on count towards the limit of one rule. */
+  recentStart: FloatingTime;
+  /** Inclusive. */
+  until: FloatingTime;
+}
+
 const MAX_OCCURRENCES_PER_RULE = 5000;
 const MAX_OCCURRENCES_PER_FILE = 30_000;
 const MAX_ITERATIONS_PER_RULE = 50_000;
@@ -36,6 +45,11 @@ export function createExpansionBudget(): ExpansionBudget {
   return { occurrenceCount: MAX_OCCURRENCES_PER_FILE, iterationCount: MAX_ITERATIONS_PER_FILE };
 }
 
+/** Returns whether a rule gives so many `starts` that only its recent ones may become events. */
+export function exceedsRuleLimit(starts: FloatingTime[]): boolean {
+  return starts.length > MAX_OCCURRENCES_PER_RULE;
+}
+
 function countPeriods({ freq, interval }: ICAL.Recur, duration: number): number {
   const periodDuration = PERIOD_DURATIONS[freq];
   if (!periodDuration) throw new SkippedEventError('unsupportedRule');
@@ -43,10 +57,16 @@ function countPeriods({ freq, interval }: ICAL.Recur, duration: number): number 
 }
 
 /** Returns whether `pattern` is known to have too many occurrences, without expanding it. */
-function isTooFrequent(pattern: ICAL.Recur, duration: number): boolean {
+function isTooFrequent(
+  pattern: ICAL.Recur,
+  { start, recentStart, until }: ExpansionRange,
+): boolean {
   const hasFilters = Object.keys(pattern.parts).length > 0;
-  const occurrenceCount = Math.min(pattern.count || Infinity, countPeriods(pattern, duration));
-  return !hasFilters && occurrenceCount > MAX_OCCURRENCES_PER_RULE;
+  const totalCount = Math.min(pattern.count || Infinity, countPeriods(pattern, until - start));
+  const recentCount = totalCount - countPeriods(pattern, recentStart - start);
+  return (
+    !hasFilters && (totalCount > MAX_ITERATIONS_PER_RULE || recentCount > MAX_OCCURRENCES_PER_RULE)
+  );
 }
 
 function formatUtcTime(time: FloatingTime): string {
@@ -56,8 +76,7 @@ function formatUtcTime(time: FloatingTime): string {
 /** Returns undefined if `pattern` exceeds the limit of occurrences or iterations of one rule. */
 function findStarts(
   pattern: ICAL.Recur,
-  start: FloatingTime,
-  until: FloatingTime,
+  { start, recentStart, until }: ExpansionRange,
 ): FloatingTime[] | undefined {
   // ical.js's own iterator gives wrong dates for BYWEEKNO and for many combinations of BY parts.
   // In UTC, rrule-temporal needs no `Intl` and keeps the times that a DST transition skips.
@@ -67,35 +86,41 @@ function findStarts(
     maxCandidateEvaluations: MAX_ITERATIONS_PER_RULE,
   });
   try {
-    const times = rule.all((_, index) => index <= MAX_OCCURRENCES_PER_RULE);
-    if (times.length > MAX_OCCURRENCES_PER_RULE) return undefined;
+    let recentCount = 0;
+    const times = rule.all((time) => {
+      if (time.epochMilliseconds >= recentStart) recentCount += 1;
+      return recentCount <= MAX_OCCURRENCES_PER_RULE;
+    });
+    if (recentCount > MAX_OCCURRENCES_PER_RULE) return undefined;
     return times.map((time) => time.epochMilliseconds);
   } catch {
     return undefined;
   }
 }
 
-/** Returns the starts of `pattern` from `start` to `until`, inclusive. Throws SkippedEventError. */
+/** Returns the starts of `pattern` from `range.start` to `range.until`. Throws SkippedEventError. */
 export function expandRule(
   pattern: ICAL.Recur,
-  start: FloatingTime,
-  until: FloatingTime,
+  range: ExpansionRange,
   budget: ExpansionBudget,
 ): FloatingTime[] {
+  const { start, recentStart, until } = range;
   const isBudgetExhausted = budget.occurrenceCount <= 0 || budget.iterationCount <= 0;
-  if (isBudgetExhausted || isTooFrequent(pattern, until - start)) {
+  if (isBudgetExhausted || isTooFrequent(pattern, range)) {
     throw new SkippedEventError('unboundedRule');
   }
-  const starts = findStarts(pattern, start, until);
+  const starts = findStarts(pattern, range);
   if (!starts) {
     budget.iterationCount -= MAX_ITERATIONS_PER_RULE;
     throw new SkippedEventError('unboundedRule');
   }
   const searchEnd = pattern.count ? (starts[pattern.count - 1] ?? until) : until;
   budget.iterationCount -= Math.min(
-    countPeriods(pattern, searchEnd - start),
+    Math.max(countPeriods(pattern, searchEnd - start), starts.length),
     MAX_ITERATIONS_PER_RULE,
   );
-  budget.occurrenceCount -= starts.length;
+  budget.occurrenceCount -= exceedsRuleLimit(starts)
+    ? starts.filter((time) => time >= recentStart).length
+    : starts.length;
   return starts;
 }

@@ -38,6 +38,8 @@ export interface ParsedCalendar {
   skipped: SkippedEvent[];
   /** The series that became single events, because the event model cannot express their rule. */
   expandedTitles: string[];
+  /** Like `expandedTitles`, for the series that are too long to add from before the past year. */
+  recentOnlyTitles: string[];
   /** The events whose title, location or note was cut to the length limit. */
   shortenedTitles: string[];
 }
@@ -46,6 +48,8 @@ export interface ParsedCalendar {
 export interface ConvertedSeries {
   events: ImportedEvent[];
   isExpanded: boolean;
+  /** Whether the expansion omits the occurrences before the past year. */
+  isRecentOnly?: boolean;
 }
 
 export const EXPANSION_YEAR_COUNT = 2;
@@ -86,7 +90,7 @@ function cleanTitle(title: string): string {
 }
 
 export function createParsedCalendar(): ParsedCalendar {
-  return { events: [], skipped: [], expandedTitles: [], shortenedTitles: [] };
+  return { events: [], skipped: [], expandedTitles: [], recentOnlyTitles: [], shortenedTitles: [] };
 }
 
 export function addSkippedEvent(calendar: ParsedCalendar, title: string, reason: SkipReason): void {
@@ -104,6 +108,7 @@ function isInYearRange({ start, end }: ImportedEvent): boolean {
 export function addSeries(calendar: ParsedCalendar, series: ConvertedSeries): void {
   if (!series.events.every(isInYearRange)) throw new SkippedEventError('dateOutOfRange');
 
+  const expandedTitles = series.isRecentOnly ? calendar.recentOnlyTitles : calendar.expandedTitles;
   const shortenedTitles = new Set<string>();
   series.events.forEach((event, index) => {
     const fullTitle = cleanTitle(event.title);
@@ -114,7 +119,7 @@ export function addSeries(calendar: ParsedCalendar, series: ConvertedSeries): vo
     const note = truncateText(fullNote, MAX_LENGTHS.Event.note);
 
     calendar.events.push({ ...event, title, location, note });
-    if (series.isExpanded && index === 0) calendar.expandedTitles.push(title);
+    if (series.isExpanded && index === 0) expandedTitles.push(title);
     if (title !== fullTitle || location !== fullLocation || note !== fullNote) {
       shortenedTitles.add(title);
     }

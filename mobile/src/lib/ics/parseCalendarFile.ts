@@ -1,6 +1,7 @@
 import { addYears } from 'date-fns/addYears';
 
 import { getLocalDate, getLocalDay } from '../calendar/epochDays';
+import type { EpochDay } from '../calendar/epochDays';
 import { toWallClockTime } from '../calendar/timeZones';
 import { addEventGroup } from './addEventGroup';
 import { createZoneResolver } from './createZoneResolver';
@@ -9,6 +10,7 @@ import { addToGroup, ensureMaster } from './eventGroups';
 import type { EventGroup } from './eventGroups';
 import { createExpansionBudget } from './expandRule';
 import { toFloatingTime } from './floatingTime';
+import type { FloatingTime } from './floatingTime';
 import { addSkippedEvent, createParsedCalendar, EXPANSION_YEAR_COUNT } from './importedEvent';
 import type { ParsedCalendar } from './importedEvent';
 import { findText, parseComponent } from './readProperties';
@@ -21,6 +23,10 @@ export interface ParseOptions {
   timeZone: string;
   /** The start of the two years for which a rule is expanded. */
   now: Date;
+}
+
+function getMidnightAfterYears(day: EpochDay, yearCount: number): FloatingTime {
+  return toFloatingTime({ day: getLocalDay(addYears(getLocalDate(day), yearCount)), timeOfDay: 0 });
 }
 
 function* parseInSteps(text: string, { timeZone, now }: ParseOptions): Steps<ParsedCalendar> {
@@ -42,12 +48,12 @@ function* parseInSteps(text: string, { timeZone, now }: ParseOptions): Steps<Par
   }
 
   const today = toWallClockTime(now.getTime(), timeZone).day;
-  const expansionEndDay = getLocalDay(addYears(getLocalDate(today), EXPANSION_YEAR_COUNT));
   const zoneDefinitions = components.filter(({ name }) => name === 'VTIMEZONE');
   const context = {
     calendar,
     resolveZone: createZoneResolver(zoneDefinitions, timeZone, today),
-    expansionEnd: toFloatingTime({ day: expansionEndDay, timeOfDay: 0 }) - 1,
+    recentStart: getMidnightAfterYears(today, -1),
+    expansionEnd: getMidnightAfterYears(today, EXPANSION_YEAR_COUNT) - 1,
     budget: createExpansionBudget(),
   };
   for (const group of groups.values()) yield* addEventGroup(ensureMaster(group), context);

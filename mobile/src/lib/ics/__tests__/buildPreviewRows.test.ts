@@ -9,6 +9,11 @@ test.each([
   ['skipped', 'It repeats too many times', buildSeries('FREQ=MINUTELY')],
   ['expanded', 'Each date is added for the next two years', SECOND_TUESDAYS],
   [
+    'expanded',
+    'Only the past year and the next two are added',
+    buildSeries('FREQ=DAILY;BYHOUR=9,17', '20200101'),
+  ],
+  [
     'shortened',
     'Long text is cut short and ends with “…”',
     [...WEEKLY, `LOCATION:${'a'.repeat(201)}`],

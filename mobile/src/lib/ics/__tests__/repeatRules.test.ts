@@ -242,6 +242,40 @@ describe('any other rule', () => {
   });
 });
 
+describe('an old expanded series', () => {
+  const SCHOOL_MONTHS = 'FREQ=DAILY;BYMONTH=1,2,3,4,5,6,9,10,11,12';
+
+  test('keeps all its occurrences if they are within the limit', () => {
+    const { events } = parseEvents(buildSeries('FREQ=MONTHLY;BYDAY=1MO', '20100104'));
+
+    expect(events[0].start).toBe('2010-01-04T16:00:00.000Z');
+  });
+
+  test.each([
+    ['BYMONTH', buildSeries(SCHOOL_MONTHS, '20100104')],
+    ['EXRULE', [...buildSeries('FREQ=DAILY', '20140106'), 'EXRULE:FREQ=WEEKLY;BYDAY=SA,SU']],
+  ])('starts a year ago if its rule with %s exceeds the limit', (_, lines) => {
+    const { events } = parseEvents(lines);
+
+    expect([events[0].start, events.at(-1).start]).toEqual([
+      '2026-01-09T16:00:00.000Z',
+      '2029-01-08T16:00:00.000Z',
+    ]);
+  });
+
+  test('counts its omitted occurrences towards COUNT', () => {
+    const { events } = parseEvents(buildSeries('FREQ=HOURLY;INTERVAL=24;COUNT=6210', '20100101'));
+
+    expect(events.at(-1).start).toBe('2027-01-01T16:00:00.000Z');
+  });
+
+  test('is skipped as unbounded if it exceeds the limit and ended over a year ago', () => {
+    const { skipped } = parseEvents(buildSeries(`${SCHOOL_MONTHS};UNTIL=20200101`, '20000104'));
+
+    expect(skipped).toEqual([{ title: 'Club', reason: 'unboundedRule' }]);
+  });
+});
+
 describe('several rules', () => {
   test('two RRULEs give each of their dates once', () => {
     const lines = [...buildSeries('FREQ=WEEKLY;COUNT=2'), 'RRULE:FREQ=MONTHLY;COUNT=2'];
