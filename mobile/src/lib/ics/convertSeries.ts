@@ -42,7 +42,9 @@ function buildOccurrences(part: SeriesPart, starts: FloatingTime[]): ImportedEve
   const { series, source, shift } = part;
   const events = selectStarts(part, starts).map((start) => {
     const sourceRef = getOccurrenceRef(series.sourceRef, formatFloatingTime(start));
-    return buildSingleEvent(source, sourceRef, splitFloatingTime(start + shift));
+    const ownDuration = source.allDay ? undefined : series.addedDurations.get(start);
+    const duration = ownDuration ?? source.duration;
+    return buildSingleEvent({ ...source, duration }, sourceRef, splitFloatingTime(start + shift));
   });
   return [...new Map(events.map((event) => [event.start, event])).values()];
 }

@@ -28,6 +28,12 @@ export interface SourceTime extends WallClockTime {
   zoneId: string | undefined;
 }
 
+/** A start with its end or its duration. */
+export interface SourcePeriod {
+  start: SourceTime;
+  end: SourceTime | ICAL.Duration;
+}
+
 // ical.js turns a date without VALUE=DATE into "2027-01-12T::", and missing seconds into "09:00:Z".
 const JCAL_TIME = /^(\d{4}-\d\d-(\d\d))(?:T(\d\d:\d\d):(\d\d)?(Z)?|T::)?$/;
 
@@ -87,5 +93,18 @@ export function readTime(component: Component, name: string): SourceTime | undef
 export function readTimes(component: Component, name: string): SourceTime[] {
   return (component.properties.get(name) ?? []).flatMap(([, { tzid }, , ...values]) =>
     values.map((value) => parseSourceTime(Array.isArray(value) ? value[0] : value, tzid)),
+  );
+}
+
+/** Returns the PERIOD values of every `name` property. */
+export function readPeriods(component: Component, name: string): SourcePeriod[] {
+  return (component.properties.get(name) ?? []).flatMap(([, { tzid }, , ...values]) =>
+    values.filter(Array.isArray).map(([start, end]: string[]) => ({
+      start: parseSourceTime(start, tzid),
+      end:
+        end && ICAL.Duration.isValueString(end)
+          ? ICAL.Duration.fromString(end)
+          : parseSourceTime(end, tzid),
+    })),
   );
 }

@@ -3,13 +3,14 @@ import type ICAL from 'ical.js';
 
 import { toTimestamp, toWallClockTime } from '../calendar/timeZones';
 import type { ZoneResolver } from './createZoneResolver';
+import { SkippedEventError } from './errors';
 import type { Override } from './eventGroups';
 import { splitFloatingTime, toFloatingTime } from './floatingTime';
 import type { FloatingTime } from './floatingTime';
-import { readTimes } from './readProperties';
+import { readPeriods, readTimes } from './readProperties';
 import type { Component, SourceTime } from './readProperties';
 import { readRules } from './readRules';
-import { readSourceEvent } from './readSourceEvent';
+import { getPeriodDuration, readSourceEvent } from './readSourceEvent';
 import type { SourceEvent } from './readSourceEvent';
 
 export interface SeriesRule {
@@ -29,6 +30,8 @@ export interface Series {
   /** The time of day of every start that `rules` give, if they have only one. */
   ruleTimeOfDay: number | undefined;
   addedStarts: FloatingTime[];
+  /** The milliseconds that each RDATE with a PERIOD lasts, by its start. */
+  addedDurations: Map<FloatingTime, number>;
   excludedStarts: FloatingTime[];
 }
 
@@ -109,6 +112,20 @@ function deleteRedundantParts({ freq, parts }: ICAL.Recur, { allDay, start }: So
   if (isRedundant(parts.BYSECOND, startTime.getUTCSeconds())) delete parts.BYSECOND;
 }
 
+function readAddedDurations(
+  component: Component,
+  source: SourceEvent,
+  resolveZone: ZoneResolver,
+): Map<FloatingTime, number> {
+  return new Map(
+    readPeriods(component, 'rdate').map((period) => {
+      const duration = getPeriodDuration(period, resolveZone);
+      if (duration < 0) throw new SkippedEventError('endBeforeStart');
+      return [toSeriesTime(period.start, source, resolveZone), duration];
+    }),
+  );
+}
+
 /** Excludes the occurrences that `singleOverrides` move or cancel. Throws SkippedEventError. */
 export function readSeries(
   component: Component,
@@ -139,6 +156,7 @@ export function readSeries(
     exclusionRules: readSeriesRules('exrule'),
     ruleTimeOfDay: findRuleTimeOfDay(rules, source),
     addedStarts: readTimes(component, 'rdate').map(convertTime),
+    addedDurations: readAddedDurations(component, source, resolveZone),
   };
   const excludedStarts = [...readTimes(component, 'exdate'), ...overriddenTimes].map((time) =>
     findOriginalStart(series, time, resolveZone),

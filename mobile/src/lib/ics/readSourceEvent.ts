@@ -11,7 +11,7 @@ import type { ZoneResolver } from './createZoneResolver';
 import { SkippedEventError } from './errors';
 import type { ImportedEvent } from './importedEvent';
 import { readParameter, readText, readTime } from './readProperties';
-import type { Component, SourceTime } from './readProperties';
+import type { Component, SourcePeriod, SourceTime } from './readProperties';
 
 /** One VEVENT without its recurrence. */
 export interface SourceEvent {
@@ -27,20 +27,15 @@ function readDuration(component: Component): ICAL.Duration {
   return ICAL.Duration.fromString(readText(component, 'duration') || 'PT0S');
 }
 
-function readTimedDuration(
-  component: Component,
-  start: SourceTime,
-  resolveZone: ZoneResolver,
-): number {
+/** Returns the milliseconds from `start` to `end`. */
+export function getPeriodDuration({ start, end }: SourcePeriod, resolveZone: ZoneResolver): number {
   const getTimestamp = ({ day, timeOfDay, zoneId }: SourceTime): number =>
     toTimestamp(day, timeOfDay, resolveZone(zoneId ?? start.zoneId));
-  const end = readTime(component, 'dtend');
-  if (end) return getTimestamp(end) - getTimestamp(start);
+  if (!(end instanceof ICAL.Duration)) return getTimestamp(end) - getTimestamp(start);
 
   // The days of a DURATION are calendar days, which differ from 24 hours across a DST transition.
-  const duration = readDuration(component);
-  const dayCount = duration.weeks * DAYS_PER_WEEK + duration.days;
-  const remainder = (duration.toSeconds() - dayCount * secondsInDay) * millisecondsInSecond;
+  const dayCount = end.weeks * DAYS_PER_WEEK + end.days;
+  const remainder = (end.toSeconds() - dayCount * secondsInDay) * millisecondsInSecond;
   return getTimestamp({ ...start, day: start.day + dayCount }) + remainder - getTimestamp(start);
 }
 
@@ -79,7 +74,10 @@ export function readSourceEvent(component: Component, resolveZone: ZoneResolver)
   const allDay = start.isDate || isOutlookAllDay;
   const duration = allDay
     ? readAllDayDuration(component, start)
-    : readTimedDuration(component, start, resolveZone);
+    : getPeriodDuration(
+        { start, end: readTime(component, 'dtend') ?? readDuration(component) },
+        resolveZone,
+      );
   if (duration < 0) throw new SkippedEventError('endBeforeStart');
 
   return {

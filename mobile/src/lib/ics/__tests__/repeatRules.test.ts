@@ -72,6 +72,18 @@ describe('a rule that the model can express', () => {
     expect(listStarts(calendar)).toEqual(['2027-01-12T16:00', '2027-01-16T09:00']);
   });
 
+  test.each(['PT3H', '20270116T120000Z'])('ends an RDATE with a PERIOD at its own %s', (end) => {
+    const { events } = parseEvents([
+      ...buildSeries('FREQ=WEEKLY'),
+      `RDATE;VALUE=PERIOD:20270116T090000Z/${end}`,
+    ]);
+
+    expect(events).toMatchObject([
+      { end: '2027-01-12T17:00:00.000Z' },
+      { end: '2027-01-16T12:00:00.000Z' },
+    ]);
+  });
+
   test('keeps the occurrence on the day of an excluded RDATE', () => {
     const calendar = parseEvents([
       ...buildSeries('FREQ=WEEKLY;COUNT=2'),
