@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { decodeCalendar } from '../../src/lib/ics/decodeCalendar';
+import { decodeCalendarFile } from '../../src/lib/ics/decodeCalendar';
 import type { CalendarFileService } from '../../src/services/calendarFiles';
 import { pickBrowserFile } from './pickBrowserFile';
 
@@ -13,7 +13,7 @@ export const browserCalendarFiles: CalendarFileService = {
     return {
       name: file.name,
       byteCount: file.size,
-      readText: async () => decodeCalendar(new Uint8Array(await file.arrayBuffer())),
+      readText: async () => decodeCalendarFile(new Uint8Array(await file.arrayBuffer())),
     };
   },
   async listFeedCopyIds() {

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { decodeCalendar } from '../lib/ics/decodeCalendar';
+import { decodeCalendarFile } from '../lib/ics/decodeCalendar';
 
 export interface PickedFile {
   name: string;
@@ -34,8 +34,8 @@ export const deviceCalendarFiles: CalendarFileService = {
     return {
       name: asset.name,
       byteCount: file.size,
-      // `File.text` rejects on iOS if one byte is not UTF-8.
-      readText: async () => decodeCalendar(await file.bytes()),
+      // `File.text` rejects on iOS if a line is folded inside a character.
+      readText: async () => decodeCalendarFile(await file.bytes()),
     };
   },
 

@@ -1,4 +1,4 @@
-import { decodeCalendar } from '../lib/ics/decodeCalendar';
+import { decodeFeed } from '../lib/ics/decodeCalendar';
 import { assertCalendarSize, CalendarError } from '../lib/ics/errors';
 import type { CalendarErrorCode } from '../lib/ics/errors';
 import type { FeedCopy } from '../lib/ics/feedCopy';
@@ -62,7 +62,7 @@ async function downloadBytes(url: string): Promise<Uint8Array> {
 
 /** Fetches and parses the calendar at `url`, without the user's token. Throws CalendarError. */
 export async function downloadFeed(url: string, timeZone: string): Promise<FeedCopy> {
-  const text = await decodeCalendar(await downloadBytes(url));
+  const text = await decodeFeed(await downloadBytes(url));
   const now = new Date();
   const { name, events, skipped } = await parseCalendarFileAsync(text, { timeZone, now });
   const skippedCount = skipped.filter(({ reason }) => reason !== 'cancelled').length;

@@ -1,3 +1,5 @@
+import { assertCalendarHeader, HEADER_LENGTH } from './assertIsCalendar';
+import { CalendarError } from './errors';
 import { runInSlices } from './runSteps';
 import type { Steps } from './runSteps';
 
@@ -15,8 +17,8 @@ function isFoldInsideCharacter(bytes: Uint8Array, lineFeedIndex: number): boolea
   return isFold && isContinuationByte;
 }
 
-function* decodeInSteps(bytes: Uint8Array): Steps<string> {
-  const decoder = new TextDecoder();
+/** Decodes in steps, because a phone's `TextDecoder` is written in JavaScript. */
+function* decodeInSteps(bytes: Uint8Array, decoder: TextDecoder): Steps<string> {
   const chunks: string[] = [];
   let startIndex = 0;
   for (
@@ -39,7 +41,18 @@ function* decodeInSteps(bytes: Uint8Array): Steps<string> {
   return chunks.join('');
 }
 
-/** Decodes UTF-8 in time slices, because a phone's `TextDecoder` is written in JavaScript. */
-export function decodeCalendar(bytes: Uint8Array): Promise<string> {
-  return runInSlices(decodeInSteps(bytes));
+/** Replaces each byte that is not UTF-8, because a subscriber cannot correct a feed. */
+export function decodeFeed(bytes: Uint8Array): Promise<string> {
+  return runInSlices(decodeInSteps(bytes, new TextDecoder()));
+}
+
+/** Throws CalendarError if `bytes` is not UTF-8, because an import would store the damaged text. */
+export async function decodeCalendarFile(bytes: Uint8Array): Promise<string> {
+  // A zip archive or an image is not UTF-8 either, but its format is the cause to report.
+  assertCalendarHeader(new TextDecoder().decode(bytes.subarray(0, HEADER_LENGTH)));
+  try {
+    return await runInSlices(decodeInSteps(bytes, new TextDecoder('utf-8', { fatal: true })));
+  } catch (error) {
+    throw new CalendarError('notUtf8', `bytes is not valid UTF-8: ${String(error)}`);
+  }
 }

@@ -20,6 +20,8 @@ const CALENDAR_ERROR_MESSAGES: Record<CalendarErrorCode, string> = {
   tooLarge: 'It’s larger than 20 MB, which is the most Kinweek can read.',
   zipArchive: 'It’s a zip archive. Unzip it first, then choose the .ics file inside.',
   notCalendar: 'It isn’t a calendar in the .ics (iCal) format.',
+  notUtf8:
+    'Its text isn’t saved as UTF-8, so some letters can’t be read. Use a copy saved as UTF-8.',
   truncated: 'It stops partway through, so the download may have been interrupted.',
   unreachable: 'The calendar can’t be reached. Check the link and your connection.',
   notFound: 'There’s no calendar at this link.',

@@ -4,6 +4,7 @@ export type CalendarErrorCode =
   | 'tooLarge'
   | 'zipArchive'
   | 'notCalendar'
+  | 'notUtf8'
   | 'truncated'
   | 'unreachable'
   | 'notFound'

@@ -1,4 +1,4 @@
-import { CalendarError } from './errors';
+import { assertIsCalendar } from './assertIsCalendar';
 import type { Steps } from './runSteps';
 
 /** A direct child of VCALENDAR, such as a VEVENT, as unfolded lines from its BEGIN to its END. */
@@ -22,20 +22,6 @@ const RULE_PROPERTY = /^(RRULE|EXRULE)/i;
 const COMPONENT_BEGIN = /^BEGIN:(VEVENT|VTODO|VJOURNAL|VTIMEZONE)$/i;
 const COMPONENT_END = /^END:(VEVENT|VTODO|VJOURNAL|VTIMEZONE)$/i;
 const CHUNK_LENGTH = 32_768;
-const ZIP_SIGNATURE = 'PK\u0003\u0004';
-
-function assertIsCalendar(text: string): void {
-  if (text.startsWith(ZIP_SIGNATURE)) {
-    throw new CalendarError('zipArchive', 'text is a zip archive, not a calendar');
-  }
-  // `\s` also matches a byte order mark.
-  if (!/^\s*BEGIN:VCALENDAR/i.test(text)) {
-    throw new CalendarError('notCalendar', 'text is not a calendar: expected BEGIN:VCALENDAR');
-  }
-  if (!/^END:VCALENDAR/im.test(text)) {
-    throw new CalendarError('truncated', 'Calendar is truncated: text has no END:VCALENDAR');
-  }
-}
 
 /** Yields `text` in pieces of about CHUNK_LENGTH, none of which ends inside a folded line. */
 function* splitIntoChunks(text: string): Generator<string> {

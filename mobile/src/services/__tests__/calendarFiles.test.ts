@@ -13,7 +13,7 @@ test('returns null if the user cancels the picker', async () => {
 
 test('reads the picked file', async () => {
   const file = new File(Paths.cache, 'copy.ics');
-  file.write('SUMMARY:Müller');
+  file.write('BEGIN:VCALENDAR\nSUMMARY:Müller');
   getDocumentAsync.mockResolvedValue({
     canceled: false,
     assets: [{ name: 'home.ics', uri: file.uri }],
@@ -21,7 +21,7 @@ test('reads the picked file', async () => {
 
   const pickedFile = await deviceCalendarFiles.pickFile();
 
-  expect(await pickedFile.readText()).toBe('SUMMARY:Müller');
+  expect(await pickedFile.readText()).toBe('BEGIN:VCALENDAR\nSUMMARY:Müller');
 });
 
 test('replaces the copy of a feed', async () => {
