@@ -20,6 +20,18 @@ function getContentKey({ title, start, end, repeat }: ImportedEvent | CalendarEv
   return [start, end, repeat, title].join('|');
 }
 
+/** Returns the `sourceRef` of each stored repeating event that `events` has at most as occurrences. */
+function findExpandedSeriesRefs(
+  events: readonly ImportedEvent[],
+  existingEvents: readonly CalendarEvent[],
+): Set<string | null | undefined> {
+  const seriesRefs = new Set(
+    existingEvents.filter(({ repeat }) => repeat !== 'none').map(({ sourceRef }) => sourceRef),
+  );
+  for (const { sourceRef } of events) seriesRefs.delete(sourceRef);
+  return seriesRefs;
+}
+
 /** Omits events that were imported before, or that are in the calendar with the same title and times. */
 export function selectNewEvents(
   events: readonly ImportedEvent[],
@@ -29,10 +41,12 @@ export function selectNewEvents(
     existingEvents.flatMap(({ sourceRef }) => sourceRef ?? []),
   );
   const contentKeys = new Set(existingEvents.map(getContentKey));
+  const expandedSeriesRefs = findExpandedSeriesRefs(events, existingEvents);
   return events.filter(
     (event) =>
       !sourceRefs.has(event.sourceRef) &&
       !sourceRefs.has(event.alternateRef) &&
+      !(event.isExpanded && expandedSeriesRefs.has(findSeriesRef(event.sourceRef))) &&
       !contentKeys.has(getContentKey(event)),
   );
 }

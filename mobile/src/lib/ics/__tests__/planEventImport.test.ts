@@ -66,6 +66,13 @@ test('omits a moved occurrence that is stored under its RECURRENCE-ID in UTC', (
   expect(planImport([movedOccurrence], [existingEvent]).creates).toEqual([]);
 });
 
+test('omits the expanded occurrences of a series that is stored as a repeating event', () => {
+  const { events } = parseEvents(buildSeries('FREQ=YEARLY;INTERVAL=2', '20240229'));
+  const existingSeries = buildEvent({ sourceRef: '1', repeat: 'yearly', repeatInterval: 2 });
+
+  expect(planImport(events, [existingSeries]).creates).toEqual([]);
+});
+
 describe('a split series', () => {
   const LATER_START = 'DTSTART:20270119T170000Z';
   const RANGE = ['UID:1', 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270119T160000Z', LATER_START];
