@@ -4,7 +4,7 @@ import { callApi, createFamily, createRecord, joinFamily } from './support/accou
 import { API_URL } from './support/addresses';
 import { answerDialog, openTab, pressButton, pressRow } from './support/controls';
 import { openSettings, selectPhoto } from './support/familyPages';
-import { expect, readDeviceStorage, test } from './support/fixtures';
+import { expect, readDeviceStorage, test, updateStandIns } from './support/fixtures';
 
 test('an uploaded photo shows in the member list, also after an offline launch', async ({
   openApp,
@@ -103,4 +103,17 @@ test('a member deletes their account', async ({ openApp }) => {
 
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
   expect((await callApi(owner, 'GET', '/sync')).members).toHaveLength(1);
+});
+
+test('the warning about a denied permission ends when the phone allows notifications', async ({
+  openApp,
+}) => {
+  const { owner } = await createFamily();
+  const page = await openApp(owner, { standIns: { notificationPermission: 'denied' } });
+  await openSettings(page);
+  await page.getByText('Allow notifications').waitFor();
+
+  await updateStandIns(page, { notificationPermission: 'granted' });
+
+  await expect(page.getByText('Allow notifications')).toBeHidden();
 });

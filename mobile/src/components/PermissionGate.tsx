@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useForegroundEffect } from '../hooks/useForegroundEffect';
+import { usePermission } from '../hooks/usePermission';
 import { useServices } from '../hooks/useServices';
-import type { PermissionService, PermissionStatus } from '../services/permission';
+import type { PermissionService } from '../services/permission';
 import { spacing } from '../theme';
 import { Banner } from './Banner';
 import { BottomBar } from './BottomBar';
@@ -24,10 +24,7 @@ interface Props extends PropsWithChildren {
   deniedExplanation: string;
 }
 
-/**
- * Explains a permission, requests it, and renders `children` once it is granted.
- * It reads the status again when the user returns from the system settings.
- */
+/** Explains a permission, requests it, and renders `children` once it is granted. */
 export function PermissionGate({
   service,
   icon,
@@ -38,18 +35,7 @@ export function PermissionGate({
   children,
 }: Props): ReactNode {
   const { openSettings } = useServices();
-  const [status, setStatus] = useState<PermissionStatus>();
-
-  const refreshStatus = useCallback(() => {
-    service.getPermission().then(setStatus, () => setStatus('denied'));
-  }, [service]);
-  useEffect(refreshStatus, [refreshStatus]);
-  useForegroundEffect(refreshStatus);
-
-  function requestPermission(): void {
-    // iOS can report a refusal as an error.
-    service.requestPermission().then(setStatus, refreshStatus);
-  }
+  const { status, requestPermission } = usePermission(service);
 
   if (status === undefined) return null;
 

@@ -8,6 +8,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { SelectRow } from '../../components/SelectRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useCurrentUser } from '../../hooks/useFamily';
+import { usePermission } from '../../hooks/usePermission';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useServices } from '../../hooks/useServices';
 import { describeReminderOffsets, REMINDER_OFFSETS } from '../../lib/events/reminderOffsets';
@@ -43,7 +44,9 @@ function applyChanges(user: User, changes: UserUpdate): User {
 
 /** The settings that the server stores. A change shows at once and reverts if it is not saved. */
 export function PreferenceSections(): ReactNode {
-  const { openExactAlarmSettings } = useServices().notifications;
+  const { notifications, openSettings } = useServices();
+  const { openExactAlarmSettings } = notifications;
+  const isDenied = usePermission(notifications).status === 'denied';
   const { runAction } = useServerAction();
   const [user, showChanges] = useOptimistic(useCurrentUser(), applyChanges);
 
@@ -73,6 +76,16 @@ export function PreferenceSections(): ReactNode {
           isDisabled={!user.pushEnabled}
           onChange={(changeAlertsEnabled) => saveChanges({ changeAlertsEnabled })}
         />
+        {user.pushEnabled && isDenied && (
+          <Row
+            title="Allow notifications"
+            subtitle="They’re off in your phone’s settings"
+            icon="notifications-off-outline"
+            tone="warning"
+            trailing={<Icon name="open-outline" size={17} />}
+            onPress={() => openSettings()}
+          />
+        )}
         {openExactAlarmSettings && (
           <Row
             title="On-time reminders"
