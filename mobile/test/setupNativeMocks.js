@@ -2,10 +2,22 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = require('@gorhom/bottom-sheet/mock');
+  // The library's mock omits the handle, which holds a sheet's title and close button.
+  class BottomSheet extends libraryMock.default {
+    render() {
+      const { handleComponent: Handle, children } = this.props;
+      return (
+        <>
+          <Handle />
+          {children}
+        </>
+      );
+    }
+  }
+  return { ...libraryMock, __esModule: true, default: BottomSheet };
+});
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -38,14 +38,13 @@ export function Button({
 }: Props): ReactNode {
   const palette = usePalette();
   const accent = useToneColour(isDestructive ? 'error' : 'accent');
-  const isInactive = isDisabled || isLoading;
   const activeColours = {
     primary: { fill: accent, text: palette.onAccent },
     secondary: { fill: palette.control, text: isDestructive ? accent : palette.text },
     text: { fill: undefined, text: accent },
   }[variant];
-  const colours = isInactive
-    ? { fill: activeColours.fill && palette.control, text: palette.outline }
+  const colours = isDisabled
+    ? { fill: activeColours.fill && palette.control, text: palette.secondary }
     : activeColours;
 
   return (
@@ -53,13 +52,14 @@ export function Button({
       role="button"
       aria-label={accessibilityLabel}
       borderless
-      disabled={isInactive}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       rippleColor={`${colours.text}${RIPPLE_ALPHA}`}
       style={[styles.button, isCompact && styles.compact, { backgroundColor: colours.fill }, style]}
     >
       <View style={[styles.content, variant === 'text' && styles.textContent]}>
-        {isLoading && <ActivityIndicator aria-hidden color={accent} />}
+        {isLoading && <ActivityIndicator aria-hidden color={colours.text} />}
         {icon && !isLoading && <Icon name={icon} colour={colours.text} />}
         <Text
           variant="row"

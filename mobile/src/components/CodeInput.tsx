@@ -21,7 +21,9 @@ export function CodeInput({ error, ...inputProps }: Props): ReactNode {
 
   function getBorderColour(index: number): string {
     if (error) return palette.error;
-    return isFocused && index === Math.min(value.length, CODE_LENGTH - 1) ? accent : palette.border;
+    return isFocused && index === Math.min(value.length, CODE_LENGTH - 1)
+      ? accent
+      : palette.fieldBorder;
   }
 
   return (

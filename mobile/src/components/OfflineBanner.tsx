@@ -5,13 +5,17 @@ import { useSyncStatus } from '../hooks/useSyncStatus';
 import { formatCount } from '../lib/text/formatCount';
 import { Banner } from './Banner';
 
-export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+interface Props {
+  /** Shown while no edit is pending. */
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function OfflineBanner({ hint = 'you can still make changes', style }: Props): ReactNode {
   const { isOnline, pendingCount } = useSyncStatus();
   if (isOnline) return null;
 
   const detail =
-    pendingCount > 0
-      ? `${formatCount(pendingCount, 'change')} will send when you’re back`
-      : 'you can still make changes';
+    pendingCount > 0 ? `${formatCount(pendingCount, 'change')} will send when you’re back` : hint;
   return <Banner icon="cloud-offline" message={`Offline · ${detail}`} style={style} />;
 }

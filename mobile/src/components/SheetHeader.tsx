@@ -40,6 +40,11 @@ export function SheetHeader(): ReactNode {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   handle: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+    marginRight: -spacing.sm,
+  },
   title: { flex: 1, minWidth: 0, marginLeft: spacing.xs, marginVertical: spacing.sm },
 });

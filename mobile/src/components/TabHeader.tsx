@@ -9,10 +9,11 @@ import { Text } from './Text';
 interface Props extends PropsWithChildren {
   title: ReactNode;
   actions?: ReactNode;
+  offlineHint?: string;
 }
 
 /** A tab's title and actions, then the status banners, then `children`. */
-export function TabHeader({ title, actions, children }: Props): ReactNode {
+export function TabHeader({ title, actions, offlineHint, children }: Props): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
@@ -27,7 +28,7 @@ export function TabHeader({ title, actions, children }: Props): ReactNode {
         </View>
         {actions}
       </View>
-      <OfflineBanner />
+      <OfflineBanner hint={offlineHint} />
       <NotificationBanner />
       {children}
     </View>

@@ -53,9 +53,12 @@ export const ActivityRow = memo(function ActivityRow({ burst, context }: Props):
   const actor = context.members.find(({ id }) => id === entry.actorId);
   const badge = BADGES[entry.recordType ?? 'members'];
   const parentName = entry.parentId && record && 'name' in record ? record.name : undefined;
-  const time = context.formats.formatTime(new Date(entry.createdAt));
+  const time = (
+    <Text variant="secondary" isTabular isInGrid>
+      {context.formats.formatTime(new Date(entry.createdAt))}
+    </Text>
+  );
   const details = joinDetails([
-    isNarrow ? time : undefined,
     describeEventStart(entry, context),
     parentName,
     burst.length > 1 ? burst.map(({ title }) => title).join(', ') : undefined,
@@ -93,19 +96,16 @@ export const ActivityRow = memo(function ActivityRow({ burst, context }: Props):
         </Text>
       }
       subtitle={
-        details !== '' && (
-          <Text variant="secondary" numberOfLines={1}>
-            {details}
-          </Text>
-        )
+        <>
+          {details !== '' && (
+            <Text variant="secondary" numberOfLines={1}>
+              {details}
+            </Text>
+          )}
+          {isNarrow && time}
+        </>
       }
-      trailing={
-        !isNarrow && (
-          <Text variant="secondary" isTabular isInGrid>
-            {time}
-          </Text>
-        )
-      }
+      trailing={!isNarrow && time}
       accessory={openAction && 'chevron'}
       style={styles.row}
     />

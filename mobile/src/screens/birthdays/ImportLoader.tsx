@@ -30,6 +30,7 @@ export function ImportLoader({ source }: { source: ImportSource }): ReactNode {
       {query.isError && (
         <EmptyState
           icon="alert-circle"
+          tone="error"
           title={texts.failureTitle}
           message="Nothing was imported. Please try again."
           action={{ label: 'Retry', icon: 'refresh', onPress: query.refetch }}

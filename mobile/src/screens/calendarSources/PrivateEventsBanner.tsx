@@ -10,8 +10,9 @@ export function PrivateEventsBanner({ events }: { events: readonly ImportedEvent
   if (privateCount === 0) return null;
   return (
     <Banner
-      icon="lock-closed"
-      message={`Kinweek shows only the time of ${formatCount(privateCount, 'private event')}. Anyone in your family can still read the details by opening this link.`}
+      icon="eye"
+      tone="warning"
+      message={`Kinweek hides the details of ${formatCount(privateCount, 'private event')}. Anyone in your family can still read them at this link.`}
     />
   );
 }

@@ -30,6 +30,7 @@ export function FamilyScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader
+        offlineHint="family changes need a connection"
         title={
           countCodePoints(family.name) > MAX_LARGE_TITLE_LENGTH ? (
             <Text role="heading" variant="heading" numberOfLines={2}>

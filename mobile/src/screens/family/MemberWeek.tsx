@@ -71,7 +71,7 @@ export function MemberWeek({ memberId }: { memberId: string }): ReactNode {
             dueText
           )
         }
-        leading={<IconTile icon="checkmark-circle" tone="tasks" size={44} />}
+        leading={<IconTile icon="ellipse-outline" tone="tasks" size={44} />}
         accessory="chevron"
         onPress={() => openRecord('tasks', task.id)}
       />

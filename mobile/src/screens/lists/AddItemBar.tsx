@@ -126,7 +126,10 @@ export function AddItemBar({ listId, autoFocus, onAdded, onClose }: Props): Reac
           onFocus={() => setHasHadFocus(true)}
           style={[
             styles.input,
-            { backgroundColor: palette.card, borderColor: error ? palette.error : palette.border },
+            {
+              backgroundColor: palette.card,
+              borderColor: error ? palette.error : palette.fieldBorder,
+            },
           ]}
         />
         <View style={styles.button}>

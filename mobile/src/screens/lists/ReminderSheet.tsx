@@ -89,6 +89,6 @@ export function ReminderSheet({ list, isOpen, onClose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  explanation: { paddingHorizontal: spacing.xs, marginTop: -spacing.sm, marginBottom: spacing.md },
+  explanation: { paddingHorizontal: spacing.xs, marginBottom: spacing.md },
   actions: { marginTop: spacing.md },
 });

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { CardSegment } from '../../components/CardSegment';
+import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -22,11 +23,17 @@ import { HighlightedText } from './HighlightedText';
 
 const TILES = {
   events: { icon: 'calendar', tone: 'calendar' },
-  tasks: { icon: 'checkmark-circle', tone: 'tasks' },
+  tasks: { icon: 'ellipse-outline', tone: 'tasks' },
   lists: { icon: 'cart', tone: 'lists' },
   listItems: { icon: 'pricetag', tone: 'lists' },
   birthdays: { icon: 'gift', tone: 'birthdays' },
 } as const;
+
+function getIcon({ recordType, record }: SearchResult): IconName {
+  if (recordType === 'lists') return getListIcon(record.icon);
+  if (recordType === 'tasks' && record.status === 'done') return 'checkmark-circle';
+  return TILES[recordType].icon;
+}
 
 interface Props {
   result: SearchResult;
@@ -52,7 +59,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   const { title, subtitle, detail = '', memberId } = describeResult(result, { now, formats, list });
   const member = useMember(memberId);
 
-  const { icon, tone } = TILES[result.recordType];
+  const { tone } = TILES[result.recordType];
   const excerpt = getMatchExcerpt(detail, terms);
 
   function openResult(): void {
@@ -68,11 +75,7 @@ export const SearchResultRow = memo(function SearchResultRow({
         onPress={openResult}
         style={styles.row}
       >
-        <IconTile
-          icon={result.recordType === 'lists' ? getListIcon(result.record.icon) : icon}
-          tone={tone}
-          size={36}
-        />
+        <IconTile icon={getIcon(result)} tone={tone} size={36} />
         <View style={styles.labels}>
           <HighlightedText segments={splitByMatches(title, terms)} variant="row" matchTone={tone} />
           <Text variant="secondary" numberOfLines={2}>

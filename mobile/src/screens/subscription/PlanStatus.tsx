@@ -25,7 +25,7 @@ export function PlanStatus(): ReactNode {
       icon: 'time',
       tone: 'warning',
       title: 'Renewal due',
-      subtitle: `Plus ran out on ${date}. It keeps working for a few more days.`,
+      subtitle: `Plus ran out on ${date}. It keeps working for 3 days after that.`,
     },
     expired: {
       icon: 'alert-circle',

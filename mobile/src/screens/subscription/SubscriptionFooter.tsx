@@ -24,7 +24,7 @@ export function SubscriptionFooter(): ReactNode {
     return (
       <Row
         title={status === 'active' ? `Managed by ${owner.displayName}` : request}
-        subtitle="Only the owner can change the plan."
+        subtitle="Only the owner can change the subscription."
         leading={<Avatar member={owner} size={40} />}
         style={styles.ownerRow}
       />

@@ -22,7 +22,7 @@ import { PlanStatus } from './PlanStatus';
 import { SubscriptionFooter } from './SubscriptionFooter';
 
 const TITLE = 'Kinweek Plus';
-const TAGLINE = 'One plan covers the whole family.';
+const TAGLINE = 'One subscription for the whole family.';
 // On a shorter screen, the PageHero would push the comparison out of view.
 const MIN_HEIGHT_FOR_HERO = 700;
 

@@ -19,18 +19,22 @@ interface Props {
 export function AgendaSubtitle({ text, icons, tone, recordType, id }: Props): ReactNode {
   return (
     <View style={styles.subtitle}>
-      {icons?.map((name) => (
-        <Icon key={name} name={name} size={13} />
-      ))}
-      <Text variant="secondary" tone={tone} numberOfLines={1} style={styles.text}>
-        {text}
-      </Text>
+      <View style={styles.details}>
+        {icons?.map((name) => (
+          <Icon key={name} name={name} size={13} />
+        ))}
+        <Text variant="secondary" tone={tone} numberOfLines={1} style={styles.text}>
+          {text}
+        </Text>
+      </View>
       <PendingBadge recordType={recordType} id={id} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // The badge wraps below details that leave it no room.
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  details: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1, marginRight: 2 },
 });

@@ -12,6 +12,8 @@ import { TitleLine } from '../TitleLine';
 import { useItemTint } from '../useItemTint';
 import { CHIP_PADDING, wrapChipTitle, type CellMetrics } from './monthMetrics';
 
+const MIN_WIDTH_FOR_ALL_DAY = 48;
+
 interface Props {
   item: EventItem;
   day: EpochDay;
@@ -22,7 +24,10 @@ export function MonthChip({ item, day, metrics }: Props): ReactNode {
   const tint = useItemTint(item);
   const { formatCompactTime } = useFormats();
   const { start, end } = getStartAndEndOnDay(item, day);
-  const labelWithoutStart = end ? `–${formatCompactTime(end)}` : 'all day';
+  // A space keeps the height of the line.
+  const allDayLabel =
+    metrics.width / metrics.fontScale >= MIN_WIDTH_FOR_ALL_DAY ? 'all day' : '\u00A0';
+  const labelWithoutStart = end ? `–${formatCompactTime(end)}` : allDayLabel;
 
   return (
     <View testID="event-chip" style={[styles.chip, { backgroundColor: tint.background }]}>

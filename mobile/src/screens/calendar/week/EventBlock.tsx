@@ -63,6 +63,8 @@ export function EventBlock({
     Math.min(maxLineCount, Math.floor(titleHeight / lineHeight)),
   );
   const spareHeight = titleHeight - lines.length * lineHeight;
+  // A sticky label costs an animated view, which a crowded day spends only on long events.
+  const minStickyHeight = isCrowded ? HOUR_HEIGHT : lineHeight;
   const label = (
     <>
       {lines.map((line, index) => (
@@ -74,7 +76,7 @@ export function EventBlock({
 
   return (
     <View style={[styles.block, frame, colours]}>
-      {spareHeight > HOUR_HEIGHT ? (
+      {spareHeight > minStickyHeight ? (
         <StickyLabel blockTop={startMinute * MINUTE_HEIGHT} maxOffset={spareHeight}>
           {label}
         </StickyLabel>

@@ -28,11 +28,16 @@ export function EventGroup({ group, label, dayWidth, onPress }: Props): ReactNod
   const frame = {
     top: startMinute * MINUTE_HEIGHT,
     height: (endMinute - startMinute) * MINUTE_HEIGHT,
-    backgroundColor: isCrowded ? palette.control : undefined,
+  };
+  const shading = {
+    top: Math.min(...blocks.map((block) => block.startMinute - startMinute)) * MINUTE_HEIGHT + 1,
+    bottom: Math.min(...blocks.map((block) => endMinute - block.endMinute)) * MINUTE_HEIGHT,
+    backgroundColor: palette.control,
   };
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.group, frame]}>
+      {isCrowded && <View style={[styles.shading, shading]} />}
       {blocks.map(
         (block) =>
           block.placement && (
@@ -65,7 +70,8 @@ export function EventGroup({ group, label, dayWidth, onPress }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  group: { position: 'absolute', left: 0, right: 0, borderRadius: radii.chip },
+  group: { position: 'absolute', left: 0, right: 0 },
+  shading: { position: 'absolute', left: 1, right: 0, borderRadius: radii.chip },
   hiddenCount: {
     position: 'absolute',
     left: spacing.xs,
