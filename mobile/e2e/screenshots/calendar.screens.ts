@@ -20,6 +20,7 @@ import { captureScreen } from '../support/captureScreen';
 import { getVisibleText, pressButton, scrollToRow } from '../support/controls';
 import { test } from '../support/fixtures';
 import { createCrowdedFamily, LONGEST_TITLE } from '../support/sampleFamilies';
+import { stallSecondSyncPage } from '../support/stallSecondSyncPage';
 
 const CROWDED_TITLES = [
   LONGEST_TITLE,
@@ -116,6 +117,11 @@ test('filled calendar', async ({ openApp }) => {
   await page.getByRole('checkbox', { name: 'Sign the trip form' }).click();
   await getVisibleText(page, 'pending').waitFor();
   await captureScreen(page, 'calendar-offline-pending');
+
+  await pressButton(page, 'New event');
+  await page.getByLabel('Title').fill('Haircut');
+  await pressButton(page, 'Save');
+  await captureViews(page, 'offline');
 });
 
 test('crowded calendar', async ({ openApp }) => {
@@ -154,17 +160,8 @@ test('filter', async ({ openApp }) => {
   await captureScreen(page, 'calendar-all-hidden');
 });
 
-/** Delivers the first page of the sync and never answers the request for the second. */
-async function stallSecondSyncPage(page: Page) {
-  await page.route('**/sync*', async (route) => {
-    if (route.request().url().includes('since=')) return;
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), hasMore: true } });
-  });
-}
-
 // Each view has its own launch, so that it is captured before the sync request times out.
-for (const view of ['Month', 'Agenda'] as const) {
+for (const view of ['Month', 'Week', 'Agenda'] as const) {
   test(`first load in ${view}`, async ({ openApp }) => {
     const { owner } = await createFamily();
     const page = await openApp(owner, { now: LAUNCH_TIME, preparePage: stallSecondSyncPage });

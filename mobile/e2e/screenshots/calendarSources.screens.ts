@@ -130,6 +130,11 @@ test('existing subscriptions', async ({ openApp }) => {
   await createFeed(owner);
   const page = await openApp(owner, { now: LAUNCH_TIME, preparePage: mockFeed });
   await showView(page, 'Agenda');
+  await getVisibleText(page, 'Science fair').waitFor();
+  await captureScreen(page, 'feed-agenda');
+  await pressButton(page, 'Filter');
+  await captureScreen(page, 'feed-filter');
+  await pressButton(page, 'Done');
   await pressRow(page, 'Science fair');
   await captureScreen(page, 'feed-event');
 

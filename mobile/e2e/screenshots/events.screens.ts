@@ -73,6 +73,10 @@ test('an occurrence in a crowded family', async ({ openApp }) => {
   await page.getByRole('button', { name: LONGEST_TITLE }).first().click();
   await captureScreen(page, 'events-crowded');
 
+  await pressButton(page, /^Remind,/);
+  await captureScreen(page, 'events-reminder-cap');
+  await pressButton(page, 'Done');
+
   await page.getByRole('switch', { name: 'All day' }).click();
   await pressButton(page, 'Save');
   await captureScreen(page, 'events-save-scope-sheet');

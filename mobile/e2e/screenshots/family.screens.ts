@@ -99,3 +99,10 @@ test('a crowded family', async ({ openApp }) => {
   await pressRow(page, 'Delete family');
   await captureScreen(page, 'family-deletion');
 });
+
+test('a child’s profile', async ({ openApp }) => {
+  const page = await openApp(await signInDemoOwner());
+  await openFamilyRow(page, 'Leo');
+  await pressButton(page, /^Edit/);
+  await captureScreen(page, 'family-child-edit');
+});

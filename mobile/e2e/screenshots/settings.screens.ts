@@ -55,3 +55,11 @@ test('a member’s settings, offline with a pending edit', async ({ openApp }) =
   await page.getByRole('switch', { name: 'Notifications' }).click();
   await captureScreen(page, 'settings-offline');
 });
+
+test('notifications denied', async ({ openApp }) => {
+  const { owner } = await createFamily();
+  const page = await openApp(owner, { standIns: { notificationPermission: 'denied' } });
+  await openSettings(page);
+  await page.getByText('Allow notifications').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-notifications-denied');
+});

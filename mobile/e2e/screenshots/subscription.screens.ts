@@ -1,7 +1,14 @@
 import type { Route } from '@playwright/test';
 import { subDays } from 'date-fns/subDays';
 
-import { createFamily, createRecord, grantPremium, joinFamily } from '../support/accounts';
+import { MEMBER_COLOURS } from '../../src/theme/palettes';
+import {
+  addChild,
+  createFamily,
+  createRecord,
+  grantPremium,
+  joinFamily,
+} from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { openTab, pressButton } from '../support/controls';
 import { openFamilyRow } from '../support/familyPages';
@@ -26,6 +33,29 @@ test('at the list cap', async ({ openApp }) => {
   }
   await page.context().setOffline(true);
   await captureScreen(page, 'subscription-offline');
+});
+
+test('at the member cap', async ({ openApp }) => {
+  const { family, owner } = await createFamily();
+  await joinFamily(family);
+  await addChild(owner, 'Leo', MEMBER_COLOURS[2].value);
+  const page = await openApp(owner);
+  await openTab(page, 'Family');
+  await pressButton(page, 'Invite');
+  await captureScreen(page, 'subscription-member-cap');
+});
+
+test('at the birthday cap', async ({ openApp }) => {
+  const { owner } = await createFamily();
+  for (let day = 1; day <= 30; day++) {
+    await createRecord(owner, 'birthdays', { name: `Cousin ${day}`, month: 3, day });
+  }
+  const page = await openApp(owner);
+  await openTab(page, 'Birthdays');
+  await pressButton(page, 'New birthday');
+  await pressButton(page, 'Add manually');
+  await page.getByRole('button', { name: BUY_LABEL }).waitFor();
+  await captureScreen(page, 'subscription-birthday-cap');
 });
 
 test('an interrupted purchase', async ({ openApp }) => {
