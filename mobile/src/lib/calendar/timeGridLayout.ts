@@ -15,7 +15,7 @@ export type BlockPlacement = 'full' | 'indented' | 'left' | 'right';
 
 export interface TimeBlock extends MinuteRange {
   item: EventItem;
-  /** Undefined if both halves of the day's width hold a title at the block's start. */
+  /** Undefined if the block is not drawn. */
   placement?: BlockPlacement;
   /** The number of blocks without a placement that directly follow this one. */
   hiddenCount: number;
@@ -26,6 +26,9 @@ export interface BlockGroup extends MinuteRange {
   blocks: TimeBlock[];
 }
 
+/** Blocks whose titles are at the same height. */
+type TitleRow = [TimeBlock, ...TimeBlock[]];
+
 const MIN_BLOCK_MINUTES = 30;
 
 /** The height of a touch target, 44 points, in a grid of 52 points an hour. */
@@ -33,6 +36,7 @@ export const MIN_GROUP_MINUTES = 51;
 
 /** The top part of a block, which holds its title and which no other block may cover. */
 const TITLE_MINUTES = 45;
+const TITLE_LINE_MINUTES = 20;
 
 function compareRanges(first: MinuteRange, second: MinuteRange): number {
   return first.startMinute - second.startMinute || second.endMinute - first.endMinute;
@@ -73,28 +77,36 @@ function mergeOverlappingGroups(sortedGroups: BlockGroup[]): BlockGroup[] {
   return mergedGroups;
 }
 
-/** Sets the `placement` and `hiddenCount` of `sortedBlocks`. */
-function assignPlacements(sortedBlocks: TimeBlock[]): void {
-  let activeBlocks: TimeBlock[] = [];
-  for (const block of sortedBlocks) {
-    activeBlocks = activeBlocks.filter(({ endMinute }) => endMinute > block.startMinute);
-    const [neighbour, secondNeighbour] = activeBlocks.filter(
-      ({ startMinute }) => block.startMinute < startMinute + TITLE_MINUTES,
-    );
-    if (secondNeighbour) {
-      secondNeighbour.hiddenCount += 1;
-      continue;
-    }
+function isLevelWithRow([first, second]: TitleRow, { startMinute }: TimeBlock): boolean {
+  return (
+    startMinute < Math.min(first.startMinute + TITLE_MINUTES, first.endMinute) ||
+    (second !== undefined && startMinute < second.startMinute + TITLE_LINE_MINUTES)
+  );
+}
 
-    if (!neighbour) {
-      block.placement = activeBlocks.length > 0 ? 'indented' : 'full';
-    } else if (neighbour.placement === 'right') {
-      block.placement = 'left';
+function splitIntoTitleRows(sortedBlocks: TimeBlock[]): TitleRow[] {
+  const rows: TitleRow[] = [];
+  for (const block of sortedBlocks) {
+    const row = rows.at(-1);
+    if (row && isLevelWithRow(row, block)) row.push(block);
+    else rows.push([block]);
+  }
+  return rows;
+}
+
+/** Two level blocks share the width. A third would make them unreadable, so only one is drawn. */
+function assignPlacements(sortedBlocks: TimeBlock[]): void {
+  let coveredEndMinute = 0;
+  for (const row of splitIntoTitleRows(sortedBlocks)) {
+    const [first, second] = row;
+    if (second && row.length === 2) {
+      first.placement = 'left';
+      second.placement = 'right';
     } else {
-      neighbour.placement = 'left';
-      block.placement = 'right';
+      first.placement = first.startMinute < coveredEndMinute ? 'indented' : 'full';
+      first.hiddenCount = row.length - 1;
     }
-    activeBlocks.push(block);
+    coveredEndMinute = Math.max(coveredEndMinute, ...row.map((block) => block.endMinute));
   }
 }
 

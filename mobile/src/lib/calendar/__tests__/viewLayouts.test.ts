@@ -225,7 +225,7 @@ describe('layOutWeek', () => {
     ],
     [
       ['09:00-10:00', '09:30-11:00', '10:00-11:00'],
-      ['left', 'right', 'left'],
+      ['left', 'right', 'indented'],
     ],
   ])('places the blocks of %j as %j', (times, expectedPlacements) => {
     const blocks = listMondayBlocks(buildMondayEvents(...times));
@@ -233,10 +233,10 @@ describe('layOutWeek', () => {
     expect(blocks.map((block) => block.placement)).toEqual(expectedPlacements);
   });
 
-  test('counts the events that start beside two titles', () => {
+  test('draws the first of three or more level events and counts the others', () => {
     const events = buildMondayEvents('09:00-12:00', '09:00-11:00', '09:00-10:00', '09:30-10:30');
 
-    expect(listMondayBlocks(events).map((block) => block.hiddenCount)).toEqual([0, 2, 0, 0]);
+    expect(listMondayBlocks(events).map((block) => block.hiddenCount)).toEqual([3, 0, 0, 0]);
   });
 
   test('draws or counts every timed event', () => {

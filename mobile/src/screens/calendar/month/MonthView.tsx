@@ -24,7 +24,7 @@ import { MonthWeekRow } from './MonthWeekRow';
 const INITIAL_OFFSET = { x: 0, y: 40_000 };
 
 /** How far beyond the screen weeks are rendered. */
-const DRAW_DISTANCE = 400;
+const DRAW_DISTANCE = 200;
 
 /** The least part of the screen that the header and the tab bar cover. */
 const MIN_BARS_HEIGHT = 180;
@@ -71,7 +71,8 @@ export const MonthView = memo(function MonthView({
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const drawnOffsets = {
     top: topWeek.top - drawDistance,
-    bottom: topWeek.top + screen.height - MIN_BARS_HEIGHT + drawDistance,
+    // The view can be scrolled up to a week's height past `topWeek.top`.
+    bottom: topWeek.top + screen.height - MIN_BARS_HEIGHT + 2 * drawDistance,
   };
 
   return (

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from '../../../components/Text';
 import type { BlockPlacement, TimeBlock } from '../../../lib/calendar/timeGridLayout';
 import { wrapTitle } from '../../../lib/calendar/wrapTitle';
-import { radii, textStyles, usePalette } from '../../../theme';
+import { radii, spacing, textStyles, usePalette } from '../../../theme';
 import { ItemIcon } from '../ItemIcon';
 import { TitleLine } from '../TitleLine';
 import { useItemTint } from '../useItemTint';
@@ -28,7 +29,6 @@ interface Props {
   placement: BlockPlacement;
   groupStartMinute: number;
   dayWidth: number;
-  /** Leaves the space below the title of a half-width block to a "+N" label. */
   isCrowded: boolean;
 }
 
@@ -39,7 +39,7 @@ export function EventBlock({
   dayWidth,
   isCrowded,
 }: Props): ReactNode {
-  const { item, startMinute, endMinute } = block;
+  const { item, startMinute, endMinute, hiddenCount } = block;
   const palette = usePalette();
   const tint = useItemTint(item);
   const { left, width, maxLineCount } = PLACEMENTS[placement];
@@ -60,7 +60,7 @@ export function EventBlock({
   const lines = wrapTitle(
     item.record.title,
     (frame.width - TEXT_INSET) / fontSize,
-    Math.min(maxLineCount, Math.floor(titleHeight / lineHeight)),
+    hiddenCount > 0 ? 1 : Math.min(maxLineCount, Math.floor(titleHeight / lineHeight)),
   );
   const spareHeight = titleHeight - lines.length * lineHeight;
   // A sticky label costs an animated view, which a crowded day spends only on long events.
@@ -70,7 +70,16 @@ export function EventBlock({
       {lines.map((line, index) => (
         <TitleLine key={index} text={line} colour={tint.text} />
       ))}
-      {(maxLineCount > 1 || !isCrowded) && <ItemIcon item={item} colour={tint.text} />}
+      {hiddenCount > 0 ? (
+        <Text
+          variant="chipDetail"
+          weight="semibold"
+          isInGrid
+          style={[styles.hiddenCount, { backgroundColor: palette.selectedSegment }]}
+        >{`+${hiddenCount}`}</Text>
+      ) : (
+        <ItemIcon item={item} colour={tint.text} />
+      )}
     </>
   );
 
@@ -97,4 +106,5 @@ const styles = StyleSheet.create({
     outlineWidth: 1,
     outlineStyle: 'solid',
   },
+  hiddenCount: { alignSelf: 'flex-start', paddingHorizontal: spacing.xs, borderRadius: radii.chip },
 });

@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { getItemKey } from '../../../lib/calendar/calendarItems';
 import type { BlockGroup } from '../../../lib/calendar/timeGridLayout';
-import { radii, spacing, usePalette } from '../../../theme';
+import { radii, usePalette } from '../../../theme';
 import { EventBlock } from './EventBlock';
 import { MINUTE_HEIGHT } from './weekMetrics';
-
-/** The distance from a block's top to its "+N" label, which lies below one line of title. */
-const HIDDEN_COUNT_OFFSET = 16;
 
 interface Props {
   group: BlockGroup;
@@ -19,12 +15,11 @@ interface Props {
   onPress: () => void;
 }
 
-/** One touch target with its blocks. Shading and "+N" stand for the events that have no room. */
+/** One touch target with its blocks. Shading shows the hours of events that are not drawn. */
 export function EventGroup({ group, label, dayWidth, onPress }: Props): ReactNode {
   const { startMinute, endMinute, blocks } = group;
   const palette = usePalette();
-  const labelledBlocks = blocks.filter((block) => block.hiddenCount > 0);
-  const isCrowded = labelledBlocks.length > 0;
+  const isCrowded = blocks.some((block) => block.hiddenCount > 0);
   const frame = {
     top: startMinute * MINUTE_HEIGHT,
     height: (endMinute - startMinute) * MINUTE_HEIGHT,
@@ -51,20 +46,6 @@ export function EventGroup({ group, label, dayWidth, onPress }: Props): ReactNod
             />
           ),
       )}
-      {labelledBlocks.map((block) => (
-        <View
-          key={getItemKey(block.item)}
-          style={[
-            styles.hiddenCount,
-            {
-              top: (block.startMinute - startMinute) * MINUTE_HEIGHT + HIDDEN_COUNT_OFFSET,
-              backgroundColor: palette.selectedSegment,
-            },
-          ]}
-        >
-          <Text variant="chip" isCentred isInGrid>{`+${block.hiddenCount}`}</Text>
-        </View>
-      ))}
     </Touchable>
   );
 }
@@ -72,10 +53,4 @@ export function EventGroup({ group, label, dayWidth, onPress }: Props): ReactNod
 const styles = StyleSheet.create({
   group: { position: 'absolute', left: 0, right: 0 },
   shading: { position: 'absolute', left: 1, right: 0, borderRadius: radii.chip },
-  hiddenCount: {
-    position: 'absolute',
-    left: spacing.xs,
-    right: spacing.xs - 1,
-    borderRadius: radii.badge,
-  },
 });
