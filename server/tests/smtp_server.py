@@ -31,7 +31,13 @@ class Inbox:
 
 
 def find_free_port() -> int:
+    """Return a port that no other process is assigned before the caller binds it.
+
+    A closed connection leaves the port in TIME_WAIT, where only an explicit bind can take it.
+    """
     with socket.create_server((HOST, 0)) as listener:
+        with socket.create_connection(listener.getsockname()):
+            listener.accept()[0].close()
         return int(listener.getsockname()[1])
 
 
