@@ -4,8 +4,8 @@ import type { ReactNode, Ref } from 'react';
 // By default FlashList fills the screen two rows at a time, with a layout pass after each pair.
 const FIRST_RENDER = { initialDrawBatchSize: 16 };
 
-type Props<Row> = FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> };
+export type VirtualListProps<Row> = FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> };
 
-export function VirtualList<Row>(props: Props<Row>): ReactNode {
+export function VirtualList<Row>(props: VirtualListProps<Row>): ReactNode {
   return <FlashList overrideProps={FIRST_RENDER} {...props} />;
 }

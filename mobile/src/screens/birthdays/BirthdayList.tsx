@@ -5,7 +5,7 @@ import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { CardSegment } from '../../components/CardSegment';
 import { LoadGate } from '../../components/LoadGate';
 import { SectionLabel } from '../../components/SectionLabel';
-import { VirtualList } from '../../components/VirtualList';
+import { SectionedList } from '../../components/SectionedList';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useRecords } from '../../hooks/useRecords';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -41,14 +41,10 @@ export function BirthdayList({ emptyState }: { emptyState: ReactNode }): ReactNo
   }
 
   return (
-    <VirtualList
+    <SectionedList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      // Otherwise a new first birthday is inserted above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={<LoadGate>{emptyState}</LoadGate>}
       refreshControl={refreshControl}
       contentContainerStyle={contentPadding}

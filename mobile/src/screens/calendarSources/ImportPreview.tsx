@@ -9,7 +9,7 @@ import { OptionRow } from '../../components/OptionRow';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
-import { VirtualList } from '../../components/VirtualList';
+import { SectionedList } from '../../components/SectionedList';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useFormats } from '../../hooks/useFormats';
 import { useToday } from '../../hooks/useToday';
@@ -134,14 +134,11 @@ export function ImportPreview({ calendar, changeSourceLabel, onChangeSource }: P
 
   return (
     <>
-      <VirtualList
+      <SectionedList
         tabIndex={0}
         data={rows}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
         renderItem={renderRow}
         ListHeaderComponent={renderHeader()}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentPadding}
       />
       {newEvents.length > 0 && (

@@ -12,7 +12,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SectionLabel } from '../../components/SectionLabel';
-import { VirtualList } from '../../components/VirtualList';
+import { SectionedList } from '../../components/SectionedList';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { ItemListRow } from '../../lib/lists/itemRows';
 import { spacing } from '../../theme';
@@ -20,9 +20,6 @@ import { AnimatedCell } from './AnimatedCell';
 import { CompleteCard } from './CompleteCard';
 import { ItemRow } from './ItemRow';
 import { ShoppingRow } from './ShoppingRow';
-
-// Otherwise the viewport follows a ticked row to the bottom of the list.
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface Props {
   listRef: RefObject<FlashListRef<ItemListRow> | null>;
@@ -65,15 +62,12 @@ export const ItemRowList = memo(function ItemRowList({
   );
 
   return (
-    <VirtualList
+    <SectionedList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
       CellRendererComponent={AnimatedCell}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}

@@ -15,7 +15,7 @@ import { Icon } from '../../components/Icon';
 import { LoadGate } from '../../components/LoadGate';
 import { Row } from '../../components/Row';
 import { SectionLabel } from '../../components/SectionLabel';
-import { VirtualList } from '../../components/VirtualList';
+import { SectionedList } from '../../components/SectionedList';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSearchSections } from '../../hooks/useSearchSections';
@@ -80,13 +80,10 @@ export const SearchResults = memo(function SearchResults({
   }
 
   return (
-    <VirtualList
+    <SectionedList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}

@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 
 import { SectionLabel } from '../../components/SectionLabel';
-import { VirtualList } from '../../components/VirtualList';
+import { SectionedList } from '../../components/SectionedList';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { TaskListRow } from '../../lib/tasks/buildTaskRows';
@@ -44,13 +44,10 @@ export const TaskRowList = memo(function TaskRowList({
   );
 
   return (
-    <VirtualList
+    <SectionedList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
       refreshControl={refreshControl}
       ListEmptyComponent={emptyState}
