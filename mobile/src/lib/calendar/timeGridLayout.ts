@@ -77,7 +77,7 @@ function mergeOverlappingGroups(sortedGroups: BlockGroup[]): BlockGroup[] {
   return mergedGroups;
 }
 
-function isLevelWithRow([first, second]: TitleRow, { startMinute }: TimeBlock): boolean {
+function overlapsTitleRow([first, second]: TitleRow, { startMinute }: TimeBlock): boolean {
   return (
     startMinute < Math.min(first.startMinute + TITLE_MINUTES, first.endMinute) ||
     (second !== undefined && startMinute < second.startMinute + TITLE_LINE_MINUTES)
@@ -88,13 +88,13 @@ function splitIntoTitleRows(sortedBlocks: TimeBlock[]): TitleRow[] {
   const rows: TitleRow[] = [];
   for (const block of sortedBlocks) {
     const row = rows.at(-1);
-    if (row && isLevelWithRow(row, block)) row.push(block);
+    if (row && overlapsTitleRow(row, block)) row.push(block);
     else rows.push([block]);
   }
   return rows;
 }
 
-/** Two level blocks share the width. A third would make them unreadable, so only one is drawn. */
+/** Two blocks of a title row share the width. More would be unreadable, so only one is drawn. */
 function assignPlacements(sortedBlocks: TimeBlock[]): void {
   let coveredEndMinute = 0;
   for (const row of splitIntoTitleRows(sortedBlocks)) {

@@ -233,7 +233,7 @@ describe('layOutWeek', () => {
     expect(blocks.map((block) => block.placement)).toEqual(expectedPlacements);
   });
 
-  test('draws the first of three or more level events and counts the others', () => {
+  test('draws the first of three or more simultaneous events and counts the others', () => {
     const events = buildMondayEvents('09:00-12:00', '09:00-11:00', '09:00-10:00', '09:30-10:30');
 
     expect(listMondayBlocks(events).map((block) => block.hiddenCount)).toEqual([3, 0, 0, 0]);
@@ -248,12 +248,19 @@ describe('layOutWeek', () => {
     });
   });
 
-  test('makes touch targets of the minimum height that do not overlap', () => {
+  test('makes touch targets of at least the minimum height', () => {
+    checkRandomMondays((events) => {
+      for (const { startMinute, endMinute } of layOutMonday(events).groups) {
+        expect(endMinute - startMinute).toBeGreaterThanOrEqual(MIN_GROUP_MINUTES);
+      }
+    });
+  });
+
+  test('makes touch targets that do not overlap', () => {
     checkRandomMondays((events) => {
       let previousEndMinute = 0;
       for (const { startMinute, endMinute } of layOutMonday(events).groups) {
         expect(startMinute).toBeGreaterThanOrEqual(previousEndMinute);
-        expect(endMinute - startMinute).toBeGreaterThanOrEqual(MIN_GROUP_MINUTES);
         previousEndMinute = endMinute;
       }
     });

@@ -47,9 +47,9 @@ test.each(['month', 'week', 'agenda'])(
       birthdays: [buildBirthday({ name: 'Rosa', month: 1, day: 13 })],
     });
 
-    expect(screen.getAllByText(/^(Vet|Bins|Rosa)/, { includeHiddenElements: true })).toHaveLength(
-      3,
-    );
+    // The week view's bars are decorative; the cell beneath them carries their names.
+    const includeHiddenElements = view === 'week';
+    expect(screen.getAllByText(/^(Vet|Bins|Rosa)/, { includeHiddenElements })).toHaveLength(3);
   },
 );
 

@@ -21,7 +21,7 @@ interface Props {
   onPressDay: (day: EpochDay) => void;
 }
 
-/** The bars of one week. A bar is too low to tap, so each day's cell beneath them is the target. */
+/** The bars of one week. They are below the minimum target height, so each day's cell takes presses. */
 export const AllDayRow = memo(function AllDayRow({
   weekStart,
   layout: { allDayBars, allDayRowCount, columns },

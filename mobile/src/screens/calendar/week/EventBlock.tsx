@@ -63,7 +63,7 @@ export function EventBlock({
     hiddenCount > 0 ? 1 : Math.min(maxLineCount, Math.floor(titleHeight / lineHeight)),
   );
   const spareHeight = titleHeight - lines.length * lineHeight;
-  // A sticky label costs an animated view, which a crowded day spends only on long events.
+  // A sticky label needs an animated view, so with `isCrowded` only long events get one.
   const minStickyHeight = isCrowded ? HOUR_HEIGHT : lineHeight;
   const label = (
     <>
