@@ -206,3 +206,12 @@ test('import over the cap', async ({ openApp }) => {
   await pressButton(page, 'Import from Contacts');
   await captureWithText(page, /^Import 1,?000 birthdays/, 'import-over-cap');
 });
+
+test('calendar access denied', async ({ openApp }) => {
+  const { owner } = await createFamily();
+  const page = await openApp(owner, { standIns: { calendarPermission: 'denied' } });
+  await openTab(page, 'Birthdays');
+  await pressButton(page, 'New birthday');
+  await pressButton(page, 'Import from Calendar');
+  await captureWithText(page, 'Calendar access is off', 'import-calendar-denied');
+});

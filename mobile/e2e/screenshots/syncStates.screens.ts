@@ -30,6 +30,18 @@ for (const [name, openScreen] of Object.entries(SCREEN_OPENERS)) {
   });
 }
 
+test('first load of a list’s items', async ({ openApp }) => {
+  const { owner } = await createFamily();
+  await createRecord(owner, 'lists', { name: 'Weekly shop' });
+  const page = await openApp(owner, { preparePage: stallSecondSyncPage });
+  await openTab(page, 'Lists');
+  await pressButton(page, /^Weekly shop/);
+  await captureScreen(page, 'sync-first-load-items');
+
+  await page.context().setOffline(true);
+  await captureScreen(page, 'sync-failed-load-items');
+});
+
 /** Maya renames the event "Dentist" while she is offline. */
 async function queueRename(openApp: OpenApp) {
   const { family, owner } = await createFamily();
