@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createFamily, createRecord, joinFamily, type Account } from './support/accounts';
 import { getCheckbox, getVisibleText, openTab, pressButton, swipeRow } from './support/controls';
 import { expect, test, type OpenApp } from './support/fixtures';
+import { stallSecondSyncPage } from './support/stallSecondSyncPage';
 
 /** Creates Maya, Tom and the list "Weekly shop" with Eggs, Jam and Bread. */
 async function createFamilyWithList() {
@@ -156,4 +157,15 @@ test('a swipe reveals the button that deletes an item', async ({ openApp }) => {
 
   await expect(getCheckbox(page, 'Jam')).toBeHidden();
   await expect(getVisibleText(page, 'Deleted Jam')).toBeVisible();
+});
+
+test('a list is not called empty before the first sync completes', async ({ openApp }) => {
+  const { owner } = await createFamily();
+  await createRecord(owner, 'lists', { name: 'Weekly shop' });
+  const page = await openApp(owner, { preparePage: stallSecondSyncPage });
+  await openTab(page, 'Lists');
+
+  await pressButton(page, /^Weekly shop/);
+
+  await expect(getVisibleText(page, 'Not loaded yet')).toBeVisible();
 });

@@ -15,10 +15,11 @@ import { useDeleteList } from '../../hooks/useDeleteList';
 import { useFormats } from '../../hooks/useFormats';
 import { useNow } from '../../hooks/useNow';
 import { getListIcon } from '../../lib/lists/listIcons';
-import { describeProgress, isListComplete } from '../../lib/lists/listProgress';
+import { isListComplete } from '../../lib/lists/listProgress';
 import { formatReminderBadge, getUpcomingReminder } from '../../lib/lists/listReminder';
 import type { ListSummary } from '../../lib/lists/listSummaries';
 import { spacing } from '../../theme';
+import { useProgressText } from './useProgressText';
 
 export const ListCard = memo(function ListCard({
   list,
@@ -29,6 +30,7 @@ export const ListCard = memo(function ListCard({
   const formats = useFormats();
   const now = useNow();
   const deleteList = useDeleteList();
+  const progressText = useProgressText(progress);
 
   const isComplete = isListComplete(progress);
   const reminder = getUpcomingReminder(list, now);
@@ -50,7 +52,7 @@ export const ListCard = memo(function ListCard({
                   {list.name}
                 </Text>
                 <Text variant="secondary" isTabular>
-                  {describeProgress(progress)}
+                  {progressText}
                 </Text>
               </View>
               <PendingBadge recordType="lists" id={list.id} />

@@ -19,13 +19,14 @@ import { useRecord } from '../../hooks/useRecords';
 import { useTemporaryState } from '../../hooks/useTemporaryState';
 import { useWindow } from '../../hooks/useWindow';
 import { getListIcon } from '../../lib/lists/listIcons';
-import { describeProgress, getListProgress, isListComplete } from '../../lib/lists/listProgress';
+import { getListProgress, isListComplete } from '../../lib/lists/listProgress';
 import { getUpcomingReminder } from '../../lib/lists/listReminder';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { AddItemBar } from './AddItemBar';
 import { HIGHLIGHT_DURATION_MS, ItemList } from './ItemList';
 import { ListHeaderActions } from './ListHeaderActions';
+import { useProgressText } from './useProgressText';
 
 // With less height above the keyboard, the banners and the button would leave no room for items.
 const MIN_HEIGHT_FOR_ACTIONS = 440;
@@ -41,10 +42,10 @@ export function ListDetailScreen({ navigation, route }: ScreenProps<'ListDetail'
     HIGHLIGHT_DURATION_MS,
     itemId,
   );
+  const progress = getListProgress(items);
+  const progressText = useProgressText(progress);
 
   if (!list) return <MissingRecordScreen noun="list" />;
-
-  const progress = getListProgress(items);
 
   function startShopping(): void {
     Keyboard.dismiss();
@@ -55,7 +56,7 @@ export function ListDetailScreen({ navigation, route }: ScreenProps<'ListDetail'
     <Screen>
       <ScreenHeader
         title={list.name}
-        subtitle={describeProgress(progress)}
+        subtitle={progressText}
         actions={<ListHeaderActions list={list} items={items} />}
       />
       {visibleHeight >= MIN_HEIGHT_FOR_ACTIONS && (
